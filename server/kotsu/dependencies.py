@@ -1,0 +1,42 @@
+"""FastAPI dependencies for the resources that `create_app` receives."""
+
+from collections.abc import AsyncIterator
+from typing import Annotated, cast
+from zoneinfo import ZoneInfo, available_timezones
+
+from fastapi import Depends, Header
+from fastapi.requests import HTTPConnection
+from redis.asyncio import Redis
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kotsu.errors import ApiError, ErrorCode
+from kotsu.settings import Settings
+from kotsu.transactions import open_transaction
+
+TIME_ZONE_NAMES = available_timezones()
+
+
+async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    async with open_transaction(connection.app.state.engine) as session:
+        yield session
+
+
+async def get_settings(connection: HTTPConnection) -> Settings:
+    return cast(Settings, connection.app.state.settings)
+
+
+async def get_redis(connection: HTTPConnection) -> Redis:
+    return cast(Redis, connection.app.state.redis)
+
+
+async def parse_time_zone(name: Annotated[str, Header(alias="Time-Zone")] = "UTC") -> ZoneInfo:
+    if name not in TIME_ZONE_NAMES:
+        raise ApiError(ErrorCode.VALIDATION_FAILED, f"Time-Zone {name!r} is not an IANA zone")
+    return ZoneInfo(name)
+
+
+# The "function" scope commits and releases the connection before the response is sent.
+DatabaseSession = Annotated[AsyncSession, Depends(open_request_transaction, scope="function")]
+AppSettings = Annotated[Settings, Depends(get_settings)]
+RedisClient = Annotated[Redis, Depends(get_redis)]
+ClientTimeZone = Annotated[ZoneInfo, Depends(parse_time_zone)]

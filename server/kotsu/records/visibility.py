@@ -1,0 +1,37 @@
+"""Who may read a record. Every route that exposes record data uses this module."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kotsu.errors import ApiError, ErrorCode
+from kotsu.groups.service import select_group_ids, select_instructed_learner_ids
+from kotsu.records.models import FeelRecord, RecordShare
+
+
+def build_readable_condition(viewer_id: UUID) -> ColumnElement[bool]:
+    """True for a `FeelRecord` that `viewer_id` owns, instructs the owner of, or was shared with."""
+    is_shared_with_viewer = (
+        exists()
+        .where(RecordShare.record_id == FeelRecord.id)
+        .where(RecordShare.group_id.in_(select_group_ids(viewer_id)))
+        .correlate(FeelRecord)
+    )
+    return or_(
+        FeelRecord.user_id == viewer_id,
+        FeelRecord.user_id.in_(select_instructed_learner_ids(viewer_id)),
+        is_shared_with_viewer,
+    )
+
+
+async def get_readable_owner_id(session: AsyncSession, viewer_id: UUID, record_id: UUID) -> UUID:
+    """Return the record's owner. Raise `not_found` if `viewer_id` may not read the record."""
+    owner_id = await session.scalar(
+        select(FeelRecord.user_id).where(
+            FeelRecord.id == record_id, build_readable_condition(viewer_id)
+        )
+    )
+    if owner_id is None:
+        raise ApiError(ErrorCode.NOT_FOUND, f"Record {record_id} not found")
+    return owner_id

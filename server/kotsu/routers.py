@@ -1,0 +1,23 @@
+"""Every router of the API. Importing this module also registers every table."""
+
+from kotsu.auth.router import router as auth_router
+from kotsu.health.router import router as health_router
+from kotsu.home.router import router as home_router
+from kotsu.progress.router import router as progress_router
+from kotsu.records.entries_router import router as entries_router
+from kotsu.records.router import router as records_router
+from kotsu.skills.router import router as skills_router
+from kotsu.terms.router import router as terms_router
+from kotsu.users.router import router as users_router
+
+ROUTERS = [
+    health_router,
+    auth_router,
+    users_router,
+    terms_router,
+    home_router,
+    skills_router,
+    progress_router,
+    records_router,
+    entries_router,
+]
