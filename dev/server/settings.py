@@ -1,0 +1,14 @@
+"""Settings of the development servers."""
+
+from pydantic import SecretStr
+
+from dev.server.databases import DEVELOPMENT_DATABASE_URL
+from kotsu.settings import Settings
+
+DEVELOPMENT_SETTINGS = Settings(
+    database_url=DEVELOPMENT_DATABASE_URL,
+    # Unused: the development entry points pass in fakeredis.
+    redis_url="",
+    secret_key=SecretStr("development-only-secret-key-not-for-production"),
+    cors_origins=["http://localhost:8082", "http://127.0.0.1:8082"],
+)
