@@ -1,0 +1,7 @@
+/** Input limits, declared in the server's request schemas. */
+export {
+  changePasswordBodyNewPasswordMax as MAX_PASSWORD_LENGTH,
+  changePasswordBodyNewPasswordMin as MIN_PASSWORD_LENGTH,
+  saveRecordBodyEntriesItemTextMax as MAX_ENTRY_TEXT_LENGTH,
+  saveRecordBodyEntriesMax as MAX_ENTRY_COUNT,
+} from './generated/requestSchemas';

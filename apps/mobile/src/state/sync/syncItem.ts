@@ -1,0 +1,24 @@
+/** Stored formats: an incompatible change needs a new `formatVersion` and a migration. */
+import type { FailureCode } from '../../api/errors';
+import type { RecordContent } from '../records/localRecord';
+
+export interface SaveRecordOperation {
+  type: 'saveRecord';
+  record: RecordContent;
+  removedEntryIds: string[];
+  /** The time zone at the time of saving, from which the server computes the local date. */
+  timeZone: string;
+}
+
+export type SyncOperation = SaveRecordOperation | { type: 'deleteRecord' };
+
+export interface SyncItem {
+  formatVersion: 1;
+  /** The id of the record. The queue holds the latest operation of each id. */
+  id: string;
+  operation: SyncOperation;
+  enqueuedAt: number;
+  syncState: 'pending' | 'failed';
+  attemptCount: number;
+  failureCode?: FailureCode;
+}

@@ -1,0 +1,63 @@
+import { EventEmitter } from 'node:events';
+
+import { useMemo } from 'react';
+import { View } from 'react-native';
+
+/** Behaves as the iOS player does: setting `playbackRate` starts a paused video. */
+class FakeVideoPlayer {
+  events = new EventEmitter();
+  status = 'readyToPlay';
+  playing = false;
+  loop = false;
+  currentTime = 0;
+  duration = 4;
+  rate = 1;
+
+  constructor(source) {
+    this.source = source;
+  }
+
+  get playbackRate() {
+    return this.rate;
+  }
+
+  set playbackRate(rate) {
+    this.rate = rate;
+    this.play();
+  }
+
+  play() {
+    this.playing = true;
+    this.events.emit('playingChange', { isPlaying: true });
+  }
+
+  pause() {
+    this.playing = false;
+    this.events.emit('playingChange', { isPlaying: false });
+  }
+
+  async replaceAsync(source) {
+    this.source = source;
+    this.events.emit('statusChange', { status: 'readyToPlay' });
+  }
+
+  addListener(eventName, listener) {
+    this.events.on(eventName, listener);
+    return { remove: () => this.events.off(eventName, listener) };
+  }
+}
+
+/** Every player created so far, oldest first. */
+export const videoPlayers = [];
+
+export function useVideoPlayer(source, configurePlayer) {
+  return useMemo(() => {
+    const player = new FakeVideoPlayer(source);
+    configurePlayer?.(player);
+    videoPlayers.push(player);
+    return player;
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- The library depends on `source` only.
+  }, [source]);
+}
+
+export const VideoView = View;
