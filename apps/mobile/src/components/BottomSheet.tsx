@@ -1,0 +1,106 @@
+import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import RawBottomSheet from 'react-native-raw-bottom-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, durationsMs, radii, spacing } from '../theme/tokens';
+
+import { IconButton } from './IconButton';
+import { Stack } from './Stack';
+import { TitleHeader } from './TitleHeader';
+import { FULL_WINDOW_MODAL_PROPS } from './modalProps';
+
+export interface BottomSheetHandle {
+  open: () => void;
+  close: () => void;
+}
+
+interface BottomSheetProps {
+  ref: RefObject<BottomSheetHandle | null>;
+  title: string;
+  overline?: string;
+  children: ReactNode;
+  footer?: ReactNode;
+  /** The sheet shrinks from this height to fit the window and the keyboard. */
+  maxHeight?: number;
+  /** Called once the sheet has closed. Navigate here, not before. */
+  onClose?: () => void;
+}
+
+export function BottomSheet({
+  ref,
+  title,
+  overline,
+  children,
+  footer,
+  maxHeight = 760,
+  onClose,
+}: BottomSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const durationMs = useReducedMotion() ? 0 : durationsMs.fade;
+
+  // After a drag, the library calls the `onClose` of its first render.
+  const onCloseRef = useRef(onClose);
+  useEffect(() => {
+    onCloseRef.current = onClose;
+  });
+
+  return (
+    <RawBottomSheet
+      ref={ref}
+      draggable
+      closeOnPressBack
+      height={maxHeight}
+      openDuration={durationMs}
+      closeDuration={durationMs}
+      onClose={() => onCloseRef.current?.()}
+      customModalProps={{ ...FULL_WINDOW_MODAL_PROPS, 'aria-label': title }}
+      customAvoidingViewProps={{ behavior: 'padding' }}
+      customStyles={{
+        wrapper: [styles.scrim, { paddingTop: insets.top + spacing.xxl }],
+        container: styles.sheet,
+        draggableIcon: styles.handle,
+      }}
+    >
+      <View style={styles.header}>
+        <TitleHeader
+          variant="compactTitle"
+          title={title}
+          overline={overline}
+          actions={
+            <IconButton
+              variant="secondary"
+              icon="close"
+              label={t('close')}
+              onPress={() => ref.current?.close()}
+            />
+          }
+        />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
+      <View style={{ height: insets.bottom }} />
+    </RawBottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { backgroundColor: colors.scrim },
+  sheet: {
+    flexShrink: 1,
+    maxWidth: 600,
+    alignSelf: 'center',
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.container,
+  },
+  handle: { width: 44, backgroundColor: colors.outline },
+  header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
+  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  footer: { padding: spacing.xl, paddingTop: spacing.md },
+});

@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+
+import { useLayout } from '../lib/useLayout';
+import { colors, sizes, spacing } from '../theme/tokens';
+
+import { PullToRefresh } from './PullToRefresh';
+import { ScreenFrame, useBottomPadding } from './ScreenFrame';
+import { Stack } from './Stack';
+
+interface ScrollPaneProps {
+  children: ReactNode;
+  /** Actions pinned within thumb reach, above the keyboard when it is open. */
+  footer?: ReactNode;
+  /** Enables pull to refresh. */
+  refetch?: () => Promise<unknown>;
+  isCentred?: boolean;
+}
+
+/** Padded, keyboard-aware scrolling content: a whole screen, or one pane of a split screen. */
+export function ScrollPane({ children, footer, refetch, isCentred }: ScrollPaneProps): ReactNode {
+  const { isWide } = useLayout();
+  const bottomPadding = useBottomPadding();
+  const [footerHeight, setFooterHeight] = useState(0);
+  return (
+    <>
+      <KeyboardAwareScrollView
+        bottomOffset={footerHeight + spacing.xxxl}
+        keyboardShouldPersistTaps="handled"
+        refreshControl={refetch && <PullToRefresh refetch={refetch} />}
+        contentContainerStyle={[
+          styles.content,
+          isCentred && styles.centred,
+          { paddingBottom: footer ? spacing.md : bottomPadding },
+        ]}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      {footer ? (
+        <KeyboardStickyView
+          offset={{ opened: bottomPadding - spacing.md }}
+          style={[styles.footer, { paddingBottom: bottomPadding }]}
+        >
+          <Stack
+            style={isWide && styles.wideFooterContent}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </Stack>
+        </KeyboardStickyView>
+      ) : null}
+    </>
+  );
+}
+
+export function ScrollScreen({
+  maxWidth,
+  ...paneProps
+}: ScrollPaneProps & { maxWidth?: number }): ReactNode {
+  return (
+    <ScreenFrame maxWidth={maxWidth}>
+      <ScrollPane {...paneProps} />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingTop: spacing.xl, paddingHorizontal: spacing.xl },
+  centred: { justifyContent: 'center' },
+  footer: {
+    paddingTop: spacing.md,
+    paddingHorizontal: spacing.xl,
+    backgroundColor: colors.background,
+  },
+  wideFooterContent: {
+    width: '100%',
+    maxWidth: sizes.formWidth - 2 * spacing.xl,
+    alignSelf: 'flex-end',
+  },
+});

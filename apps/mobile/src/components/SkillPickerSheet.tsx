@@ -1,0 +1,63 @@
+import { type ReactNode, type RefObject, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Apparatus, ProgressState, SkillResponse } from '../api/generated/endpoints.schemas';
+import { searchSkills } from '../lib/skillSearch';
+
+import { ApparatusTabs } from './ApparatusTabs';
+import { BottomSheet, type BottomSheetHandle } from './BottomSheet';
+import { SearchField } from './SearchField';
+import { SkillRow } from './SkillRow';
+import { StatusMessage } from './StatusMessage';
+
+
+interface SkillPickerSheetProps {
+  ref: RefObject<BottomSheetHandle | null>;
+  skills: SkillResponse[];
+  getProgressState: (skillId: string) => ProgressState | undefined;
+  onSelect: (skill: SkillResponse) => void;
+}
+
+/** Lists the skills being practised first, then the other skills, then the drills. */
+export function SkillPickerSheet({
+  ref,
+  skills,
+  getProgressState,
+  onSelect,
+}: SkillPickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [apparatus, setApparatus] = useState<Apparatus>('mat');
+
+  function getSortRank(skill: SkillResponse): number {
+    if (getProgressState(skill.id) === 'practising') return 0;
+    return skill.kind === 'skill' ? 1 : 2;
+  }
+
+  function selectSkill(skill: SkillResponse): void {
+    onSelect(skill);
+    ref.current?.close();
+  }
+
+  const isSearching = searchText.trim() !== '';
+  const listedSkills = isSearching
+    ? searchSkills(skills, searchText)
+    : skills.filter((skill) => skill.apparatus === apparatus);
+  listedSkills.sort((first, second) => getSortRank(first) - getSortRank(second));
+
+  return (
+    <BottomSheet ref={ref} title={t('chooseSkill')} onClose={() => setSearchText('')}>
+      <SearchField label={t('searchSkills')} value={searchText} onChangeText={setSearchText} />
+      {!isSearching && <ApparatusTabs value={apparatus} onSelect={setApparatus} />}
+      {listedSkills.map((skill) => (
+        <SkillRow
+          key={skill.id}
+          skill={skill}
+          progressState={getProgressState(skill.id)}
+          onPress={() => selectSkill(skill)}
+        />
+      ))}
+      {listedSkills.length === 0 && <StatusMessage illustration="roll" title={t('noSkillFound')} />}
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { Image, type ImageProps } from 'expo-image';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radii, sizes } from '../theme/tokens';
+
+import { Icon, type IconName } from './Icon';
+
+interface ThumbnailProps {
+  source?: ImageProps['source'];
+  /** Visible while there is no picture. */
+  icon?: IconName;
+}
+
+export function Thumbnail({ source, icon = 'body-outline' }: ThumbnailProps): ReactNode {
+  return (
+    <View aria-hidden style={styles.frame}>
+      <Icon name={icon} color={colors.textPrimary} />
+      {source !== undefined && (
+        <Image
+          source={source}
+          cachePolicy="memory-disk"
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: sizes.thumbnail,
+    height: sizes.thumbnail,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radii.thumbnail,
+    backgroundColor: colors.containerHighest,
+  },
+});
