@@ -1,0 +1,32 @@
+import moment from 'moment';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '../../components/Avatar';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useProfile } from '../../state/profile';
+
+function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
+  if (hour < 12) return 'morning';
+  return hour < 18 ? 'afternoon' : 'evening';
+}
+
+export function Greeting({ actions }: { actions: ReactNode }): ReactNode {
+  const { t } = useTranslation('home');
+  const { displayName } = useProfile();
+  return (
+    <Row>
+      <Avatar name={displayName} />
+      <Stack grow gap="none">
+        <Text variant="caption" tone="secondary">
+          {t(`greeting.${getDayPeriod(moment().hour())}`)}
+        </Text>
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {displayName}
+        </Text>
+      </Stack>
+      {actions}
+    </Row>
+  );
+}

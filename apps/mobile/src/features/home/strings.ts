@@ -1,0 +1,17 @@
+export const homeStrings = {
+  title: 'Today',
+  greeting: { morning: 'Good morning,', afternoon: 'Good afternoon,', evening: 'Good evening,' },
+  yourPoints: 'Your points',
+  points_one: '{{count}} point',
+  points_other: '{{count}} points',
+  streak: '{{count}}-day streak',
+  dayWithRecord: '{{weekday}}: record made',
+  dayWithoutRecord: '{{weekday}}: no record',
+  unsentRecords_one: '{{count}} record is not sent yet. Its points come once it is.',
+  unsentRecords_other: '{{count}} records are not sent yet. Their points come once they are.',
+  skills: 'Skills',
+  emptyTitle: 'Choose a skill to start',
+  emptyMessage: 'Watch the model, have a go, then record how it felt.',
+  browseSkills: 'Browse skills',
+  latestRecords: 'Latest records',
+} as const;

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Phase } from '../../api/generated/endpoints.schemas';
+import { Card } from '../../components/Card';
+import { Text } from '../../components/Text';
+import type { LocalRecord } from '../../state/records/localRecord';
+
+/** One card for each phase of `record` that has an entry. */
+export function RecordPhases({ record }: { record: LocalRecord }): ReactNode {
+  const { t } = useTranslation();
+  return Object.values(Phase).map((phase) => {
+    const entries = record.entries.filter((entry) => entry.phase === phase);
+    if (entries.length === 0) return null;
+    return (
+      <Card key={phase} gap="sm" overline={t(`phase.${phase}`)}>
+        {entries.map((entry) => (
+          <Text key={entry.id}>{entry.text.trim()}</Text>
+        ))}
+      </Card>
+    );
+  });
+}

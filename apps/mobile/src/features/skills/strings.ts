@@ -1,0 +1,18 @@
+export const skillsStrings = {
+  overline: 'Skill library',
+  title: 'Skills',
+  skill: 'Skill',
+  noResultMessage: 'Try a shorter word, such as “roll”.',
+  emptyTitle: 'No skills here yet',
+  emptyMessage: 'Try another apparatus.',
+  skillsAchieved: '{{apparatus}} skills achieved',
+  achievedCount: '{{achievedCount}} of {{totalCount}}',
+  withInstructor: 'With your coach',
+  modelVideo: 'Model video: {{skillName}}',
+  keyPoints: 'Key points',
+  explanation: 'How it works',
+  safety: 'Stay safe',
+  preparatorySkills: 'Prepare with',
+  followOnSkills: 'Leads to',
+  missingTitle: 'This skill is not in the library',
+} as const;

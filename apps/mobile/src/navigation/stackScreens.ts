@@ -1,0 +1,20 @@
+import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
+import { EditRecordScreen } from '../screens/EditRecordScreen';
+import { NewRecordScreen } from '../screens/NewRecordScreen';
+import { RecordDetailScreen } from '../screens/RecordDetailScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { SkillDetailScreen } from '../screens/SkillDetailScreen';
+import { SkillSearchScreen } from '../screens/SkillSearchScreen';
+import { TermsDocumentScreen } from '../screens/TermsDocumentScreen';
+
+/** The screens that open above the tabs, by route name. */
+export const STACK_SCREENS = {
+  SkillSearch: SkillSearchScreen,
+  SkillDetail: SkillDetailScreen,
+  NewRecord: NewRecordScreen,
+  EditRecord: EditRecordScreen,
+  RecordDetail: RecordDetailScreen,
+  Settings: SettingsScreen,
+  ChangePassword: ChangePasswordScreen,
+  TermsDocument: TermsDocumentScreen,
+};

@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Columns } from '../components/Columns';
+import { QueryBoundary } from '../components/QueryBoundary';
+import { ScrollScreen } from '../components/ScrollScreen';
+import { StatusMessage } from '../components/StatusMessage';
+import { TitleHeader } from '../components/TitleHeader';
+import { DraftList } from '../features/editor/DraftList';
+import { Greeting } from '../features/home/Greeting';
+import { PointsCard } from '../features/home/PointsCard';
+import { useHomeSummary } from '../features/home/queries';
+import { RecordPreviewList } from '../features/records/RecordPreviewList';
+import { formatLongDate } from '../lib/dates';
+import { useToday } from '../lib/useToday';
+import { useOwnRecords } from '../state/records/useOwnRecords';
+
+import { SettingsButton } from './SettingsButton';
+
+const LATEST_RECORD_COUNT = 5;
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const today = useToday();
+  const summary = useHomeSummary();
+  const records = useOwnRecords();
+  const openSkills = (): void => navigation.navigate('Tabs', { screen: 'Skills' });
+
+  const recordSection = (
+    <QueryBoundary query={records} skeleton={['heading', 'row', 'row']}>
+      {(items) =>
+        items.length === 0 ? (
+          <StatusMessage
+            illustration="cartwheel"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+            action={{ label: t('browseSkills'), onPress: openSkills }}
+          />
+        ) : (
+          <RecordPreviewList
+            title={t('latestRecords')}
+            records={items.slice(0, LATEST_RECORD_COUNT)}
+            onOpenRecord={(recordId) => navigation.navigate('RecordDetail', { recordId })}
+          />
+        )
+      }
+    </QueryBoundary>
+  );
+
+  return (
+    <ScrollScreen refetch={() => Promise.all([summary.refetch(), records.refetch()])}>
+      <Greeting actions={<SettingsButton />} />
+      <TitleHeader overline={formatLongDate(today)} title={t('title')} />
+      <Columns
+        start={
+          <>
+            <QueryBoundary query={summary} skeleton={['largeCard']}>
+              {(data) => (
+                <PointsCard
+                  summary={data}
+                  onCreateRecord={() => navigation.navigate('NewRecord', {})}
+                  onOpenSkills={openSkills}
+                />
+              )}
+            </QueryBoundary>
+            <DraftList
+              onOpenDraft={(recordId) => navigation.navigate('EditRecord', { recordId })}
+            />
+          </>
+        }
+        end={summary.data && recordSection}
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Columns } from '../components/Columns';
+import { NavigationRow } from '../components/NavigationRow';
+import { ScrollScreen } from '../components/ScrollScreen';
+import { SectionHeading } from '../components/SectionHeading';
+import { StackHeader } from '../components/StackHeader';
+import { ProfileCard } from '../features/settings/ProfileCard';
+import { SignOutButton } from '../features/settings/SignOutButton';
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation(['settings', 'common', 'auth', 'terms']);
+  const navigation = useNavigation();
+  return (
+    <ScrollScreen footer={<SignOutButton />}>
+      <StackHeader title={t('common:settings')} />
+      <Columns
+        start={
+          <>
+            <ProfileCard />
+            <NavigationRow
+              icon="key-outline"
+              title={t('auth:changePasswordTitle')}
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+          </>
+        }
+        end={
+          <>
+            <SectionHeading title={t('documents')} />
+            <NavigationRow
+              icon="document-text-outline"
+              title={t('terms:title.terms')}
+              onPress={() => navigation.navigate('TermsDocument', { kind: 'terms' })}
+            />
+            <NavigationRow
+              icon="shield-checkmark-outline"
+              title={t('terms:title.privacy')}
+              onPress={() => navigation.navigate('TermsDocument', { kind: 'privacy' })}
+            />
+          </>
+        }
+      />
+    </ScrollScreen>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '../components/IconButton';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { TitleHeader } from '../components/TitleHeader';
+import { useProfile } from '../state/profile';
+import { spacing } from '../theme/tokens';
+
+import { SettingsButton } from './SettingsButton';
+
+/** `children` is the navigator with the Mat, Vault and Bar tabs. */
+export function SkillLibraryScreen({ children }: { children: ReactNode }): ReactNode {
+  const { t } = useTranslation(['skills', 'common']);
+  const navigation = useNavigation();
+  const { role } = useProfile();
+  return (
+    <ScreenFrame>
+      <View style={styles.header}>
+        <TitleHeader
+          overline={t('overline')}
+          title={t('title')}
+          actions={
+            <>
+              <IconButton
+                icon="search"
+                label={t('common:searchSkills')}
+                onPress={() => navigation.navigate('SkillSearch')}
+              />
+              {role !== 'learner' && <SettingsButton />}
+            </>
+          }
+        />
+      </View>
+      {children}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: spacing.xl, paddingBottom: spacing.sm },
+});
