@@ -5,9 +5,12 @@ from fakeredis import FakeAsyncRedis
 from dev.server.settings import DEVELOPMENT_SETTINGS
 from kotsu.app import create_app
 from kotsu.database import create_database_engine
+from kotsu.resources import Resources
 
 app = create_app(
-    DEVELOPMENT_SETTINGS,
-    engine=create_database_engine(DEVELOPMENT_SETTINGS.database_url),
-    redis=FakeAsyncRedis(),
+    Resources(
+        settings=DEVELOPMENT_SETTINGS,
+        engine=create_database_engine(DEVELOPMENT_SETTINGS.database_url),
+        redis=FakeAsyncRedis(),
+    )
 )

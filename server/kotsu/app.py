@@ -9,13 +9,11 @@ from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
 from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
-from redis.asyncio import Redis
-from sqlalchemy.ext.asyncio import AsyncEngine
 
 from kotsu.content.clips import MODEL_MEDIA_URL_PREFIX
 from kotsu.error_handlers import ErrorResponse, register_error_handlers
+from kotsu.resources import Resources
 from kotsu.routers import ROUTERS
-from kotsu.settings import Settings
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -23,12 +21,13 @@ def get_operation_id(route: APIRoute) -> str:
     return to_camel(route.name)
 
 
-def create_app(settings: Settings, engine: AsyncEngine, redis: Redis) -> FastAPI:
+def create_app(resources: Resources) -> FastAPI:
+    settings = resources.settings
+
     @asynccontextmanager
     async def lifespan(_app: FastAPI) -> AsyncIterator[None]:
         yield
-        await redis.aclose()
-        await engine.dispose()
+        await resources.aclose()
 
     app = FastAPI(
         title="Kotsu API",
@@ -38,9 +37,7 @@ def create_app(settings: Settings, engine: AsyncEngine, redis: Redis) -> FastAPI
         # The interactive documentation loads scripts from a third-party CDN.
         docs=None,
     )
-    app.state.settings = settings
-    app.state.engine = engine
-    app.state.redis = redis
+    app.state.resources = resources
 
     register_error_handlers(app)
     app.add_middleware(GZipMiddleware, minimum_size=2048, compresslevel=3)

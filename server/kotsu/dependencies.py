@@ -10,23 +10,28 @@ from redis.asyncio import Redis
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.errors import ApiError, ErrorCode
+from kotsu.resources import Resources
 from kotsu.settings import Settings
-from kotsu.transactions import open_transaction
+from kotsu.transactions import open_unit_of_work
 
 TIME_ZONE_NAMES = available_timezones()
 
 
+def get_resources(connection: HTTPConnection) -> Resources:
+    return cast(Resources, connection.app.state.resources)
+
+
 async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    async with open_transaction(connection.app.state.engine) as session:
+    async with open_unit_of_work(get_resources(connection)) as session:
         yield session
 
 
 async def get_settings(connection: HTTPConnection) -> Settings:
-    return cast(Settings, connection.app.state.settings)
+    return get_resources(connection).settings
 
 
 async def get_redis(connection: HTTPConnection) -> Redis:
-    return cast(Redis, connection.app.state.redis)
+    return get_resources(connection).redis
 
 
 async def parse_time_zone(name: Annotated[str, Header(alias="Time-Zone")] = "UTC") -> ZoneInfo:

@@ -10,6 +10,7 @@ from hypothesis import settings as hypothesis_settings
 from dev.server.databases import open_temporary_database
 from kotsu.app import create_app
 from kotsu.database import Base, create_database_engine
+from kotsu.resources import Resources
 from kotsu.settings import Settings
 from tests.support.clubs import Club
 from tests.support.content import ContentDirectory
@@ -73,8 +74,13 @@ async def redis():
 
 
 @pytest.fixture
-def app(settings, engine, redis):
-    return create_app(settings, engine, redis)
+def resources(settings, engine, redis):
+    return Resources(settings, engine, redis)
+
+
+@pytest.fixture
+def app(resources):
+    return create_app(resources)
 
 
 @pytest.fixture

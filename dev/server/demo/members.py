@@ -58,7 +58,9 @@ async def consent_to_current_terms(session: AsyncSession, user_id: UUID) -> None
         await create_consent(session, user_id, document.kind, document.version)
 
 
-async def create_members(session: AsyncSession, org_id: UUID, members: list[Member]) -> dict[str, User]:
+async def create_members(
+    session: AsyncSession, org_id: UUID, members: list[Member]
+) -> dict[str, User]:
     """Return the users by `Member.key`. Classmates have the password of the `peer` account."""
     groups = {name: await create_group(session, org_id, name) for name in (MAIN_GROUP, OTHER_GROUP)}
     passwords = {account["password"] for account in ACCOUNTS_BY_KEY.values()}

@@ -1,0 +1,34 @@
+from dataclasses import dataclass
+
+from redis.asyncio import Redis
+from sqlalchemy.ext.asyncio import AsyncEngine
+
+from kotsu.database import create_database_engine
+from kotsu.settings import Settings
+
+REDIS_TIMEOUT_SEC = 2
+
+
+@dataclass(frozen=True)
+class Resources:
+    """The settings and connections of one process. Its entry point creates them."""
+
+    settings: Settings
+    engine: AsyncEngine
+    redis: Redis
+
+    async def aclose(self) -> None:
+        await self.redis.aclose()
+        await self.engine.dispose()
+
+
+def create_production_resources(settings: Settings) -> Resources:
+    return Resources(
+        settings=settings,
+        engine=create_database_engine(settings.database_url),
+        redis=Redis.from_url(
+            settings.redis_url,
+            socket_connect_timeout=REDIS_TIMEOUT_SEC,
+            socket_timeout=REDIS_TIMEOUT_SEC,
+        ),
+    )
