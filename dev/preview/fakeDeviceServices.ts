@@ -2,7 +2,6 @@ import { FakeDatePicker } from './FakeDatePicker';
 
 import type { DeviceServices } from '@kotsu/mobile/src/device/DeviceServices';
 
-
 export const fakeDeviceServices: DeviceServices = {
   secureStorage: {
     getItem: async (key) => localStorage.getItem(key),

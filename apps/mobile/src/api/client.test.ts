@@ -1,14 +1,21 @@
-import { createAuthenticatedClient, createHttpClient } from './client';
-import { getProfile } from './generated/endpoints';
 import { TOKENS } from '../testing/builders';
 import { API_URL, buildErrorReply, listRequests, mockServer } from '../testing/mockServer';
+
+import { createAuthenticatedClient, createHttpClient } from './client';
+import { getProfile } from './generated/endpoints';
 
 const NEW_TOKENS = { accessToken: 'access-2', refreshToken: 'refresh-2' };
 const saveTokens = jest.fn(async () => undefined);
 const onSessionRejected = jest.fn();
 
 function createClientWithExpiredToken() {
-  mockServer.onGet('/me').reply(({ headers }) => (headers.Authorization === 'Bearer access-2' ? [200, { id: 'user-hana' }] : buildErrorReply(401, 'invalid_token')));
+  mockServer
+    .onGet('/me')
+    .reply(({ headers }) =>
+      headers.Authorization === 'Bearer access-2'
+        ? [200, { id: 'user-hana' }]
+        : buildErrorReply(401, 'invalid_token'),
+    );
   const http = createHttpClient(API_URL);
   return createAuthenticatedClient({ http, tokens: TOKENS, saveTokens, onSessionRejected }).api;
 }
@@ -58,5 +65,8 @@ it('sends the time zone and limits each request to 15 seconds', async () => {
 
   await getProfile(createHttpClient(API_URL));
 
-  expect(listRequests('get', '/me')[0]).toMatchObject({ timeout: 15_000, headers: { 'Time-Zone': 'Asia/Tokyo' } });
+  expect(listRequests('get', '/me')[0]).toMatchObject({
+    timeout: 15_000,
+    headers: { 'Time-Zone': 'Asia/Tokyo' },
+  });
 });

@@ -1,14 +1,19 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
 
-import { monitorConnectivity } from './connectivity';
 import { API_URL } from '../testing/mockServer';
+
+import { monitorConnectivity } from './connectivity';
 
 it('points the reachability check at our own server', () => {
   monitorConnectivity(API_URL);
 
   expect(NetInfo.configure).toHaveBeenCalledWith(
-    expect.objectContaining({ useNativeReachability: false, reachabilityMethod: 'GET', reachabilityUrl: 'http://localhost/health' }),
+    expect.objectContaining({
+      useNativeReachability: false,
+      reachabilityMethod: 'GET',
+      reachabilityUrl: 'http://localhost/health',
+    }),
   );
 });
 

@@ -3,7 +3,22 @@ import { MutationCache, QueryClient } from '@tanstack/react-query';
 import { getResponseStatus } from './errors';
 
 /** The first element of every query key, and the unit of invalidation. */
-export type Resource = 'home' | 'profile' | 'progress' | 'records' | 'skills' | 'terms';
+export type Resource =
+  | 'comments'
+  | 'conditions'
+  | 'feed'
+  | 'goals'
+  | 'home'
+  | 'media'
+  | 'notifications'
+  | 'points'
+  | 'preparatoryChecks'
+  | 'profile'
+  | 'progress'
+  | 'quizzes'
+  | 'records'
+  | 'skills'
+  | 'terms';
 
 export type PersistenceScope = 'account' | 'device';
 

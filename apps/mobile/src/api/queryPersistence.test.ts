@@ -1,6 +1,7 @@
+import { createAccountStorage } from '../lib/jsonStorage';
+
 import { createQueryClient } from './queryClient';
 import { MAX_CACHE_SIZE_BYTES, persistQueries } from './queryPersistence';
-import { createAccountStorage } from '../lib/jsonStorage';
 
 async function openQueryClient() {
   const queryClient = createQueryClient();

@@ -10,7 +10,6 @@ import { SearchField } from './SearchField';
 import { SkillRow } from './SkillRow';
 import { StatusMessage } from './StatusMessage';
 
-
 interface SkillPickerSheetProps {
   ref: RefObject<BottomSheetHandle | null>;
   skills: SkillResponse[];

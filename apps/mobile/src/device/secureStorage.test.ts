@@ -11,7 +11,9 @@ jest.mock('expo-secure-store', () => ({
 it('keeps values out of device backups', async () => {
   await secureStorage.setItem('key', 'value');
 
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key', 'value', { keychainAccessible: 'thisDeviceOnly' });
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith('key', 'value', {
+    keychainAccessible: 'thisDeviceOnly',
+  });
 });
 
 it('reads a value from the secure store', async () => {

@@ -8,7 +8,10 @@ const terms = { id: '1', kind: 'terms', version: 1, body: 'The rules.', agreedAt
 const privacyPolicy = { ...terms, id: '2', kind: 'privacy' };
 
 function renderConsentScreen() {
-  return renderApp({ profile: buildProfile({ mustConsent: true }), responses: { '/terms': buildPage([terms, privacyPolicy]) } });
+  return renderApp({
+    profile: buildProfile({ mustConsent: true }),
+    responses: { '/terms': buildPage([terms, privacyPolicy]) },
+  });
 }
 
 function scrollTermsTo(offset) {

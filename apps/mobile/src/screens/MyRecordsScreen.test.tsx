@@ -42,7 +42,9 @@ it('opens a record offline that was never opened before', async () => {
 });
 
 it('loads older records at the end of the list', async () => {
-  mockServer.onGet('/records', { params: { cursor: 'older', limit: 50 } }).reply(200, buildPage([rollRecord]));
+  mockServer
+    .onGet('/records', { params: { cursor: 'older', limit: 50 } })
+    .reply(200, buildPage([rollRecord]));
 
   await openMyRecords({ responses: { '/records': buildPage([pulloverRecord], 'older') } });
 

@@ -16,7 +16,11 @@ it('saves a private record without its blank fields', async () => {
   await openEditor();
   await fillField('Before text', 'Kick high.');
 
-  expect(await saveAndGetRequestBody()).toMatchObject({ skillId: 'bar-pullover', visibility: 'private', entries: [{ phase: 'before', text: 'Kick high.' }] });
+  expect(await saveAndGetRequestBody()).toMatchObject({
+    skillId: 'bar-pullover',
+    visibility: 'private',
+    entries: [{ phase: 'before', text: 'Kick high.' }],
+  });
 });
 
 it('shares with the groups that the editor names', async () => {
@@ -26,7 +30,10 @@ it('shares with the groups that the editor names', async () => {
   await pressControl('radio', 'My group');
 
   expect(screen.getByText('Everyone in Class A can see this record.')).toBeOnTheScreen();
-  expect(await saveAndGetRequestBody()).toMatchObject({ visibility: 'group', groupIds: ['group-a'] });
+  expect(await saveAndGetRequestBody()).toMatchObject({
+    visibility: 'group',
+    groupIds: ['group-a'],
+  });
 });
 
 it('refuses a record without an entry', async () => {
@@ -48,7 +55,9 @@ it('counts an emoji as one character', async () => {
 });
 
 it('offers the last reflection on the skill as the intention', async () => {
-  await openEditor({ records: [buildRecord({ entries: [buildTextEntry('after', 'Chin in next time.')] })] });
+  await openEditor({
+    records: [buildRecord({ entries: [buildTextEntry('after', 'Chin in next time.')] })],
+  });
 
   await pressButton('Use');
 

@@ -59,5 +59,7 @@ it('signs a disabled account out with an explanation', async () => {
 
   await renderApp();
 
-  expect(await screen.findByRole('alert')).toHaveTextContent('Account disabled — contact your instructor');
+  expect(await screen.findByRole('alert')).toHaveTextContent(
+    'Account disabled — contact your instructor',
+  );
 });

@@ -4,7 +4,9 @@ import { buildPage } from '../testing/builders';
 import { fillField, pressButton, pressControl, renderApp } from '../testing/renderApp';
 
 it('lists the skills of the selected apparatus with their progress', async () => {
-  await renderApp({ responses: { '/progress': buildPage([{ skillId: 'bar-pullover', state: 'achieved' }]) } });
+  await renderApp({
+    responses: { '/progress': buildPage([{ skillId: 'bar-pullover', state: 'achieved' }]) },
+  });
   await pressControl('tab', 'Skills');
 
   await pressControl('tab', 'Bar');

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 
-import { createSessionStore } from './session';
 import { buildProfile, buildRecord, buildSaveOperation, TOKENS } from '../testing/builders';
 import { createFakeDevice } from '../testing/fakeDevice';
 import { API_URL, listRequests, mockServer } from '../testing/mockServer';
+
+import { createSessionStore } from './session';
 
 let device;
 let store;
@@ -24,7 +25,9 @@ async function restartApp() {
 
 async function signOutWithUnsentRecord(account) {
   onlineManager.setOnline(false);
-  await account.syncQueue.getState().enqueueOperation('record-1', buildSaveOperation(buildRecord()));
+  await account.syncQueue
+    .getState()
+    .enqueueOperation('record-1', buildSaveOperation(buildRecord()));
   await store.getState().signOut();
   onlineManager.setOnline(true);
 }
@@ -41,7 +44,9 @@ it('restores the session and profile without a request', async () => {
 
   await restartApp();
 
-  expect(store.getState().session.account.queryClient.getQueryData(['profile']).id).toBe('user-hana');
+  expect(store.getState().session.account.queryClient.getQueryData(['profile']).id).toBe(
+    'user-hana',
+  );
   expect(listRequests('get', '/')).toEqual([]);
 });
 

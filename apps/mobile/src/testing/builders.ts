@@ -47,7 +47,11 @@ export function buildSkill(overrides = {}) {
     requiresInstructor: false,
     modelVideoUrl: `${mediaPath}/side.mp4?v=1`,
     clip: {
-      videos: ['side', 'oblique'].map((view) => ({ view, url: `${mediaPath}/${view}.mp4?v=1`, sizeBytes: 1000 })),
+      videos: ['side', 'oblique'].map((view) => ({
+        view,
+        url: `${mediaPath}/${view}.mp4?v=1`,
+        sizeBytes: 1000,
+      })),
       posterUrl: `${mediaPath}/poster.webp?v=1`,
       thumbnailUrl: `${mediaPath}/thumbnail.webp?v=1`,
       sequenceUrl: `${mediaPath}/sequence.webp?v=1`,
@@ -61,8 +65,21 @@ export function buildSkill(overrides = {}) {
 }
 
 export const SKILLS = [
-  buildSkill({ id: 'mat-roll', apparatus: 'mat', name: 'Forward roll', japaneseName: '前転', japaneseReading: 'ぜんてん', taskGroup: 'Rolls' }),
-  buildSkill({ id: 'bar-hang', name: 'Chin hang', japaneseName: 'だんごむし', japaneseReading: 'だんごむし', followOnSkillIds: ['bar-pullover'] }),
+  buildSkill({
+    id: 'mat-roll',
+    apparatus: 'mat',
+    name: 'Forward roll',
+    japaneseName: '前転',
+    japaneseReading: 'ぜんてん',
+    taskGroup: 'Rolls',
+  }),
+  buildSkill({
+    id: 'bar-hang',
+    name: 'Chin hang',
+    japaneseName: 'だんごむし',
+    japaneseReading: 'だんごむし',
+    followOnSkillIds: ['bar-pullover'],
+  }),
   buildSkill({ preparatorySkillIds: ['bar-hang'], requiresInstructor: true }),
 ];
 

@@ -1,18 +1,26 @@
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { onlineManager } from '@tanstack/react-query';
+import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+
+import { App } from '../App';
+import { saveClubCode, saveCredentials } from '../state/credentials';
 
 import { buildPage, buildProfile, SKILLS, TOKENS } from './builders';
 import { createFakeDevice } from './fakeDevice';
 import { API_URL, mockServer } from './mockServer';
-import { App } from '../App';
-import { saveClubCode, saveCredentials } from '../state/credentials';
 
 /**
  * Renders the whole app against `mockServer`, signed in unless `isSignedIn` is false.
  * A handler registered earlier takes precedence; any other GET answers an empty page.
  * The returned `responses` maps paths to bodies, and a test may change it.
  */
-export async function renderApp({ profile = buildProfile(), skills = SKILLS, records = [], responses = {}, device = createFakeDevice(), isSignedIn = true } = {}) {
+export async function renderApp({
+  profile = buildProfile(),
+  skills = SKILLS,
+  records = [],
+  responses = {},
+  device = createFakeDevice(),
+  isSignedIn = true,
+} = {}) {
   const allResponses = {
     '/health': { status: 'ok' },
     '/me': profile,

@@ -34,7 +34,7 @@ async function replaceCachedRecord(
   for (const record of replacements) {
     queryClient.setQueryData([...RECORD_DETAIL_KEY, recordId], record);
   }
-  invalidateResources(queryClient, ['records', 'home', 'progress']);
+  invalidateResources(queryClient, ['records', 'home', 'progress', 'points', 'feed']);
 }
 
 export function cacheSavedRecord(queryClient: QueryClient, record: RecordResponse): Promise<void> {

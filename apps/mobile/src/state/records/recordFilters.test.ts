@@ -1,5 +1,6 @@
-import { matchesFilters } from './recordFilters';
 import { buildRecord } from '../../testing/builders';
+
+import { matchesFilters } from './recordFilters';
 
 const record = buildRecord({ localDate: '2027-01-08' });
 

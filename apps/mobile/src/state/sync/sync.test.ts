@@ -1,7 +1,13 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import { buildRecord, buildSaveOperation, TOKENS } from '../../testing/builders';
-import { API_URL, buildErrorReply, createDeferred, listRequests, mockServer } from '../../testing/mockServer';
+import {
+  API_URL,
+  buildErrorReply,
+  createDeferred,
+  listRequests,
+  mockServer,
+} from '../../testing/mockServer';
 import { openAccount } from '../account';
 
 const MINUTE_MS = 60_000;
@@ -10,7 +16,13 @@ let account;
 
 async function restartAccount() {
   account?.close();
-  account = await openAccount({ userId: 'user-hana', apiUrl: API_URL, tokens: TOKENS, saveTokens: jest.fn(), onSessionRejected: jest.fn() });
+  account = await openAccount({
+    userId: 'user-hana',
+    apiUrl: API_URL,
+    tokens: TOKENS,
+    saveTokens: jest.fn(),
+    onSessionRejected: jest.fn(),
+  });
 }
 
 async function enqueueOperation(id, operation) {
@@ -76,7 +88,10 @@ it('sends an edit that was made while a request was in flight', async () => {
   firstResponse.resolve([201, record]);
   await jest.advanceTimersByTimeAsync(0);
 
-  expect(listRequests('put', '/records/a').map(({ body }) => body.visibility)).toEqual(['group', 'private']);
+  expect(listRequests('put', '/records/a').map(({ body }) => body.visibility)).toEqual([
+    'group',
+    'private',
+  ]);
 });
 
 it('sends the delete of a record whose save got no response', async () => {

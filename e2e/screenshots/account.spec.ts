@@ -1,0 +1,47 @@
+import {
+  agreeToDocument,
+  getButton,
+  getHeading,
+  getText,
+  signIn,
+  submitSignInForm,
+} from '../support/app';
+import { captureQueryStates, captureScreen } from '../support/capture';
+import { APP_URL } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+
+test('sign-in', async ({ page }) => {
+  await page.goto(APP_URL);
+  await expect(getButton(page, 'Sign in')).toBeVisible();
+  await captureScreen(page, 'sign-in');
+  await submitSignInForm(page, { clubCode: 'unknown', loginId: 'unknown', password: 'incorrect' });
+  await expect(getText(page, 'ID or password incorrect')).toBeVisible();
+  await captureScreen(page, 'sign-in-error');
+});
+
+test('consent and first password', async ({ page, club }) => {
+  await signIn(page, club, 'newLearner');
+  await expect(getHeading(page, 'Terms of use')).toBeVisible();
+  await captureScreen(page, 'consent');
+  await agreeToDocument(page, 'Terms of use');
+  await agreeToDocument(page, 'Privacy policy');
+  await getButton(page, 'Save password').click();
+  await captureScreen(page, 'set-password');
+});
+
+test('consent states', ({ page, club }) =>
+  captureQueryStates(page, 'consent', '/terms', () => signIn(page, club, 'newLearner')));
+
+test('settings', async ({ page, demoClub }) => {
+  await signIn(page, demoClub, 'learner');
+  await getButton(page, 'Settings').click();
+  await captureScreen(page, 'settings');
+  await getButton(page, 'Change password').click();
+  await captureScreen(page, 'change-password');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Privacy policy').click();
+  await captureScreen(page, 'terms-document');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Sign out').click();
+  await captureScreen(page, 'sign-out-dialog');
+});

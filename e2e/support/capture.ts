@@ -1,0 +1,83 @@
+import path from 'node:path';
+
+import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
+
+import { disconnectFromApi, getButton, getText } from './app';
+import { API_URL, ROOT_DIRECTORY } from './environment';
+
+const DEFAULT_VIEWPORT = { width: 390, height: 844 };
+const VIEWPORTS = [
+  { width: 320, height: 568 },
+  { width: 820, height: 1180 },
+  { width: 1180, height: 820 },
+  DEFAULT_VIEWPORT,
+];
+const QUIET_PERIOD_MS = 250;
+const SETTLE_TIMEOUT_MS = 2000;
+
+/** Resolves once the DOM has stopped changing, or after a timeout if something keeps moving. */
+async function waitUntilSettled(page: Page): Promise<void> {
+  await page.evaluate(
+    ([quietPeriodMs, timeoutMs]) =>
+      new Promise((resolve) => {
+        let timer = setTimeout(resolve, quietPeriodMs);
+        setTimeout(resolve, timeoutMs);
+        new MutationObserver(() => {
+          clearTimeout(timer);
+          timer = setTimeout(resolve, quietPeriodMs);
+        }).observe(document.body, { subtree: true, childList: true, attributes: true });
+      }),
+    [QUIET_PERIOD_MS, SETTLE_TIMEOUT_MS],
+  );
+}
+
+async function listSeriousViolations(page: Page): Promise<string[]> {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<axe.AxeResults>(
+    'axe.run({ resultTypes: ["violations"] })',
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
+}
+
+/** Saves screenshots/<name>/<size>.png at every size, and checks the screen with axe-core. */
+export async function captureScreen(page: Page, name: string): Promise<void> {
+  for (const viewport of VIEWPORTS) {
+    await page.setViewportSize(viewport);
+    await waitUntilSettled(page);
+    const fileName = `${viewport.width}x${viewport.height}.png`;
+    await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', name, fileName) });
+  }
+  expect.soft(await listSeriousViolations(page), `Accessibility of ${name}`).toEqual([]);
+}
+
+/**
+ * Captures the loading, error and offline states of the screen that `openScreen` opens.
+ * `apiPathGlob` matches the request on which the screen depends; its data must not be cached.
+ */
+export async function captureQueryStates(
+  page: Page,
+  name: string,
+  apiPathGlob: string,
+  openScreen: () => Promise<void>,
+): Promise<void> {
+  let releaseResponses = (): void => undefined;
+  const release = new Promise<void>((resolve) => (releaseResponses = resolve));
+  await page.route(API_URL + apiPathGlob, async (route) => {
+    await release;
+    await route.fulfill({ status: 500, json: { code: 'internal_error', detail: 'Injected' } });
+  });
+  await openScreen();
+  await captureScreen(page, `${name}-loading`);
+
+  releaseResponses();
+  await expect(getButton(page, 'Retry').first()).toBeVisible();
+  await captureScreen(page, `${name}-error`);
+
+  await disconnectFromApi(page);
+  await getButton(page, 'Retry').first().click();
+  await expect(getText(page, 'You are offline').first()).toBeVisible();
+  await captureScreen(page, `${name}-offline`);
+}
