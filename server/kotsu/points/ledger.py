@@ -15,9 +15,12 @@ AMOUNT_BY_REASON = {
     PointReason.RECORD: 10,
     PointReason.REFLECTION_BONUS: 5,
     PointReason.DAILY_STREAK: 30,
+    PointReason.QUIZ: 5,
+    PointReason.COMMENT: 2,
+    PointReason.GOAL_DONE: 20,
 }
 # The maximum count of unreversed awards per local date.
-DAILY_CAP_BY_REASON = {PointReason.RECORD: 3}
+DAILY_CAP_BY_REASON = {PointReason.RECORD: 3, PointReason.COMMENT: 10}
 
 Reversal = aliased(PointEvent)
 

@@ -12,6 +12,9 @@ class PointReason(StrEnum):
     RECORD = "record"
     REFLECTION_BONUS = "reflectionBonus"
     DAILY_STREAK = "dailyStreak"
+    QUIZ = "quiz"
+    COMMENT = "comment"
+    GOAL_DONE = "goalDone"
 
 
 class PointEvent(Base):
