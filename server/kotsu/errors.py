@@ -14,12 +14,17 @@ class ErrorCode(StrEnum):
     NOT_FOUND = auto()
     ID_CONFLICT = auto()
     TERMS_OUTDATED = auto()
+    UPLOAD_OFFSET_MISMATCH = auto()
     RECORD_DELETED = auto()
+    MEDIA_TOO_LONG = auto()
+    MEDIA_TOO_LARGE = auto()
+    UNSUPPORTED_MEDIA = auto()
     VALIDATION_FAILED = auto()
     WRONG_CURRENT_PASSWORD = auto()
     PASSWORD_UNCHANGED = auto()
     UNKNOWN_SKILL = auto()
     INVALID_ENTRY_COUNT = auto()
+    MEDIA_NOT_UPLOADED = auto()
     TOO_MANY_ATTEMPTS = auto()
     INTERNAL_ERROR = auto()
     SERVICE_UNAVAILABLE = auto()
@@ -36,12 +41,17 @@ STATUS_BY_ERROR_CODE = {
     ErrorCode.NOT_FOUND: 404,
     ErrorCode.ID_CONFLICT: 409,
     ErrorCode.TERMS_OUTDATED: 409,
+    ErrorCode.UPLOAD_OFFSET_MISMATCH: 409,
     ErrorCode.RECORD_DELETED: 410,
+    ErrorCode.MEDIA_TOO_LONG: 413,
+    ErrorCode.MEDIA_TOO_LARGE: 413,
+    ErrorCode.UNSUPPORTED_MEDIA: 415,
     ErrorCode.VALIDATION_FAILED: 422,
     ErrorCode.WRONG_CURRENT_PASSWORD: 422,
     ErrorCode.PASSWORD_UNCHANGED: 422,
     ErrorCode.UNKNOWN_SKILL: 422,
     ErrorCode.INVALID_ENTRY_COUNT: 422,
+    ErrorCode.MEDIA_NOT_UPLOADED: 422,
     ErrorCode.TOO_MANY_ATTEMPTS: 429,
     ErrorCode.INTERNAL_ERROR: 500,
     ErrorCode.SERVICE_UNAVAILABLE: 503,

@@ -25,4 +25,9 @@ export const errorStrings = {
   validation_failed: 'Something you typed is not allowed. Check it and try again.',
   unknown_skill: 'That skill is not in the library. Choose another one.',
   invalid_entry_count: 'A record needs between 1 and 12 notes or clips.',
+  upload_offset_mismatch: UNEXPECTED_MESSAGE,
+  media_too_long: 'A clip is too long. Video can be 60 seconds and audio 3 minutes.',
+  media_too_large: 'A clip is too big to send.',
+  unsupported_media: 'Kotsu cannot play one of the clips.',
+  media_not_uploaded: 'One of the clips is missing.',
 } as const satisfies Record<FailureCode, string>;
