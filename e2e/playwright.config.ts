@@ -56,12 +56,19 @@ export default defineConfig({
     {
       ...SERVER_DEFAULTS,
       command: [
+        `rm -rf ${SERVER_ENVIRONMENT.MEDIA_ROOT}`,
         `${PYTHON_PATH} -m dev.server.e2e reset-database`,
         `${PYTHON_PATH} -m kotsu load-content`,
         `${PYTHON_PATH} -m uvicorn kotsu.main:app --port ${API_PORT} --log-level warning`,
       ].join(' && '),
       env: SERVER_ENVIRONMENT,
       url: `${API_URL}/health`,
+    },
+    {
+      ...SERVER_DEFAULTS,
+      // Tasks wait in Redis until the worker has started, so it needs no readiness check.
+      command: `${PYTHON_PATH} -m celery --app kotsu.worker worker --concurrency 1 --without-mingle`,
+      env: SERVER_ENVIRONMENT,
     },
     {
       ...SERVER_DEFAULTS,

@@ -1,16 +1,11 @@
-"""Development entry point: PostgreSQL, with an in-process stand-in for Redis."""
+"""Development entry point: PostgreSQL, with in-process stand-ins for Redis and the worker."""
 
 from fakeredis import FakeAsyncRedis
 
+from dev.server.resources import create_inline_resources
 from dev.server.settings import DEVELOPMENT_SETTINGS
 from kotsu.app import create_app
 from kotsu.database import create_database_engine
-from kotsu.resources import Resources
 
-app = create_app(
-    Resources(
-        settings=DEVELOPMENT_SETTINGS,
-        engine=create_database_engine(DEVELOPMENT_SETTINGS.database_url),
-        redis=FakeAsyncRedis(),
-    )
-)
+engine = create_database_engine(DEVELOPMENT_SETTINGS.database_url)
+app = create_app(create_inline_resources(DEVELOPMENT_SETTINGS, engine, FakeAsyncRedis()))

@@ -25,6 +25,7 @@ export const SERVER_ENVIRONMENT = {
   DATABASE_URL: buildDatabaseUrl(`kotsu_e2e_${API_PORT}`),
   REDIS_URL: `redis://127.0.0.1:${REDIS_PORT}`,
   SECRET_KEY: 'end-to-end-test-secret-key-not-for-production',
+  MEDIA_ROOT: `dev/.data/e2e-media-${API_PORT}`,
   CORS_ORIGINS: JSON.stringify([PREVIEW_ORIGIN]),
 };
 

@@ -5,6 +5,8 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from kotsu.database import create_database_engine
 from kotsu.settings import Settings
+from kotsu.tasks.celery_queue import CeleryTaskQueue
+from kotsu.tasks.queue import TaskQueue
 
 REDIS_TIMEOUT_SEC = 2
 
@@ -16,6 +18,7 @@ class Resources:
     settings: Settings
     engine: AsyncEngine
     redis: Redis
+    task_queue: TaskQueue
 
     async def aclose(self) -> None:
         await self.redis.aclose()
@@ -31,4 +34,5 @@ def create_production_resources(settings: Settings) -> Resources:
             socket_connect_timeout=REDIS_TIMEOUT_SEC,
             socket_timeout=REDIS_TIMEOUT_SEC,
         ),
+        task_queue=CeleryTaskQueue(settings.redis_url),
     )

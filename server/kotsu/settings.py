@@ -16,5 +16,6 @@ class Settings(BaseSettings):
     database_url: str
     redis_url: str
     secret_key: SecretStr = Field(min_length=32)
+    media_root: Path
     content_directory: Path = SERVER_DIRECTORY / "content"
     cors_origins: list[str] = []

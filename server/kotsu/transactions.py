@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from kotsu.resources import Resources
+from kotsu.tasks.queue import Task
 
 SIDE_EFFECTS_KEY = "side_effects"
 
@@ -18,6 +19,10 @@ logger = logging.getLogger(__name__)
 def run_after_commit(session: AsyncSession, side_effect: SideEffect) -> None:
     """Defer `side_effect`, such as publishing an event, until `session` has committed."""
     session.info.setdefault(SIDE_EFFECTS_KEY, []).append(side_effect)
+
+
+def enqueue_after_commit(session: AsyncSession, task: Task, *arguments: str) -> None:
+    run_after_commit(session, lambda resources: resources.task_queue.enqueue_task(task, *arguments))
 
 
 @asynccontextmanager

@@ -8,9 +8,9 @@ from hypothesis import HealthCheck
 from hypothesis import settings as hypothesis_settings
 
 from dev.server.databases import open_temporary_database
+from dev.server.resources import create_inline_resources
 from kotsu.app import create_app
 from kotsu.database import Base, create_database_engine
-from kotsu.resources import Resources
 from kotsu.settings import Settings
 from tests.support.clubs import Club
 from tests.support.content import ContentDirectory
@@ -57,11 +57,12 @@ async def content(tmp_path, engine):
 
 
 @pytest.fixture
-def settings(database_url, content):
+def settings(database_url, content, tmp_path):
     return Settings(
         database_url=database_url,
         redis_url="",
         secret_key="test-secret-key-with-at-least-32-characters",
+        media_root=tmp_path / "media",
         content_directory=content.path,
     )
 
@@ -75,7 +76,7 @@ async def redis():
 
 @pytest.fixture
 def resources(settings, engine, redis):
-    return Resources(settings, engine, redis)
+    return create_inline_resources(settings, engine, redis)
 
 
 @pytest.fixture
