@@ -1,0 +1,37 @@
+export const recorderStrings = {
+  video: {
+    title: 'Film it',
+    requestTitle: 'Use the camera?',
+    requestMessage: 'Kotsu needs the camera and microphone to film you. You choose who sees it.',
+    deniedTitle: 'The camera is turned off',
+    deniedMessage:
+      'To film, turn on Camera for Kotsu in Settings. Your coach can help. You can still type.',
+    keep: 'Use video',
+  },
+  audio: {
+    title: 'Say it',
+    requestTitle: 'Use the microphone?',
+    requestMessage: 'Kotsu needs the microphone to record your voice. You choose who hears it.',
+    deniedTitle: 'The microphone is turned off',
+    deniedMessage:
+      'To record, turn on Microphone for Kotsu in Settings. Your coach can help. You can still type.',
+    keep: 'Use audio',
+  },
+  requestPermission: 'Continue',
+  openSettings: 'Open Settings',
+  typeInstead: 'Type instead',
+  start: 'Start recording',
+  stop: 'Stop recording',
+  timeLeft: '{{time}} left',
+  flip: 'Flip camera',
+  countdown: '{{seconds}} second timer',
+  countdownHint: 'Filming starts {{seconds}} seconds after you tap.',
+  cancelCountdown: 'Cancel timer',
+  muted: 'The microphone is off, so this video has no sound.',
+  cameraFailed: 'The camera did not start. Close other apps that use it, then try again.',
+  recordingFailed: 'That did not record. Please try again.',
+  level: 'Sound level',
+  audioIdleHint: 'Tap the red button, then speak.',
+  audioRecordingHint: 'Kotsu is listening. Tap to stop.',
+  retake: 'Retake',
+} as const;
