@@ -1,0 +1,35 @@
+export const pointsStrings = {
+  title: 'Points',
+  total: 'Your points',
+  section: { history: 'History', rules: 'How to earn' },
+  emptyTitle: 'No points yet',
+  emptyMessage: 'Make a record or take a quiz to earn your first points.',
+  showRules: 'See how to earn',
+  award: {
+    record: 'Record saved',
+    reflectionBonus: 'Before and After',
+    dailyStreak: '7-day streak',
+    quiz: 'Quiz passed',
+    comment: 'Comment or cheer',
+    goalDone: 'Goal done',
+  },
+  reversal: {
+    record: 'Record deleted',
+    reflectionBonus: 'Before or After removed',
+    dailyStreak: 'Streak day deleted',
+    quiz: 'Quiz points removed',
+    comment: 'Comment or cheer deleted',
+    goalDone: 'Goal reopened',
+  },
+  rule: {
+    record: 'Record how a try felt.',
+    reflectionBonus: 'Fill in both parts of a record.',
+    dailyStreak:
+      'Make a record 7 days in a row. A written note counts, so you do not have to practise.',
+    quiz: 'Get 70% or more right. Once a day for each skill.',
+    comment: 'Encourage someone in your group.',
+    goalDone: 'Reach a goal that you set.',
+  },
+  dailyCap: 'Up to {{count}} a day.',
+  reversalRule: 'If you delete a record or a comment, or reopen a goal, its points go away too.',
+} as const;
