@@ -1,9 +1,18 @@
 import { createInstance } from 'i18next';
 
+import { mediaStrings } from './components/media/strings';
 import { playerStrings } from './components/player/strings';
+import { aboutStrings } from './features/about/strings';
 import { authStrings } from './features/auth/strings';
+import { compareStrings } from './features/compare/strings';
+import { conditionStrings } from './features/condition/strings';
+import { downloadsStrings } from './features/downloads/strings';
+import { recorderStrings } from './features/editor/recorder/strings';
 import { editorStrings } from './features/editor/strings';
+import { goalsStrings } from './features/goals/strings';
 import { homeStrings } from './features/home/strings';
+import { pointsStrings } from './features/points/strings';
+import { quizStrings } from './features/quiz/strings';
 import { recordsStrings } from './features/records/strings';
 import { settingsStrings } from './features/settings/strings';
 import { skillsStrings } from './features/skills/strings';
@@ -14,10 +23,19 @@ import { errorStrings } from './lib/errorStrings';
 const englishResources = {
   common: commonStrings,
   errors: errorStrings,
+  about: aboutStrings,
   auth: authStrings,
+  compare: compareStrings,
+  condition: conditionStrings,
+  downloads: downloadsStrings,
   editor: editorStrings,
+  goals: goalsStrings,
   home: homeStrings,
+  media: mediaStrings,
   player: playerStrings,
+  points: pointsStrings,
+  quiz: quizStrings,
+  recorder: recorderStrings,
   records: recordsStrings,
   settings: settingsStrings,
   skills: skillsStrings,

@@ -4,4 +4,6 @@ export {
   changePasswordBodyNewPasswordMin as MIN_PASSWORD_LENGTH,
   saveRecordBodyEntriesItemTextMax as MAX_ENTRY_TEXT_LENGTH,
   saveRecordBodyEntriesMax as MAX_ENTRY_COUNT,
+  saveGoalBodyTextMax as MAX_GOAL_TEXT_LENGTH,
+  saveConditionLogBodyPainNoteMaxOne as MAX_CONDITION_NOTE_LENGTH,
 } from './generated/requestSchemas';
