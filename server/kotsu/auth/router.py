@@ -20,9 +20,9 @@ async def log_in(
 
 @router.post("/refresh")
 async def refresh_tokens(
-    session: DatabaseSession, settings: AppSettings, body: RefreshTokenRequest
+    session: DatabaseSession, settings: AppSettings, redis: RedisClient, body: RefreshTokenRequest
 ) -> TokenPair:
-    return await service.refresh_tokens(session, body.refresh_token, settings)
+    return await service.refresh_tokens(session, body.refresh_token, settings, redis)
 
 
 @router.post("/logout", status_code=204)

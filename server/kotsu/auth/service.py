@@ -1,4 +1,7 @@
-from sqlalchemy import delete, select
+from uuid import UUID
+
+from redis.asyncio import Redis
+from sqlalchemy import ColumnElement, delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.auth.models import DeviceSession
@@ -10,6 +13,7 @@ from kotsu.dates import get_utc_now
 from kotsu.errors import ApiError, ErrorCode
 from kotsu.identifiers import normalize_identifier
 from kotsu.organisations.models import Organisation
+from kotsu.realtime.publisher import close_sockets, flush_broadcast
 from kotsu.settings import Settings
 from kotsu.users.models import User
 
@@ -53,7 +57,21 @@ async def create_device_session(session: AsyncSession, user: User, settings: Set
     return issue_tokens(device_session, settings)
 
 
-async def refresh_tokens(session: AsyncSession, token: str, settings: Settings) -> TokenPair:
+async def revoke_user_devices(
+    session: AsyncSession, user_id: UUID, *conditions: ColumnElement[bool]
+) -> None:
+    """Revoke the tokens and close the sockets of all the user's devices that match `conditions`."""
+    revoked_ids = await session.scalars(
+        delete(DeviceSession)
+        .where(DeviceSession.user_id == user_id, *conditions)
+        .returning(DeviceSession.id)
+    )
+    close_sockets(session, revoked_ids)
+
+
+async def refresh_tokens(
+    session: AsyncSession, token: str, settings: Settings, redis: Redis
+) -> TokenPair:
     """Rotate a refresh token.
 
     A token stays valid until a later generation is used, so a lost response signs nobody out.
@@ -66,9 +84,10 @@ async def refresh_tokens(session: AsyncSession, token: str, settings: Settings) 
     await load_principal(session, claims)
     assert device_session is not None, "load_principal rejects a revoked device session"
     if claims.generation < device_session.used_generation:
-        await session.delete(device_session)
-        # The error below would otherwise roll the revocation back.
+        await revoke_user_devices(session, claims.user_id, DeviceSession.id == device_session.id)
+        # The error below would otherwise roll the revocation back and discard its broadcast.
         await session.commit()
+        await flush_broadcast(session, redis)
         detail = f"Refresh token generation {claims.generation} is superseded"
         raise ApiError(ErrorCode.INVALID_TOKEN, detail)
     device_session.used_generation = claims.generation
@@ -78,7 +97,7 @@ async def refresh_tokens(session: AsyncSession, token: str, settings: Settings) 
 
 async def revoke_device_session(session: AsyncSession, token: str, settings: Settings) -> None:
     claims = decode_token(token, RefreshClaims, settings)
-    await session.execute(delete(DeviceSession).where(DeviceSession.id == claims.device_session_id))
+    await revoke_user_devices(session, claims.user_id, DeviceSession.id == claims.device_session_id)
 
 
 async def verify_current_password(user: User, current_password: str | None) -> None:
@@ -98,8 +117,4 @@ async def change_password(
         raise ApiError(ErrorCode.PASSWORD_UNCHANGED, "newPassword equals the current password")
     user.password_hash = await hash_password(request.new_password)
     user.must_change_password = False
-    await session.execute(
-        delete(DeviceSession).where(
-            DeviceSession.user_id == user.id, DeviceSession.id != principal.device_session_id
-        )
-    )
+    await revoke_user_devices(session, user.id, DeviceSession.id != principal.device_session_id)

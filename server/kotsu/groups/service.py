@@ -1,11 +1,17 @@
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kotsu.errors import ApiError, ErrorCode
 from kotsu.groups.models import Group, Membership
 from kotsu.groups.schemas import GroupSummary
 from kotsu.users.models import Role, User
+
+MEMBERSHIP_STATEMENT = select(Membership.user_id).filter_by(
+    user_id=bindparam("user_id"), group_id=bindparam("group_id")
+)
 
 
 def select_group_ids(user_id: UUID) -> Select[UUID]:
@@ -18,6 +24,16 @@ def select_instructed_learner_ids(instructor_id: UUID) -> Select[UUID]:
     return select(Membership.user_id).where(
         Membership.group_id.in_(instructed_group_ids), ~Membership.is_instructor
     )
+
+
+def select_member_ids(group_ids: Collection[UUID] | Select[UUID]) -> Select[UUID]:
+    return select(Membership.user_id).where(Membership.group_id.in_(group_ids))
+
+
+async def require_membership(session: AsyncSession, user_id: UUID, group_id: UUID) -> None:
+    """Raise `not_found` unless `user_id` is a learner or an instructor of `group_id`."""
+    if not await session.scalar(MEMBERSHIP_STATEMENT, {"user_id": user_id, "group_id": group_id}):
+        raise ApiError(ErrorCode.NOT_FOUND, f"Group {group_id} not found")
 
 
 async def create_group(session: AsyncSession, org_id: UUID, name: str) -> Group:

@@ -4,8 +4,26 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kotsu.groups.service import select_group_ids
+from kotsu.groups.service import select_group_ids, select_member_ids
+from kotsu.realtime.publisher import publish_event
+from kotsu.realtime.schemas import EventType, RealtimeEvent
+from kotsu.records.events import publish_to_readers
 from kotsu.records.models import FeelRecord, RecordShare, Visibility
+
+
+async def replace_shares(
+    session: AsyncSession, record: FeelRecord, shares: list[RecordShare]
+) -> None:
+    """Set the shares of `record`, and publish events to the groups that gain or lose it."""
+    previous_group_ids = {share.group_id for share in record.shares}
+    group_ids = {share.group_id for share in shares}
+    record.shares = shares
+    if group_ids - previous_group_ids:
+        await publish_to_readers(session, EventType.RECORD_SHARED, record.id)
+    if removed_group_ids := previous_group_ids - group_ids:
+        # The recipients may no longer see the record, so the event does not name it.
+        event = RealtimeEvent(type=EventType.RECORD_UNSHARED)
+        publish_event(session, event, await session.scalars(select_member_ids(removed_group_ids)))
 
 
 async def apply_visibility(
@@ -23,14 +41,15 @@ async def apply_visibility(
         return requested_group_ids is None or group_id in requested_group_ids
 
     if visibility is Visibility.PRIVATE:
-        record.shares = []
+        shares = []
     elif record.visibility is Visibility.GROUP:
-        record.shares = [share for share in record.shares if is_requested(share.group_id)]
+        shares = [share for share in record.shares if is_requested(share.group_id)]
     else:
         owner_group_ids = await session.scalars(select_group_ids(record.user_id))
-        record.shares = [
+        shares = [
             RecordShare(group_id=group_id, owner_id=record.user_id)
             for group_id in owner_group_ids
             if is_requested(group_id)
         ]
     record.visibility = visibility
+    await replace_shares(session, record, shares)

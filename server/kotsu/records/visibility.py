@@ -2,12 +2,21 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, exists, or_, select
+from sqlalchemy import ColumnElement, CompoundSelect, exists, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.errors import ApiError, ErrorCode
-from kotsu.groups.service import select_group_ids, select_instructed_learner_ids
+from kotsu.groups.models import Membership
+from kotsu.groups.service import select_group_ids, select_instructed_learner_ids, select_member_ids
 from kotsu.records.models import FeelRecord, RecordShare
+
+
+def build_owner_or_instructor_condition(viewer_id: UUID) -> ColumnElement[bool]:
+    """True for a `FeelRecord` that `viewer_id` owns or instructs the owner of."""
+    return or_(
+        FeelRecord.user_id == viewer_id,
+        FeelRecord.user_id.in_(select_instructed_learner_ids(viewer_id)),
+    )
 
 
 def build_readable_condition(viewer_id: UUID) -> ColumnElement[bool]:
@@ -18,10 +27,18 @@ def build_readable_condition(viewer_id: UUID) -> ColumnElement[bool]:
         .where(RecordShare.group_id.in_(select_group_ids(viewer_id)))
         .correlate(FeelRecord)
     )
-    return or_(
-        FeelRecord.user_id == viewer_id,
-        FeelRecord.user_id.in_(select_instructed_learner_ids(viewer_id)),
-        is_shared_with_viewer,
+    return or_(build_owner_or_instructor_condition(viewer_id), is_shared_with_viewer)
+
+
+def select_reader_ids(record_id: UUID) -> CompoundSelect[UUID]:
+    """Select the users for whom `build_readable_condition` is true of `record_id`."""
+    owner_ids = select(FeelRecord.user_id).where(FeelRecord.id == record_id)
+    owner_group_ids = select(Membership.group_id).where(Membership.user_id.in_(owner_ids))
+    shared_group_ids = select(RecordShare.group_id).where(RecordShare.record_id == record_id)
+    return union(
+        owner_ids,
+        select_member_ids(owner_group_ids).where(Membership.is_instructor),
+        select_member_ids(shared_group_ids),
     )
 
 

@@ -1,0 +1,109 @@
+"""Creates and deletes comments and cheers, with their points, notifications and events."""
+
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import delete, exists, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kotsu.comments.models import Comment, CommentKind
+from kotsu.comments.queries import get_comment
+from kotsu.dates import get_local_date
+from kotsu.errors import ApiError, ErrorCode
+from kotsu.notifications.models import Notification, NotificationKind
+from kotsu.points.ledger import award_points, reverse_awards
+from kotsu.points.models import PointReason
+from kotsu.realtime.schemas import EventType
+from kotsu.records.events import publish_to_readers
+from kotsu.records.models import FeelRecord, RecordShare
+from kotsu.records.visibility import get_readable_owner_id
+from kotsu.users.models import Role
+from kotsu.users.service import lock_user
+
+
+async def authorize_comment(session: AsyncSession, comment: Comment) -> UUID:
+    """Return the record's owner. Raise if the author may not post `comment`."""
+    record_id = comment.record_id
+    # FOR KEY SHARE makes a concurrent deletion of the record wait for this transaction.
+    await session.execute(
+        select(FeelRecord.id).filter_by(id=record_id).with_for_update(read=True, key_share=True)
+    )
+    owner_id = await get_readable_owner_id(session, comment.author_id, record_id)
+    if comment.author_id == owner_id:
+        if comment.kind is CommentKind.CHEER:
+            raise ApiError(ErrorCode.FORBIDDEN, f"The owner cannot cheer record {record_id}")
+    elif not await session.scalar(select(exists().where(RecordShare.record_id == record_id))):
+        raise ApiError(ErrorCode.FORBIDDEN, f"Record {record_id} is not shared")
+    return owner_id
+
+
+async def find_duplicate_id(session: AsyncSession, comment: Comment) -> UUID | None:
+    """Return the id of a stored copy of `comment`, or of its author's earlier cheer."""
+    if stored := await session.get(Comment, comment.id):
+        stored_content = (stored.author_id, stored.record_id, stored.text)
+        if stored_content != (comment.author_id, comment.record_id, comment.text):
+            raise ApiError(ErrorCode.ID_CONFLICT, f"id {comment.id} belongs to another comment")
+        return stored.id
+    if comment.kind is CommentKind.COMMENT:
+        return None
+    cheer_ids = await session.scalars(
+        select(Comment.id).filter_by(
+            author_id=comment.author_id, record_id=comment.record_id, kind=CommentKind.CHEER
+        )
+    )
+    return cheer_ids.first()
+
+
+async def create_notifications(session: AsyncSession, comment: Comment, owner_id: UUID) -> None:
+    """Notify the owner or, if the owner is the author, those who have commented."""
+    if comment.author_id == owner_id:
+        kind = NotificationKind.REPLY
+        author_ids = await session.scalars(
+            select(Comment.author_id).filter_by(record_id=comment.record_id, kind=comment.kind)
+        )
+        recipient_ids = set(author_ids) - {owner_id}
+    else:
+        kind = NotificationKind(comment.kind)
+        recipient_ids = {owner_id}
+    session.add_all(
+        Notification(
+            user_id=recipient_id,
+            kind=kind,
+            actor_id=comment.author_id,
+            record_id=comment.record_id,
+            comment_id=comment.id,
+            created_at=comment.created_at,
+        )
+        for recipient_id in recipient_ids
+    )
+
+
+async def create_comment(
+    session: AsyncSession, comment: Comment, author_role: Role, time_zone: ZoneInfo
+) -> tuple[UUID, bool]:
+    """Store `comment` unless it is a duplicate. Return the stored id and whether it is new."""
+    await lock_user(session, comment.author_id)
+    owner_id = await authorize_comment(session, comment)
+    if duplicate_id := await find_duplicate_id(session, comment):
+        return duplicate_id, False
+
+    session.add(comment)
+    await session.flush()
+    if author_role is Role.LEARNER:
+        local_date = get_local_date(comment.created_at, time_zone)
+        await award_points(
+            session, comment.author_id, PointReason.COMMENT, str(comment.id), local_date
+        )
+    await create_notifications(session, comment, owner_id)
+    await publish_to_readers(session, EventType.COMMENT_CREATED, comment.record_id, comment.id)
+    return comment.id, True
+
+
+async def delete_comment(session: AsyncSession, user_id: UUID, comment_id: UUID) -> None:
+    comment = await get_comment(session, user_id, comment_id)
+    if not comment.can_delete:
+        raise ApiError(ErrorCode.FORBIDDEN, f"User {user_id} may not delete comment {comment_id}")
+    await lock_user(session, comment.author_id)
+    await session.execute(delete(Comment).where(Comment.id == comment_id))
+    await reverse_awards(session, comment.author_id, PointReason.COMMENT, str(comment_id))
+    await publish_to_readers(session, EventType.COMMENT_DELETED, comment.record_id, comment_id)
