@@ -7,13 +7,13 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.routing import APIRoute
-from fastapi.staticfiles import StaticFiles
 from pydantic.alias_generators import to_camel
 
 from kotsu.content.clips import MODEL_MEDIA_URL_PREFIX
 from kotsu.error_handlers import ErrorResponse, register_error_handlers
 from kotsu.resources import Resources
 from kotsu.routers import ROUTERS
+from kotsu.static_files import ImmutableStaticFiles
 
 
 def get_operation_id(route: APIRoute) -> str:
@@ -51,5 +51,6 @@ def create_app(resources: Resources) -> FastAPI:
         )
     for router in ROUTERS:
         app.include_router(router)
-    app.mount(MODEL_MEDIA_URL_PREFIX, StaticFiles(directory=settings.content_directory / "media"))
+    model_media = ImmutableStaticFiles(directory=settings.content_directory / "media")
+    app.mount(MODEL_MEDIA_URL_PREFIX, model_media)
     return app

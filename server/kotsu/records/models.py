@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kotsu.database import Base, SkillForeignKey, Timestamp, UserForeignKey
 from kotsu.groups.models import Membership
+from kotsu.media.models import MediaAsset
 
 
 class TaskType(StrEnum):
@@ -29,6 +30,8 @@ class Phase(StrEnum):
 
 class EntryKind(StrEnum):
     TEXT = auto()
+    AUDIO = auto()
+    VIDEO = auto()
 
 
 class RecordEntry(Base):
@@ -42,6 +45,12 @@ class RecordEntry(Base):
     phase: Mapped[Phase]
     kind: Mapped[EntryKind]
     text: Mapped[str | None]
+    # Deferred, so that deleting a user can cascade to assets and entries in either order.
+    media_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey(MediaAsset.id, deferrable=True, initially="DEFERRED"), unique=True
+    )
+    # Copied from the asset, so that lists need no join.
+    duration_sec: Mapped[int | None]
 
 
 class RecordShare(Base):

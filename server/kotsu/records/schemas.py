@@ -1,8 +1,9 @@
 from datetime import date, datetime
-from typing import Annotated
+from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import Field, field_validator
+from pydantic import Field, field_validator, model_validator
+from pydantic.json_schema import SkipJsonSchema
 
 from kotsu.pagination import PageQuery
 from kotsu.records.models import EntryKind, Phase, TaskType, Visibility
@@ -13,9 +14,21 @@ MAX_ENTRY_COUNT = 12
 
 
 class EntryContent(ApiModel):
+    """A text entry has `text`. An audio or video entry has the `mediaId` of a completed upload."""
+
     phase: Phase
     kind: EntryKind
-    text: Annotated[str, constrain_text(max_length=2000)]
+    text: Annotated[str, constrain_text(max_length=2000)] | SkipJsonSchema[None] = None
+    media_id: UUID | None = None
+
+    @model_validator(mode="after")
+    def validate_content(self) -> Self:
+        is_text = self.kind is EntryKind.TEXT
+        if is_text and (self.text is None or self.media_id is not None):
+            raise ValueError("kind text needs text and no mediaId")
+        if not is_text and (self.media_id is None or self.text is not None):
+            raise ValueError(f"kind {self.kind} needs mediaId and no text")
+        return self
 
 
 class EntryInput(EntryContent):
@@ -46,6 +59,9 @@ class SaveRecordRequest(ApiModel):
     def validate_unique_ids(cls, entries: list[EntryInput]) -> list[EntryInput]:
         if len({entry.id for entry in entries}) < len(entries):
             raise ValueError("entries contains a duplicate id")
+        media_ids = [entry.media_id for entry in entries if entry.media_id]
+        if len(set(media_ids)) < len(media_ids):
+            raise ValueError("entries contains a duplicate mediaId")
         return entries
 
 
@@ -64,6 +80,8 @@ class EntryResponse(ApiModel):
     phase: Phase
     kind: EntryKind
     text: str | None
+    media_id: UUID | None
+    duration_sec: int | None
 
 
 class RecordResponse(ApiModel):

@@ -11,10 +11,10 @@ from kotsu.dates import get_local_date, get_utc_now
 from kotsu.errors import ApiError, ErrorCode
 from kotsu.points import record_awards
 from kotsu.progress.service import update_progress_from_records
-from kotsu.records.entries import merge_entries
+from kotsu.records.entries import delete_media, get_media_ids, merge_entries
 from kotsu.records.models import FeelRecord, RecordEntry, RecordTombstone, Visibility
 from kotsu.records.schemas import EntryInput, SaveRecordRequest
-from kotsu.records.sharing import apply_visibility
+from kotsu.records.sharing import apply_visibility, replace_shares
 from kotsu.records.visibility import get_readable_owner_id
 from kotsu.skills.service import require_skill
 from kotsu.users.service import lock_user
@@ -100,7 +100,9 @@ async def delete_record(session: AsyncSession, user_id: UUID, record_id: UUID) -
     await session.merge(RecordTombstone(user_id=user_id, record_id=record_id))
     if record is None:
         return
+    await replace_shares(session, record, [])
     await session.delete(record)
+    await delete_media(session, get_media_ids(record))
     await record_awards.reverse_record_awards(session, record)
     await update_progress_from_records(session, user_id, record.skill_id)
 

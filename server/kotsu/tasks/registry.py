@@ -5,6 +5,8 @@ from dataclasses import dataclass
 from celery.schedules import crontab
 
 from kotsu.auth.tasks import delete_expired_device_sessions
+from kotsu.media.retention import delete_abandoned_uploads
+from kotsu.media.tasks import delete_media_files, extract_poster
 from kotsu.tasks.queue import Task
 
 
@@ -18,5 +20,8 @@ class TaskDefinition:
 
 
 TASK_DEFINITIONS = [
+    TaskDefinition(extract_poster),
+    TaskDefinition(delete_media_files),
+    TaskDefinition(delete_abandoned_uploads, schedule=crontab(hour=18, minute=0)),
     TaskDefinition(delete_expired_device_sessions, schedule=crontab(hour=18, minute=0)),
 ]
