@@ -7,6 +7,7 @@ from kotsu.feed.router import router as feed_router
 from kotsu.goals.router import router as goals_router
 from kotsu.health.router import router as health_router
 from kotsu.home.router import router as home_router
+from kotsu.media.router import router as media_router
 from kotsu.notifications.router import router as notifications_router
 from kotsu.points.router import router as points_router
 from kotsu.preparatory_checks.router import router as preparatory_checks_router
@@ -38,4 +39,5 @@ ROUTERS = [
     comments_router,
     notifications_router,
     realtime_router,
+    media_router,
 ]
