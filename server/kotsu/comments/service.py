@@ -11,12 +11,13 @@ from kotsu.comments.queries import get_comment
 from kotsu.dates import get_local_date
 from kotsu.errors import ApiError, ErrorCode
 from kotsu.notifications.models import Notification, NotificationKind
+from kotsu.notifications.service import send_notification
 from kotsu.points.ledger import award_points, reverse_awards
 from kotsu.points.models import PointReason
 from kotsu.realtime.schemas import EventType
 from kotsu.records.events import publish_to_readers
 from kotsu.records.models import FeelRecord, RecordShare
-from kotsu.records.visibility import get_readable_owner_id
+from kotsu.records.visibility import get_readable_owner_id, select_reader_ids
 from kotsu.users.models import Role
 from kotsu.users.service import lock_user
 
@@ -55,18 +56,20 @@ async def find_duplicate_id(session: AsyncSession, comment: Comment) -> UUID | N
 
 
 async def create_notifications(session: AsyncSession, comment: Comment, owner_id: UUID) -> None:
-    """Notify the owner or, if the owner is the author, those who have commented."""
+    """Notify the owner or, if the owner is the author, the readers who have commented."""
     if comment.author_id == owner_id:
         kind = NotificationKind.REPLY
         author_ids = await session.scalars(
-            select(Comment.author_id).filter_by(record_id=comment.record_id, kind=comment.kind)
+            select(Comment.author_id)
+            .filter_by(record_id=comment.record_id, kind=CommentKind.COMMENT)
+            .where(Comment.author_id.in_(select_reader_ids(comment.record_id)))
         )
         recipient_ids = set(author_ids) - {owner_id}
     else:
         kind = NotificationKind(comment.kind)
         recipient_ids = {owner_id}
-    session.add_all(
-        Notification(
+    for recipient_id in recipient_ids:
+        notification = Notification(
             user_id=recipient_id,
             kind=kind,
             actor_id=comment.author_id,
@@ -74,8 +77,7 @@ async def create_notifications(session: AsyncSession, comment: Comment, owner_id
             comment_id=comment.id,
             created_at=comment.created_at,
         )
-        for recipient_id in recipient_ids
-    )
+        send_notification(session, notification)
 
 
 async def create_comment(
@@ -89,13 +91,13 @@ async def create_comment(
 
     session.add(comment)
     await session.flush()
+    await publish_to_readers(session, EventType.COMMENT_CREATED, comment.record_id, comment.id)
+    await create_notifications(session, comment, owner_id)
     if author_role is Role.LEARNER:
         local_date = get_local_date(comment.created_at, time_zone)
         await award_points(
             session, comment.author_id, PointReason.COMMENT, str(comment.id), local_date
         )
-    await create_notifications(session, comment, owner_id)
-    await publish_to_readers(session, EventType.COMMENT_CREATED, comment.record_id, comment.id)
     return comment.id, True
 
 

@@ -9,9 +9,18 @@ from kotsu.dates import get_utc_now
 from kotsu.notifications.models import Notification
 from kotsu.notifications.schemas import MarkReadRequest, NotificationPage
 from kotsu.pagination import PageQuery, fetch_page
+from kotsu.realtime.publisher import publish_event
+from kotsu.realtime.schemas import EventType, RealtimeEvent
 from kotsu.records.models import FeelRecord
 from kotsu.records.visibility import build_readable_condition
 from kotsu.users.models import User
+
+
+def send_notification(session: AsyncSession, notification: Notification) -> None:
+    """Store `notification`, and make its recipient's devices fetch it after the commit."""
+    session.add(notification)
+    event = RealtimeEvent(type=EventType.NOTIFICATION_CREATED)
+    publish_event(session, event, [notification.user_id])
 
 
 def select_from_notifications(user_id: UUID) -> Select[*tuple[Any, ...]]:

@@ -16,6 +16,7 @@ class EventType(StrEnum):
     RECORD_SHARED = "record.shared"
     RECORD_UNSHARED = "record.unshared"
     POINTS_CHANGED = "points.changed"
+    NOTIFICATION_CREATED = "notification.created"
 
 
 class RealtimeEvent(ApiModel):

@@ -1,0 +1,17 @@
+export const feedStrings = {
+  title: 'Group',
+  overline: 'Shared records',
+  search: 'Search by name or skill',
+  newRecords: 'New records',
+  video: 'Video',
+  audio: 'Audio',
+  commentCount_one: '{{count}} comment',
+  commentCount_other: '{{count}} comments',
+  emptyTitle: 'Nothing shared yet',
+  emptyMessage: 'Choose "My group" when you save a record, and your friends can cheer you on.',
+  instructorEmptyMessage: 'Records that learners share with this group appear here.',
+  noMatchTitle: 'No records match',
+  noMatchMessage: 'Try another name or skill. Only shared records are here.',
+  noGroupTitle: 'You are not in a group yet',
+  noGroupMessage: 'Ask your club or school to add you to one.',
+} as const;
