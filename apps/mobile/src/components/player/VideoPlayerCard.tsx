@@ -1,113 +1,100 @@
-import { useEvent } from 'expo';
-import { Image } from 'expo-image';
-import { type VideoPlayer, VideoView } from 'expo-video';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing } from '../../theme/tokens';
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
-import { ProgressMeter } from '../ProgressMeter';
+import { NumberMarker } from '../NumberMarker';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 
-import { usePlayback } from './usePlayback';
+import { FullScreenModal } from './FullScreenModal';
+import { Scrubber } from './Scrubber';
+import { TransportControls } from './TransportControls';
+import { type VideoProps, VideoViewport } from './VideoViewport';
+import type { Playback } from './playbackStore';
+import { useMarkerIndex, usePlayback } from './usePlayback';
 
-interface VideoPlayerCardProps {
-  uri: string;
-  posterUri?: string;
-  accessibilityLabel: string;
+export interface VideoMarker {
+  timeSec: number;
+  text: string;
 }
 
-function PlaybackPosition({ player }: { player: VideoPlayer }): ReactNode {
+interface VideoPlayerCardProps extends VideoProps {
+  /** From `usePlayback`, for a parent that reads the current time or seeks. */
+  playback?: Playback;
+  /** Numbered moments on the scrubber, in time order. */
+  markers?: VideoMarker[];
+  extraControls?: ReactNode;
+}
+
+/** The player for model and learner videos. */
+export function VideoPlayerCard(props: VideoPlayerCardProps): ReactNode {
   const { t } = useTranslation('player');
-  const currentTime = useEvent(player, 'timeUpdate')?.currentTime ?? 0;
-  return (
-    <ProgressMeter accessibilityLabel={t('position')} value={currentTime} max={player.duration} />
-  );
-}
+  const defaultPlayback = usePlayback();
+  const { playback = defaultPlayback, markers, extraControls, ...videoProps } = props;
+  const [isFullScreen, setIsFullScreen] = useState(false);
+  const markerTimesSec = useMemo(() => markers?.map(({ timeSec }) => timeSec) ?? [], [markers]);
+  const markerIndex = useMarkerIndex(playback, markerTimesSec);
+  const currentMarker = markers?.[markerIndex];
 
-export function VideoPlayerCard({
-  uri,
-  posterUri,
-  accessibilityLabel,
-}: VideoPlayerCardProps): ReactNode {
-  const { t } = useTranslation(['player', 'common']);
-  const playback = usePlayback(uri);
-  const { player, isPlaying, isLooping } = playback;
-  const [hasPlayed, setHasPlayed] = useState(false);
-  if (isPlaying && !hasPlayed) setHasPlayed(true);
-
-  return (
-    <Card style={styles.card}>
-      <View role="group" aria-label={accessibilityLabel} style={styles.viewport}>
-        <VideoView
-          player={player}
-          nativeControls={false}
-          playsInline
-          surfaceType="textureView"
-          style={styles.video}
-        />
-        {!hasPlayed && (
-          <Image
-            source={posterUri}
-            accessibilityLabel=""
-            contentFit="contain"
-            style={StyleSheet.absoluteFill}
-          />
-        )}
-        {playback.status === 'error' && (
-          <Stack align="center" justify="center" style={[StyleSheet.absoluteFill, styles.scrim]}>
-            <Text align="center">{t('loadFailed')}</Text>
-            <Button
-              isCompact
-              variant="secondary"
-              icon="refresh"
-              label={t('common:retry')}
-              onPress={() => void player.replaceAsync(uri)}
-            />
-          </Stack>
-        )}
-      </View>
-      <PlaybackPosition player={player} />
-      <Row gap="sm">
+  const viewport = <VideoViewport {...videoProps} playback={playback} />;
+  const controls = (
+    <>
+      <Scrubber
+        playback={playback}
+        accessibilityLabel={t('position')}
+        markerTimesSec={markerTimesSec}
+        onSeek={playback.getState().seekTo}
+      />
+      <TransportControls transport={playback}>
         <IconButton
-          variant="inverse"
-          icon={isPlaying ? 'pause' : 'play'}
-          label={t(isPlaying ? 'pause' : 'play')}
-          onPress={playback.togglePlaying}
-        />
-        <Button
-          grow
-          isCompact
           variant="secondary"
-          icon="speedometer-outline"
-          label={t('speed', { rate: playback.playbackRate })}
-          onPress={playback.selectNextRate}
+          icon={isFullScreen ? 'contract-outline' : 'expand-outline'}
+          label={t(isFullScreen ? 'exitFullScreen' : 'enterFullScreen')}
+          onPress={() => setIsFullScreen(!isFullScreen)}
         />
-        <IconButton
-          role="switch"
-          aria-checked={isLooping}
-          variant={isLooping ? 'primary' : 'secondary'}
-          icon="repeat"
-          label={t('loop')}
-          onPress={playback.toggleLooping}
-        />
-      </Row>
+        {extraControls}
+      </TransportControls>
+    </>
+  );
+
+  return (
+    <Card gap="none" style={styles.card}>
+      <View style={styles.frame}>{!isFullScreen && viewport}</View>
+      {!isFullScreen && controls}
+      {isFullScreen && (
+        <FullScreenModal
+          accessibilityLabel={videoProps.accessibilityLabel}
+          onClose={() => setIsFullScreen(false)}
+        >
+          <Stack grow>
+            {viewport}
+            {currentMarker && (
+              <Row style={styles.caption}>
+                <NumberMarker variant="primary" value={markerIndex + 1} />
+                <Text variant="bodyStrong">{currentMarker.text}</Text>
+              </Row>
+            )}
+          </Stack>
+          <View style={styles.fullScreenControls}>{controls}</View>
+        </FullScreenModal>
+      )}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.md },
-  viewport: {
-    aspectRatio: 16 / 9,
-    overflow: 'hidden',
+  card: { padding: radii.card - radii.row },
+  frame: { aspectRatio: 16 / 9 },
+  fullScreenControls: { width: '100%', maxWidth: 720, alignSelf: 'center' },
+  caption: {
+    position: 'absolute',
+    alignSelf: 'center',
+    maxWidth: '100%',
+    padding: spacing.md,
     borderRadius: radii.row,
-    backgroundColor: colors.background,
+    backgroundColor: colors.scrim,
   },
-  video: { width: '100%', height: '100%' },
-  scrim: { backgroundColor: colors.scrim },
 });

@@ -1,8 +1,16 @@
 export const playerStrings = {
   play: 'Play',
   pause: 'Pause',
+  previousFrame: 'Previous frame',
+  nextFrame: 'Next frame',
   loop: 'Loop',
   position: 'Video position',
+  positionValue: '{{timeSec}} of {{durationSec}} seconds',
   speed: 'Speed {{rate}}×',
+  enterFullScreen: 'Full screen',
+  exitFullScreen: 'Leave full screen',
+  view: { side: 'Side', oblique: 'Angle' },
+  viewLabel: 'Change view: {{view}}',
+  mirror: 'Mirror',
   loadFailed: 'The video did not load.',
 } as const;
