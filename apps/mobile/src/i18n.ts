@@ -4,13 +4,16 @@ import { mediaStrings } from './components/media/strings';
 import { playerStrings } from './components/player/strings';
 import { aboutStrings } from './features/about/strings';
 import { authStrings } from './features/auth/strings';
+import { commentsStrings } from './features/comments/strings';
 import { compareStrings } from './features/compare/strings';
 import { conditionStrings } from './features/condition/strings';
 import { downloadsStrings } from './features/downloads/strings';
 import { recorderStrings } from './features/editor/recorder/strings';
 import { editorStrings } from './features/editor/strings';
+import { feedStrings } from './features/feed/strings';
 import { goalsStrings } from './features/goals/strings';
 import { homeStrings } from './features/home/strings';
+import { notificationsStrings } from './features/notifications/strings';
 import { pointsStrings } from './features/points/strings';
 import { quizStrings } from './features/quiz/strings';
 import { recordsStrings } from './features/records/strings';
@@ -25,13 +28,16 @@ const englishResources = {
   errors: errorStrings,
   about: aboutStrings,
   auth: authStrings,
+  comments: commentsStrings,
   compare: compareStrings,
   condition: conditionStrings,
   downloads: downloadsStrings,
   editor: editorStrings,
+  feed: feedStrings,
   goals: goalsStrings,
   home: homeStrings,
   media: mediaStrings,
+  notifications: notificationsStrings,
   player: playerStrings,
   points: pointsStrings,
   quiz: quizStrings,

@@ -6,4 +6,5 @@ export {
   saveRecordBodyEntriesMax as MAX_ENTRY_COUNT,
   saveGoalBodyTextMax as MAX_GOAL_TEXT_LENGTH,
   saveConditionLogBodyPainNoteMaxOne as MAX_CONDITION_NOTE_LENGTH,
+  createCommentBodyTextMaxOne as MAX_COMMENT_LENGTH,
 } from './generated/requestSchemas';

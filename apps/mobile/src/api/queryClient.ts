@@ -6,8 +6,11 @@ import { getResponseStatus } from './errors';
 export type Resource =
   | 'comments'
   | 'conditions'
+  | 'dashboard'
+  | 'evaluations'
   | 'feed'
   | 'goals'
+  | 'groups'
   | 'home'
   | 'media'
   | 'notifications'
@@ -18,7 +21,8 @@ export type Resource =
   | 'quizzes'
   | 'records'
   | 'skills'
-  | 'terms';
+  | 'terms'
+  | 'users';
 
 export type PersistenceScope = 'account' | 'device';
 

@@ -24,7 +24,16 @@ export const commonStrings = {
   offlineTitle: 'You are offline',
   offlineMessage: 'This will load when you are back online.',
   errorTitle: 'That did not load',
-  tabs: { Home: 'Home', Skills: 'Skills', Records: 'Records', Group: 'Group', Goals: 'Goals' },
+  tabs: {
+    Home: 'Home',
+    Skills: 'Skills',
+    Records: 'Records',
+    Group: 'Group',
+    Goals: 'Goals',
+    Learners: 'Learners',
+    Progress: 'Progress',
+    Manage: 'Manage',
+  },
   apparatus: { mat: 'Mat', vault: 'Vault', bar: 'Bar' },
   stage: {
     'elementary-1-2': 'Grades 1–2',
