@@ -9,6 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
 
 from kotsu.points.models import PointEvent, PointReason
+from kotsu.realtime.publisher import publish_event
+from kotsu.realtime.schemas import EventType, RealtimeEvent
 from kotsu.users.models import User
 
 AMOUNT_BY_REASON = {
@@ -45,6 +47,7 @@ async def append_event(session: AsyncSession, event: PointEvent) -> None:
     await session.execute(
         update(User).where(User.id == event.user_id).values(points=User.points + event.amount)
     )
+    publish_event(session, RealtimeEvent(type=EventType.POINTS_CHANGED), [event.user_id])
 
 
 async def award_points(
