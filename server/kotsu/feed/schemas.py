@@ -26,6 +26,8 @@ class FeedItem(ApiModel):
     shared_at: datetime
     before_text: str | None
     after_text: str | None
+    video_media_id: UUID | None
+    has_audio: bool
     comment_count: int
     cheer_count: int
     own_cheer_id: UUID | None

@@ -46,6 +46,12 @@ FEED_STATEMENT = (
         User.display_name.label("owner_name"),
         select_excerpt(Phase.BEFORE).label("before_text"),
         select_excerpt(Phase.AFTER).label("after_text"),
+        select_last_entry(RecordEntry.media_id, EntryKind.VIDEO).label("video_media_id"),
+        # Not EXISTS, which PostgreSQL may answer by hashing the audio entries of all records.
+        select_last_entry(RecordEntry.id, EntryKind.AUDIO)
+        .scalar_subquery()
+        .is_not(None)
+        .label("has_audio"),
         select_comments(func.count(), CommentKind.COMMENT).label("comment_count"),
         select_comments(func.count(), CommentKind.CHEER).label("cheer_count"),
         select_comments(Comment.id, CommentKind.CHEER)
