@@ -30,4 +30,17 @@ export const errorStrings = {
   media_too_large: 'A clip is too big to send.',
   unsupported_media: 'Kotsu cannot play one of the clips.',
   media_not_uploaded: 'One of the clips is missing.',
+  login_id_taken: 'Another account already has that login ID.',
+  group_name_taken: 'Another group already has that name.',
+  group_archived: 'That group is archived. Restore it first.',
+  last_admin: 'This is the only active admin. Make someone else an admin first.',
+  roster_too_large:
+    'That roster is too big. The limit is 2 MB, so copy the class list into a new file.',
+  roster_too_many_rows: 'A roster can have up to 500 people. Split it into smaller ones.',
+  roster_unreadable: 'Kotsu cannot read that file. Save it as CSV or .xlsx, with no password.',
+  roster_invalid_quotes: 'A quotation mark (") in the roster is misplaced or never closed.',
+  roster_header_missing:
+    'Kotsu cannot find the headings. Put “Login ID” and “Name” above those columns.',
+  roster_duplicate_column: 'Two columns have the same heading. Remove or rename one of them.',
+  roster_empty: 'There is nobody in that roster.',
 } as const satisfies Record<FailureCode, string>;
