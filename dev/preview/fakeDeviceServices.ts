@@ -1,4 +1,8 @@
+import { FakeCamera } from './FakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
+import { FakeMicrophone } from './FakeMicrophone';
+import { fakeFileStore } from './fakeFileStore';
+import { fakePermissions } from './fakePermissions';
 
 import type { DeviceServices } from '@kotsu/mobile/src/device/DeviceServices';
 
@@ -8,5 +12,9 @@ export const fakeDeviceServices: DeviceServices = {
     setItem: async (key, value) => localStorage.setItem(key, value),
     removeItem: async (key) => localStorage.removeItem(key),
   },
+  files: fakeFileStore,
+  permissions: fakePermissions,
+  Camera: FakeCamera,
+  Microphone: FakeMicrophone,
   DatePicker: FakeDatePicker,
 };

@@ -1,4 +1,4 @@
-import { Image, type ImageProps } from 'expo-image';
+import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +7,7 @@ import { colors, radii, sizes } from '../theme/tokens';
 import { Icon, type IconName } from './Icon';
 
 interface ThumbnailProps {
-  source?: ImageProps['source'];
+  source?: string;
   /** Visible while there is no picture. */
   icon?: IconName;
 }
@@ -19,7 +19,9 @@ export function Thumbnail({ source, icon = 'body-outline' }: ThumbnailProps): Re
       {source !== undefined && (
         <Image
           source={source}
-          cachePolicy="memory-disk"
+          recyclingKey={source}
+          // A local file is a learner's poster, of which no copy may outlive the sign-out.
+          cachePolicy={source.startsWith('file:') ? 'memory' : 'memory-disk'}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

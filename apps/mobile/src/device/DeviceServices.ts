@@ -2,6 +2,9 @@ import { type ComponentType, createContext } from 'react';
 
 import { useRequiredContext } from '../lib/useRequiredContext';
 
+import type { FileStore } from './FileStore';
+import type { CameraProps, MicrophoneProps, Permissions } from './capture';
+
 export interface SecureStorage {
   getItem(key: string): Promise<string | null>;
   setItem(key: string, value: string): Promise<void>;
@@ -21,6 +24,10 @@ export interface DatePickerProps {
 /** Capabilities that need a phone or tablet. The entry point passes in the implementation. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
+  files: FileStore;
+  permissions: Permissions;
+  Camera: ComponentType<CameraProps>;
+  Microphone: ComponentType<MicrophoneProps>;
   DatePicker: ComponentType<DatePickerProps>;
 }
 

@@ -7,6 +7,7 @@ import { NavigationRow } from '../components/NavigationRow';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { SectionHeading } from '../components/SectionHeading';
 import { StackHeader } from '../components/StackHeader';
+import { StorageSection } from '../features/downloads/StorageSection';
 import { ProfileCard } from '../features/settings/ProfileCard';
 import { SignOutButton } from '../features/settings/SignOutButton';
 
@@ -29,6 +30,7 @@ export function SettingsScreen(): ReactNode {
         }
         end={
           <>
+            <StorageSection />
             <SectionHeading title={t('documents')} />
             <NavigationRow
               icon="document-text-outline"

@@ -13,10 +13,14 @@ import { getFailureCode } from '../api/errors';
 import type { TokenPair } from '../api/generated/endpoints.schemas';
 import { createQueryClient, invalidateResources } from '../api/queryClient';
 import { persistQueries } from '../api/queryPersistence';
+import type { FileStore } from '../device/FileStore';
 import { createAccountStorage, createDeviceStorage } from '../lib/jsonStorage';
 import { useRequiredContext } from '../lib/useRequiredContext';
 
 import { type DraftStore, loadDraftStore } from './drafts';
+import { startClipCleanup } from './media/clipFiles';
+import { loadMediaFiles, type MediaFiles } from './media/mediaFiles';
+import { startThumbnailPrefetch } from './media/thumbnailPrefetch';
 import { loadServerClock, type ServerClock } from './serverClock';
 import { sendOperation } from './sync/operations';
 import { loadSyncQueue, type SyncQueue } from './sync/syncQueue';
@@ -31,6 +35,7 @@ export interface Account extends AuthenticatedClient {
   queryClient: QueryClient;
   syncQueue: SyncQueue;
   drafts: DraftStore;
+  mediaFiles: MediaFiles;
   clock: ServerClock;
   /** Sends the pending items now, without waiting for their backoff. */
   resumeSync: () => void;
@@ -41,6 +46,7 @@ export interface Account extends AuthenticatedClient {
 interface AccountOptions {
   userId: string;
   apiUrl: string;
+  files: FileStore;
   tokens: TokenPair;
   saveTokens: (tokens: TokenPair) => Promise<void>;
   onSessionRejected: (reason: SignOutReason) => void;
@@ -67,13 +73,15 @@ function observeResponses(http: AxiosInstance, clock: ServerClock, queryClient: 
 export async function openAccount(options: AccountOptions): Promise<Account> {
   const { userId, apiUrl } = options;
   const queryClient = createQueryClient();
-  const [clock, drafts, syncQueue, stopAccountCache, stopDeviceCache] = await Promise.all([
-    loadServerClock(),
-    loadDraftStore(userId),
-    loadSyncQueue(userId),
-    persistQueries(queryClient, 'account', createAccountStorage(userId, CACHE_NAMESPACE)),
-    persistQueries(queryClient, 'device', createDeviceStorage(CACHE_NAMESPACE)),
-  ]);
+  const [clock, drafts, syncQueue, mediaFiles, stopAccountCache, stopDeviceCache] =
+    await Promise.all([
+      loadServerClock(),
+      loadDraftStore(userId),
+      loadSyncQueue(userId),
+      loadMediaFiles(options.files, userId),
+      persistQueries(queryClient, 'account', createAccountStorage(userId, CACHE_NAMESPACE)),
+      persistQueries(queryClient, 'device', createDeviceStorage(CACHE_NAMESPACE)),
+    ]);
   // Restored data is shown at once and refetched on first use.
   void queryClient.invalidateQueries({ refetchType: 'none' });
 
@@ -82,14 +90,20 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   observeResponses(http, clock, queryClient);
   const client = createAuthenticatedClient({ ...options, http });
 
+  const stopThumbnailPrefetch = startThumbnailPrefetch(queryClient);
+  const clipFiles = mediaFiles.clips;
+  const stopClipCleanup = startClipCleanup(clipFiles, drafts, syncQueue);
   const syncWorker = startSyncWorker({
     queue: syncQueue,
-    sendItem: (item) => sendOperation(item, { api: client.api, queryClient }),
+    sendItem: (item, reportProgress) =>
+      sendOperation(item, { api: client.api, queryClient, clipFiles, reportProgress }),
     isServerReachable: () => isServerReachable(http),
   });
 
   function close(): void {
     syncWorker.stop();
+    stopClipCleanup();
+    stopThumbnailPrefetch();
     stopAccountCache();
     stopDeviceCache();
     abortController.abort();
@@ -97,12 +111,24 @@ export async function openAccount(options: AccountOptions): Promise<Account> {
   }
 
   const resumeSync = syncWorker.resume;
-  return { ...client, userId, apiUrl, queryClient, syncQueue, drafts, clock, resumeSync, close };
+  return {
+    ...client,
+    userId,
+    apiUrl,
+    queryClient,
+    syncQueue,
+    drafts,
+    mediaFiles,
+    clock,
+    resumeSync,
+    close,
+  };
 }
 
-/** Removes the cached server data of `userId`. Drafts and unsent records are kept. */
-export function clearAccountCache(userId: string): Promise<void> {
-  return createAccountStorage(userId, CACHE_NAMESPACE).removeAllItems();
+/** Removes the cached server data of `account`. Drafts and unsent records are kept. */
+export async function clearAccountCache(account: Account): Promise<void> {
+  await createAccountStorage(account.userId, CACHE_NAMESPACE).removeAllItems();
+  await account.mediaFiles.posters.getState().deleteFiles(() => true);
 }
 
 export const AccountContext = createContext<Account | null>(null);

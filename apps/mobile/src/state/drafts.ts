@@ -4,7 +4,7 @@ import type { TaskType, Visibility } from '../api/generated/endpoints.schemas';
 import { omitKey } from '../lib/collections';
 import { createAccountStorage } from '../lib/jsonStorage';
 
-import type { LocalEntry } from './records/localRecord';
+import type { LocalEntry } from './records/localEntry';
 
 /** A stored format: an incompatible change needs a new `formatVersion` and a migration. */
 export interface RecordDraft {

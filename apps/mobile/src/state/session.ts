@@ -36,7 +36,7 @@ export interface SessionState {
 }
 
 export function createSessionStore(apiUrl: string, device: DeviceServices): StoreApi<SessionState> {
-  const { secureStorage } = device;
+  const { secureStorage, files } = device;
   const http = createHttpClient(apiUrl);
 
   return createStore<SessionState>((set, get) => {
@@ -44,6 +44,7 @@ export function createSessionStore(apiUrl: string, device: DeviceServices): Stor
       return openAccount({
         userId,
         apiUrl,
+        files,
         tokens,
         saveTokens: (newTokens) => saveCredentials(secureStorage, { userId, tokens: newTokens }),
         onSessionRejected: (reason) => void get().signOut(reason),
@@ -91,7 +92,7 @@ export function createSessionStore(apiUrl: string, device: DeviceServices): Stor
         // Sign-out must work offline. A token that is not revoked is deleted below and expires.
         logOut({ refreshToken: account.getTokens().refreshToken }, http).catch(() => undefined);
         await removeCredentials(secureStorage);
-        await clearAccountCache(account.userId);
+        await clearAccountCache(account);
       },
 
       closeAccount() {

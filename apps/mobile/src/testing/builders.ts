@@ -87,6 +87,17 @@ export function buildTextEntry(phase, text) {
   return { id: randomUUID(), phase, kind: 'text', text };
 }
 
+export function buildMediaEntry(overrides = {}) {
+  return {
+    id: randomUUID(),
+    phase: 'attempt',
+    kind: 'video',
+    mediaId: 'media-1',
+    durationSec: 4,
+    ...overrides,
+  };
+}
+
 export function buildRecord(overrides = {}) {
   const now = new Date().toISOString();
   return {

@@ -1,3 +1,6 @@
+import { createFakePermissions, FakeCamera, FakeMicrophone } from './fakeCapture';
+import { createFakeFileStore } from './fakeFileStore';
+
 export function createFakeDevice(overrides = {}) {
   const secureValues = new Map();
   return {
@@ -6,6 +9,10 @@ export function createFakeDevice(overrides = {}) {
       setItem: async (key, value) => void secureValues.set(key, value),
       removeItem: async (key) => void secureValues.delete(key),
     },
+    files: createFakeFileStore(),
+    permissions: createFakePermissions(),
+    Camera: FakeCamera,
+    Microphone: FakeMicrophone,
     DatePicker: () => null,
     ...overrides,
   };

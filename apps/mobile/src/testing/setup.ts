@@ -4,6 +4,7 @@ import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { mockServer } from './mockServer';
 
@@ -21,6 +22,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('expo-audio', () => require('./mockExpoAudio'));
 jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
 jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }));
 jest.mock('expo-localization', () => ({ getCalendars: () => [{ timeZone: 'Asia/Tokyo' }] }));
@@ -32,6 +34,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 80 }),
 }));
+
+jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
 
 configure({ asyncUtilTimeout: 20_000 });
 // TanStack Query and FlashList update state from timers, which React expects inside `act`.

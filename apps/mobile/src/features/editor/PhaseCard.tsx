@@ -1,22 +1,32 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Phase } from '../../api/generated/endpoints.schemas';
+import { type MediaKind, Phase } from '../../api/generated/endpoints.schemas';
 import { MAX_ENTRY_COUNT, MAX_ENTRY_TEXT_LENGTH } from '../../api/limits';
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TextField } from '../../components/TextField';
 
-import { addTextEntry, isBlankEntry, listFilledEntries, setEntryText } from './draft';
+import { AddEntryButtons } from './AddEntryButtons';
+import { DraftClip } from './DraftClip';
+import { addTextEntry, listFilledEntries, setEntryText } from './draft';
 import type { DraftProps } from './useDraftEditor';
 
-export function PhaseCard({ draft, updateDraft, phase }: DraftProps & { phase: Phase }): ReactNode {
+interface PhaseCardProps extends DraftProps {
+  phase: Phase;
+  /** Unmounts the players, because on iOS a player takes the audio input from a recorder. */
+  isRecorderOpen: boolean;
+  onRecord: (kind: MediaKind) => void;
+}
+
+export function PhaseCard(props: PhaseCardProps): ReactNode {
+  const { draft, updateDraft, phase, isRecorderOpen, onRecord } = props;
   const { t } = useTranslation(['editor', 'common']);
   const [hasAddedField, setHasAddedField] = useState(false);
   const phaseName = t(`common:phase.${phase}`);
   const entries = draft.entries.filter((entry) => entry.phase === phase);
+  const textEntries = entries.filter((entry) => entry.kind === 'text');
+  const mediaEntries = entries.filter((entry) => entry.kind !== 'text');
   const isRecordFull = listFilledEntries(draft).length >= MAX_ENTRY_COUNT;
 
   function addTextField(): void {
@@ -33,7 +43,7 @@ export function PhaseCard({ draft, updateDraft, phase }: DraftProps & { phase: P
       })}
     >
       <Text variant="bodyStrong">{t(`prompt.${phase}`)}</Text>
-      {entries.map((entry) => (
+      {textEntries.map((entry) => (
         <TextField
           key={entry.id}
           multiline
@@ -46,22 +56,20 @@ export function PhaseCard({ draft, updateDraft, phase }: DraftProps & { phase: P
           onChangeText={(text) => updateDraft(setEntryText(draft, entry.id, text))}
         />
       ))}
-      {isRecordFull && (
+      {!isRecorderOpen &&
+        mediaEntries.map((entry) => (
+          <DraftClip key={entry.id} draft={draft} updateDraft={updateDraft} entry={entry} />
+        ))}
+      {isRecordFull ? (
         <Text variant="label" tone="secondary">
           {t('entryLimitReached', { maxCount: MAX_ENTRY_COUNT })}
         </Text>
-      )}
-      {!isRecordFull && !entries.some(isBlankEntry) && (
-        <Row gap="sm">
-          <Button
-            isCompact
-            variant="secondary"
-            icon="add"
-            label={t('text')}
-            accessibilityLabel={t('addText', { phase: phaseName })}
-            onPress={addTextField}
-          />
-        </Row>
+      ) : (
+        <AddEntryButtons
+          phase={phase}
+          entries={entries}
+          onAdd={(kind) => (kind === 'text' ? addTextField() : onRecord(kind))}
+        />
       )}
     </Card>
   );

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { Phase } from '../../api/generated/endpoints.schemas';
 import { Button } from '../../components/Button';
@@ -17,6 +18,8 @@ import { LastReflectionCard } from './LastReflectionCard';
 import { PhaseCard } from './PhaseCard';
 import { RecordOptions } from './RecordOptions';
 import { SkillSelector } from './SkillSelector';
+import { RecorderModal } from './recorder/RecorderModal';
+import type { RecorderTarget } from './recorder/RecorderPage';
 import { useDraftEditor } from './useDraftEditor';
 
 interface RecordEditorProps {
@@ -41,6 +44,12 @@ export function RecordEditor({
   });
   const { draft, updateDraft, validationError } = editor;
   const draftProps = { draft, updateDraft };
+  const [recorderTarget, setRecorderTarget] = useState<RecorderTarget>();
+
+  function openRecorder(target: RecorderTarget): void {
+    Keyboard.dismiss();
+    setRecorderTarget(target);
+  }
 
   return (
     <ScrollScreen
@@ -62,7 +71,13 @@ export function RecordEditor({
               <LastReflectionCard {...draftProps} skillId={draft.skillId} />
             )}
             {Object.values(Phase).map((phase) => (
-              <PhaseCard key={phase} {...draftProps} phase={phase} />
+              <PhaseCard
+                key={phase}
+                {...draftProps}
+                phase={phase}
+                isRecorderOpen={recorderTarget !== undefined}
+                onRecord={(kind) => openRecorder({ kind, phase })}
+              />
             ))}
           </>
         }
@@ -73,6 +88,13 @@ export function RecordEditor({
           </>
         }
       />
+      {recorderTarget && (
+        <RecorderModal
+          {...draftProps}
+          {...recorderTarget}
+          onClose={() => setRecorderTarget(undefined)}
+        />
+      )}
     </ScrollScreen>
   );
 }

@@ -5,7 +5,13 @@ import type { Phase, SkillResponse } from '../../api/generated/endpoints.schemas
 import { MAX_ENTRY_COUNT, MAX_ENTRY_TEXT_LENGTH } from '../../api/limits';
 import { countCharacters } from '../../lib/text';
 import type { RecordDraft } from '../../state/drafts';
-import type { LocalEntry, RecordContent } from '../../state/records/localRecord';
+import {
+  type Clip,
+  findLastTextEntry,
+  type LocalEntry,
+  type MediaEntry,
+} from '../../state/records/localEntry';
+import type { RecordContent } from '../../state/records/localRecord';
 
 const PHASES_WITH_TEXT_FIELD: Phase[] = ['before', 'after'];
 
@@ -16,12 +22,14 @@ function createTextEntry(phase: Phase, text = ''): LocalEntry {
   return { id: randomUUID(), phase, kind: 'text', text };
 }
 
-function findTextEntry(entries: LocalEntry[], phase: Phase): LocalEntry | undefined {
-  return entries.findLast((entry) => entry.phase === phase && entry.kind === 'text');
+export function createMediaEntry(phase: Phase, clip: Clip): MediaEntry {
+  return { id: randomUUID(), phase, ...clip };
 }
 
 function addMissingTextFields(entries: LocalEntry[]): LocalEntry[] {
-  const missingPhases = PHASES_WITH_TEXT_FIELD.filter((phase) => !findTextEntry(entries, phase));
+  const missingPhases = PHASES_WITH_TEXT_FIELD.filter(
+    (phase) => !findLastTextEntry(entries, phase),
+  );
   return [...entries, ...missingPhases.map((phase) => createTextEntry(phase))];
 }
 
@@ -75,8 +83,16 @@ export function selectSkill(draft: RecordDraft, skill: SkillResponse): RecordDra
   return { ...draft, skillId: skill.id, taskType };
 }
 
+export function addEntry(draft: RecordDraft, entry: LocalEntry): RecordDraft {
+  return { ...draft, entries: [...draft.entries, entry] };
+}
+
+export function removeEntry(draft: RecordDraft, entryId: string): RecordDraft {
+  return { ...draft, entries: draft.entries.filter((entry) => entry.id !== entryId) };
+}
+
 export function addTextEntry(draft: RecordDraft, phase: Phase, text = ''): RecordDraft {
-  return { ...draft, entries: [...draft.entries, createTextEntry(phase, text)] };
+  return addEntry(draft, createTextEntry(phase, text));
 }
 
 export function setEntryText(draft: RecordDraft, entryId: string, text: string): RecordDraft {
@@ -86,7 +102,7 @@ export function setEntryText(draft: RecordDraft, entryId: string, text: string):
 
 /** Adds `text` after whatever the learner has typed in `phase`. */
 export function appendText(draft: RecordDraft, phase: Phase, text: string): RecordDraft {
-  const entry = findTextEntry(draft.entries, phase);
+  const entry = findLastTextEntry(draft.entries, phase);
   if (!entry) return addTextEntry(draft, phase, text);
   return setEntryText(draft, entry.id, `${entry.text.trim()} ${text}`.trim());
 }
@@ -104,7 +120,7 @@ export function validateDraft(draft: RecordDraft): DraftValidationError | undefi
   if (draft.skillId === null) return 'skillMissing';
   if (entries.length === 0) return 'entryMissing';
   if (entries.length > MAX_ENTRY_COUNT) return 'tooManyEntries';
-  if (entries.some((entry) => countCharacters(entry.text) > MAX_ENTRY_TEXT_LENGTH))
-    return 'textTooLong';
+  const texts = entries.filter((entry) => entry.kind === 'text').map((entry) => entry.text);
+  if (texts.some((text) => countCharacters(text) > MAX_ENTRY_TEXT_LENGTH)) return 'textTooLong';
   return undefined;
 }

@@ -1,13 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SkillResponse } from '../../api/generated/endpoints.schemas';
-import { Badge } from '../../components/Badge';
+import { MediaKind, type SkillResponse } from '../../api/generated/endpoints.schemas';
 import { ListRow } from '../../components/ListRow';
 import { RatingValue } from '../../components/RatingValue';
 import { Thumbnail } from '../../components/Thumbnail';
 import { joinCaption } from '../../lib/text';
-import { findLastText, type LocalRecord } from '../../state/records/localRecord';
+import { usePosterUri } from '../../state/media/usePosterUri';
+import { findLastText, findVideoEntry, type LocalRecord } from '../../state/records/localRecord';
+
+import { SyncBadge } from './SyncBadge';
 
 interface RecordRowProps {
   record: LocalRecord;
@@ -25,7 +27,11 @@ export function RecordRow({
   isSelected,
   onPress,
 }: RecordRowProps): ReactNode {
-  const { t } = useTranslation(['records', 'common']);
+  const { t } = useTranslation(['records', 'common', 'media']);
+  const posterUri = usePosterUri(findVideoEntry(record));
+  const kindLabels = Object.values(MediaKind)
+    .filter((kind) => record.entries.some((entry) => entry.kind === kind))
+    .map((kind) => t(`media:kind.${kind}`));
   const { syncState, selfRating } = record;
   const excerpt =
     findLastText(record, 'after') ??
@@ -34,16 +40,13 @@ export function RecordRow({
   return (
     <ListRow
       title={skill?.name ?? t('record')}
-      subtitle={joinCaption(dayLabel ?? t(`common:taskType.${record.taskType}`), excerpt)}
-      leading={<Thumbnail source={skill?.clip.thumbnailUrl} />}
-      badge={
-        syncState !== 'synced' && (
-          <Badge
-            tone={syncState === 'failed' ? 'error' : 'info'}
-            label={t(`syncState.${syncState}`)}
-          />
-        )
-      }
+      subtitle={joinCaption(
+        dayLabel ?? t(`common:taskType.${record.taskType}`),
+        ...kindLabels,
+        excerpt,
+      )}
+      leading={<Thumbnail source={posterUri ?? skill?.clip.thumbnailUrl} />}
+      badge={<SyncBadge record={record} />}
       trailing={
         syncState === 'synced' && selfRating !== null && <RatingValue rating={selfRating} />
       }

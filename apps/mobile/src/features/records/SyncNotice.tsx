@@ -1,31 +1,49 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
+import type { FailureCode } from '../../api/errors';
 import { Notice } from '../../components/Notice';
+import { ProgressMeter } from '../../components/ProgressMeter';
+import { RetryNotice } from '../../components/media/RetryNotice';
 import { useAccount } from '../../state/account';
 import type { LocalRecord } from '../../state/records/localRecord';
 
+import { useUploadPercentage } from './useUploadPercentage';
+
+const CLIP_FAILURE_CODES: FailureCode[] = [
+  'media_too_long',
+  'media_too_large',
+  'unsupported_media',
+  'media_not_uploaded',
+];
+
 export function SyncNotice({ record }: { record: LocalRecord }): ReactNode {
-  const { t } = useTranslation(['records', 'common', 'errors']);
+  const { t } = useTranslation(['records', 'errors']);
   const { syncQueue, resumeSync } = useAccount();
+  const percentage = useUploadPercentage(record);
   const { syncState, failureCode = 'unexpected_error' } = record;
 
   if (syncState === 'synced') return null;
-  if (syncState === 'pending')
+  if (syncState === 'failed') {
+    const messageKey = CLIP_FAILURE_CODES.includes(failureCode)
+      ? 'clipFailedMessage'
+      : 'failedMessage';
+    return (
+      <RetryNotice
+        message={t(messageKey, { reason: t(`errors:${failureCode}`) })}
+        onRetry={() => void syncQueue.getState().retryItem(record.id).then(resumeSync)}
+      />
+    );
+  }
+  if (percentage === undefined) {
     return <Notice tone="info" icon="cloud-upload-outline" message={t('pendingMessage')} />;
+  }
   return (
-    <Notice
-      tone="error"
-      icon="alert-circle"
-      message={t('failedMessage', { reason: t(`errors:${failureCode}`) })}
-    >
-      <Button
-        isCompact
-        variant="dark"
-        icon="refresh"
-        label={t('common:retry')}
-        onPress={() => void syncQueue.getState().retryItem(record.id).then(resumeSync)}
+    <Notice tone="info" icon="cloud-upload-outline" message={t('sendingMessage', { percentage })}>
+      <ProgressMeter
+        accessibilityLabel={t('sending', { percentage })}
+        value={percentage}
+        max={100}
       />
     </Notice>
   );

@@ -1,9 +1,14 @@
 /** A record as the user sees it: the server's copy, overlaid with the sync queue. */
 import type { FailureCode } from '../../api/errors';
-import type { EntryInput, RecordResponse } from '../../api/generated/endpoints.schemas';
+import type { RecordResponse } from '../../api/generated/endpoints.schemas';
 import type { SyncItem } from '../sync/syncItem';
 
-export type LocalEntry = EntryInput;
+import {
+  convertServerEntry,
+  findLastTextEntry,
+  type LocalEntry,
+  type MediaEntry,
+} from './localEntry';
 
 export interface RecordContent extends Pick<
   RecordResponse,
@@ -28,7 +33,7 @@ export interface LocalRecord extends RecordContent {
 }
 
 export function convertServerRecord(serverCopy: RecordResponse): LocalRecord {
-  const entries = serverCopy.entries.map((entry) => ({ ...entry, text: entry.text ?? '' }));
+  const entries = serverCopy.entries.map(convertServerEntry);
   return { ...serverCopy, entries, syncState: 'synced', serverCopy };
 }
 
@@ -66,5 +71,11 @@ export function findLastText(
   record: Pick<RecordContent, 'entries'>,
   phase: LocalEntry['phase'],
 ): string | undefined {
-  return record.entries.findLast((entry) => entry.phase === phase && entry.kind === 'text')?.text;
+  return findLastTextEntry(record.entries, phase)?.text;
+}
+
+/** The video that represents a record: the first of its attempt, or else the first of any phase. */
+export function findVideoEntry(record: Pick<RecordContent, 'entries'>): MediaEntry | undefined {
+  const videos = record.entries.filter((entry): entry is MediaEntry => entry.kind === 'video');
+  return videos.find((entry) => entry.phase === 'attempt') ?? videos[0];
 }

@@ -2,15 +2,25 @@ import type { QueryClient } from '@tanstack/react-query';
 
 import { getFailureCode } from '../../api/errors';
 import { deleteRecord, saveRecord } from '../../api/generated/endpoints';
-import type { SaveRecordRequest } from '../../api/generated/endpoints.schemas';
-import { addHeaders, type ApiClient } from '../../api/sendRequest';
+import type { EntryInput, SaveRecordRequest } from '../../api/generated/endpoints.schemas';
+import { addHeaders } from '../../api/sendRequest';
+import type { LocalEntry } from '../records/localEntry';
 import { cacheDeletedRecord, cacheSavedRecord } from '../records/recordCache';
 
-import type { SaveRecordOperation, SyncItem } from './syncItem';
+import { listOperationClips, type SaveRecordOperation, type SyncItem } from './syncItem';
+import { uploadClips, type UploadContext } from './uploadClips';
 
-interface SyncContext {
-  api: ApiClient;
+interface SyncContext extends UploadContext {
   queryClient: QueryClient;
+}
+
+/** A synced clip is omitted: it cannot change, and another device may have removed it. */
+function buildEntryInputs(entries: LocalEntry[]): EntryInput[] {
+  return entries.flatMap((entry): EntryInput[] => {
+    if (entry.kind === 'text') return [entry];
+    const { id, phase, kind, mediaId, localFile } = entry;
+    return localFile ? [{ id, phase, kind, mediaId }] : [];
+  });
 }
 
 function buildSaveRequest({ record, removedEntryIds }: SaveRecordOperation): SaveRecordRequest {
@@ -22,7 +32,7 @@ function buildSaveRequest({ record, removedEntryIds }: SaveRecordOperation): Sav
     selfRating,
     visibility,
     groupIds,
-    entries,
+    entries: buildEntryInputs(entries),
     removedEntryIds,
   };
 }
@@ -48,6 +58,7 @@ async function sendSave(
 export async function sendOperation(item: SyncItem, context: SyncContext): Promise<void> {
   switch (item.operation.type) {
     case 'saveRecord':
+      await uploadClips(listOperationClips(item), context);
       return sendSave(item.id, item.operation, context);
     case 'deleteRecord':
       await deleteRecord(item.id, context.api);

@@ -1,4 +1,9 @@
-import { type FailureCode, getFailureCode, getResponseStatus } from '../../api/errors';
+import {
+  type FailureCode,
+  getFailureCode,
+  getResponseStatus,
+  MissingClipError,
+} from '../../api/errors';
 
 export const MAX_ATTEMPT_COUNT = 5;
 export const PAUSE_DURATION_MS = 30_000;
@@ -24,7 +29,7 @@ export async function classifyFailure(
   isServerReachable: () => Promise<boolean>,
 ): Promise<FailureKind> {
   const status = getResponseStatus(error) ?? 0;
-  if (PERMANENT_STATUSES.includes(status)) return 'permanent';
+  if (PERMANENT_STATUSES.includes(status) || error instanceof MissingClipError) return 'permanent';
   if (PAUSING_STATUSES.includes(status)) return 'pause';
   if (PAUSING_CODES.includes(getFailureCode(error))) return 'pause';
   return (await isServerReachable()) ? 'transient' : 'pause';

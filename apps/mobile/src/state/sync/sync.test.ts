@@ -1,6 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 
 import { buildRecord, buildSaveOperation, TOKENS } from '../../testing/builders';
+import { createFakeFileStore } from '../../testing/fakeFileStore';
 import {
   API_URL,
   buildErrorReply,
@@ -19,6 +20,7 @@ async function restartAccount() {
   account = await openAccount({
     userId: 'user-hana',
     apiUrl: API_URL,
+    files: createFakeFileStore(),
     tokens: TOKENS,
     saveTokens: jest.fn(),
     onSessionRejected: jest.fn(),

@@ -1,5 +1,6 @@
 /** Stored formats: an incompatible change needs a new `formatVersion` and a migration. */
 import type { FailureCode } from '../../api/errors';
+import { listLocalClips, type LocalClip } from '../records/localEntry';
 import type { RecordContent } from '../records/localRecord';
 
 export interface SaveRecordOperation {
@@ -21,4 +22,9 @@ export interface SyncItem {
   syncState: 'pending' | 'failed';
   attemptCount: number;
   failureCode?: FailureCode;
+}
+
+/** The clips that must be uploaded before the operation of `item` is sent. */
+export function listOperationClips(item: SyncItem): LocalClip[] {
+  return item.operation.type === 'saveRecord' ? listLocalClips(item.operation.record) : [];
 }

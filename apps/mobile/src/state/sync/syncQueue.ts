@@ -8,7 +8,7 @@ import type { SyncItem, SyncOperation } from './syncItem';
 
 type SyncStatus = Pick<SyncItem, 'syncState' | 'attemptCount' | 'failureCode'>;
 
-const INITIAL_STATUS: SyncStatus = {
+export const INITIAL_STATUS: SyncStatus = {
   syncState: 'pending',
   attemptCount: 0,
   failureCode: undefined,
@@ -16,6 +16,10 @@ const INITIAL_STATUS: SyncStatus = {
 
 interface SyncQueueState {
   itemsById: Record<string, SyncItem>;
+  /** The upload in progress, with the fraction of its bytes that the server has. */
+  activeUpload?: { itemId: string; fraction: number };
+  /** `item` with its latest status. Undefined if a newer operation has replaced that of `item`. */
+  findCurrentItem: (item: SyncItem) => SyncItem | undefined;
   /** Replaces the operation queued for `id`. Resolves once stored; rejects if the device is full. */
   enqueueOperation: (id: string, operation: SyncOperation) => Promise<void>;
   retryItem: (id: string) => Promise<void>;
@@ -51,6 +55,8 @@ export async function loadSyncQueue(userId: string): Promise<SyncQueue> {
 
     return {
       itemsById: storedItems,
+
+      findCurrentItem: (item) => (isCurrent(item) ? get().itemsById[item.id] : undefined),
 
       enqueueOperation: (id, operation) =>
         runExclusive(async () => {

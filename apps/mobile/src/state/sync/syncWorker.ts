@@ -3,12 +3,13 @@ import { focusManager, onlineManager } from '@tanstack/react-query';
 import { getFailureCode } from '../../api/errors';
 
 import { classifyFailure, getBackoffMs, MAX_ATTEMPT_COUNT, PAUSE_DURATION_MS } from './retryPolicy';
-import type { SyncItem, SyncOperation } from './syncItem';
-import type { SyncQueue } from './syncQueue';
+import { listOperationClips, type SyncItem, type SyncOperation } from './syncItem';
+import { INITIAL_STATUS, type SyncQueue } from './syncQueue';
+import type { ReportProgress } from './uploadClips';
 
 interface SyncWorkerOptions {
   queue: SyncQueue;
-  sendItem: (item: SyncItem) => Promise<void>;
+  sendItem: (item: SyncItem, reportProgress: ReportProgress) => Promise<void>;
   isServerReachable: () => Promise<boolean>;
 }
 
@@ -18,18 +19,41 @@ export interface SyncWorker {
   stop: () => void;
 }
 
-/** Sends pending items one at a time, oldest first. An item in backoff blocks no other. */
+function hasUpload(item: SyncItem): boolean {
+  return listOperationClips(item).length > 0;
+}
+
+/**
+ * Sends pending items oldest first, at most one with an upload and one without at a time, so that
+ * text never waits behind a video. An item in backoff blocks no other.
+ */
 export function startSyncWorker(options: SyncWorkerOptions): SyncWorker {
   const { queue, sendItem, isServerReachable } = options;
+  const itemsInFlight = new Set<SyncItem>();
+  const highestProgress = new WeakMap<SyncOperation, number>();
   let retryTimesMs = new WeakMap<SyncOperation, number>();
   let pauseEndMs = 0;
-  let isSending = false;
   let isStopped = false;
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function getDelayMs(item: SyncItem): number {
     const dueTimeMs = Math.max(pauseEndMs, retryTimesMs.get(item.operation) ?? 0);
     return Math.max(0, dueTimeMs - Date.now());
+  }
+
+  function canStart(item: SyncItem): boolean {
+    return [...itemsInFlight].every(
+      (other) => other.id !== item.id && hasUpload(other) !== hasUpload(item),
+    );
+  }
+
+  async function handleProgress(sentItem: SyncItem, fraction: number): Promise<void> {
+    const item = queue.getState().findCurrentItem(sentItem);
+    if (!item) throw new Error(`A newer operation replaced the upload of record ${sentItem.id}`);
+    queue.setState({ activeUpload: { itemId: item.id, fraction } });
+    if (fraction <= (highestProgress.get(item.operation) ?? 0)) return;
+    highestProgress.set(item.operation, fraction);
+    if (item.attemptCount > 0) await queue.getState().updateStatus(item, INITIAL_STATUS);
   }
 
   async function handleFailure(item: SyncItem, error: unknown): Promise<void> {
@@ -49,44 +73,45 @@ export function startSyncWorker(options: SyncWorkerOptions): SyncWorker {
   }
 
   async function processItem(item: SyncItem): Promise<void> {
-    isSending = true;
+    itemsInFlight.add(item);
     try {
-      await sendItem(item);
+      await sendItem(item, (fraction) => handleProgress(item, fraction));
       await queue.getState().removeItem(item);
     } catch (error) {
-      if (!isStopped) await handleFailure(item, error);
+      const currentItem = queue.getState().findCurrentItem(item);
+      if (currentItem && !isStopped) await handleFailure(currentItem, error);
     } finally {
-      isSending = false;
-      scheduleNextItem();
+      if (hasUpload(item)) queue.setState({ activeUpload: undefined });
+      itemsInFlight.delete(item);
+      scheduleItems();
     }
   }
 
-  function scheduleNextItem(): void {
+  function scheduleItems(): void {
     clearTimeout(timer);
-    if (isSending || isStopped || !onlineManager.isOnline()) return;
+    if (isStopped || !onlineManager.isOnline()) return;
     const pendingItems = Object.values(queue.getState().itemsById)
       .filter((item) => item.syncState === 'pending')
       .sort((first, second) => first.enqueuedAt - second.enqueuedAt);
-    const dueItem = pendingItems.find((item) => getDelayMs(item) === 0);
-    if (dueItem) {
-      void processItem(dueItem);
-    } else if (pendingItems.length > 0) {
-      timer = setTimeout(scheduleNextItem, Math.min(...pendingItems.map(getDelayMs)));
+    for (const item of pendingItems) {
+      if (canStart(item) && getDelayMs(item) === 0) void processItem(item);
     }
+    const delaysMs = pendingItems.filter(canStart).map(getDelayMs);
+    if (delaysMs.length > 0) timer = setTimeout(scheduleItems, Math.min(...delaysMs));
   }
 
   function resume(): void {
     pauseEndMs = 0;
     retryTimesMs = new WeakMap();
-    scheduleNextItem();
+    scheduleItems();
   }
 
   const unsubscribeFunctions = [
-    queue.subscribe(scheduleNextItem),
+    queue.subscribe(scheduleItems),
     onlineManager.subscribe((isOnline) => isOnline && resume()),
     focusManager.subscribe((isFocused) => isFocused && resume()),
   ];
-  scheduleNextItem();
+  scheduleItems();
 
   return {
     resume,

@@ -1,0 +1,66 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getFailureCode } from '../../api/errors';
+import type { MediaKind } from '../../api/generated/endpoints.schemas';
+import { formatDuration } from '../../lib/mediaFormat';
+import type { QueryState } from '../../lib/queryState';
+import { joinCaption } from '../../lib/text';
+import { spacing } from '../../theme/tokens';
+import { Row, Stack } from '../Stack';
+import { Text } from '../Text';
+import { Thumbnail } from '../Thumbnail';
+import { VideoPlayerCard } from '../player/VideoPlayerCard';
+
+import { AudioPlayer } from './AudioPlayer';
+import { RetryNotice } from './RetryNotice';
+
+export const ICON_BY_MEDIA_KIND = { audio: 'mic-outline', video: 'videocam-outline' } as const;
+
+export interface ClipPlayerProps {
+  kind: MediaKind;
+  durationSec: number;
+  uri: QueryState<string>;
+  posterUri: string | undefined;
+}
+
+/** Plays a learner's clip inside a `Card`, or says why it cannot be played now. */
+export function ClipPlayer({ kind, durationSec, uri, posterUri }: ClipPlayerProps): ReactNode {
+  const { t } = useTranslation(['media', 'common', 'errors']);
+
+  if (uri.data !== undefined) {
+    return kind === 'audio' ? (
+      <AudioPlayer key={uri.data} uri={uri.data} durationSec={durationSec} />
+    ) : (
+      <View style={styles.fullCardWidth}>
+        <VideoPlayerCard
+          uri={uri.data}
+          posterUri={posterUri}
+          accessibilityLabel={t('kind.video')}
+        />
+      </View>
+    );
+  }
+  if (uri.error && !uri.isPaused) {
+    const message = t(`errors:${getFailureCode(uri.error)}`);
+    return <RetryNotice message={message} onRetry={() => void uri.refetch()} />;
+  }
+  return (
+    <Row>
+      <Thumbnail source={posterUri} icon={ICON_BY_MEDIA_KIND[kind]} />
+      <Stack grow gap="none">
+        <Text variant="bodyStrong">
+          {joinCaption(t(`kind.${kind}`), formatDuration(durationSec))}
+        </Text>
+        <Text variant="label" tone="secondary">
+          {t(uri.isPaused ? 'offlineMessage' : 'common:loading')}
+        </Text>
+      </Stack>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  fullCardWidth: { marginHorizontal: -spacing.xl },
+});
