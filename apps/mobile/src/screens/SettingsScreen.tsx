@@ -12,7 +12,7 @@ import { ProfileCard } from '../features/settings/ProfileCard';
 import { SignOutButton } from '../features/settings/SignOutButton';
 
 export function SettingsScreen(): ReactNode {
-  const { t } = useTranslation(['settings', 'common', 'auth', 'terms']);
+  const { t } = useTranslation(['settings', 'common', 'auth', 'terms', 'about']);
   const navigation = useNavigation();
   return (
     <ScrollScreen footer={<SignOutButton />}>
@@ -41,6 +41,11 @@ export function SettingsScreen(): ReactNode {
               icon="shield-checkmark-outline"
               title={t('terms:title.privacy')}
               onPress={() => navigation.navigate('TermsDocument', { kind: 'privacy' })}
+            />
+            <NavigationRow
+              icon="information-circle-outline"
+              title={t('about:title')}
+              onPress={() => navigation.navigate('About')}
             />
           </>
         }

@@ -6,6 +6,7 @@ import { notifyManager, onlineManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { installFakeWebSocket } from './fakeWebSocket';
 import { mockServer } from './mockServer';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -45,5 +46,6 @@ global.requestAnimationFrame = (callback) => setTimeout(() => act(() => callback
 beforeEach(async () => {
   await AsyncStorage.clear();
   mockServer.reset();
+  installFakeWebSocket();
   onlineManager.setOnline(true);
 });

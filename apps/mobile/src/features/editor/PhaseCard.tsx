@@ -9,6 +9,8 @@ import { TextField } from '../../components/TextField';
 
 import { AddEntryButtons } from './AddEntryButtons';
 import { DraftClip } from './DraftClip';
+import { PhasePrompt } from './PhasePrompt';
+import { SuggestionChips } from './SuggestionChips';
 import { addTextEntry, listFilledEntries, setEntryText } from './draft';
 import type { DraftProps } from './useDraftEditor';
 
@@ -42,7 +44,7 @@ export function PhaseCard(props: PhaseCardProps): ReactNode {
         phase: phaseName,
       })}
     >
-      <Text variant="bodyStrong">{t(`prompt.${phase}`)}</Text>
+      <PhasePrompt phase={phase} skillId={draft.skillId} />
       {textEntries.map((entry) => (
         <TextField
           key={entry.id}
@@ -56,6 +58,7 @@ export function PhaseCard(props: PhaseCardProps): ReactNode {
           onChangeText={(text) => updateDraft(setEntryText(draft, entry.id, text))}
         />
       ))}
+      <SuggestionChips draft={draft} updateDraft={updateDraft} phase={phase} />
       {!isRecorderOpen &&
         mediaEntries.map((entry) => (
           <DraftClip key={entry.id} draft={draft} updateDraft={updateDraft} entry={entry} />

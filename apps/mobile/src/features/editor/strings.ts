@@ -1,13 +1,11 @@
+import { promptStrings } from './promptStrings';
+
 export const editorStrings = {
   editTitle: 'Edit record',
   chooseSkillHint: 'What are you practising?',
   taskType: 'Task type',
   phaseHeading: '{{number}} · {{phase}}',
-  prompt: {
-    before: 'What will you try?',
-    attempt: 'What happened?',
-    after: 'How did it feel? What next time?',
-  },
+  ...promptStrings,
   textLabel: '{{phase}} text',
   textPlaceholder: 'Type here',
   entryKind: { text: 'Text', audio: 'Audio', video: 'Video' },

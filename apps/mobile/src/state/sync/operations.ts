@@ -4,6 +4,7 @@ import { getFailureCode } from '../../api/errors';
 import { deleteRecord, saveRecord } from '../../api/generated/endpoints';
 import type { EntryInput, SaveRecordRequest } from '../../api/generated/endpoints.schemas';
 import { addHeaders } from '../../api/sendRequest';
+import { sendConditionLog } from '../conditions/conditionLog';
 import type { LocalEntry } from '../records/localEntry';
 import { cacheDeletedRecord, cacheSavedRecord } from '../records/recordCache';
 
@@ -60,6 +61,8 @@ export async function sendOperation(item: SyncItem, context: SyncContext): Promi
     case 'saveRecord':
       await uploadClips(listOperationClips(item), context);
       return sendSave(item.id, item.operation, context);
+    case 'saveConditionLog':
+      return sendConditionLog(item.operation, context);
     case 'deleteRecord':
       await deleteRecord(item.id, context.api);
       return cacheDeletedRecord(context.queryClient, item.id);

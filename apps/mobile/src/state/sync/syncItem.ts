@@ -1,5 +1,6 @@
 /** Stored formats: an incompatible change needs a new `formatVersion` and a migration. */
 import type { FailureCode } from '../../api/errors';
+import type { SaveConditionLogOperation } from '../conditions/conditionLog';
 import { listLocalClips, type LocalClip } from '../records/localEntry';
 import type { RecordContent } from '../records/localRecord';
 
@@ -11,11 +12,12 @@ export interface SaveRecordOperation {
   timeZone: string;
 }
 
-export type SyncOperation = SaveRecordOperation | { type: 'deleteRecord' };
+export type SyncOperation =
+  SaveRecordOperation | { type: 'deleteRecord' } | SaveConditionLogOperation;
 
 export interface SyncItem {
   formatVersion: 1;
-  /** The id of the record. The queue holds the latest operation of each id. */
+  /** A record id or `condition-<date>`. The queue holds the latest operation of each id. */
   id: string;
   operation: SyncOperation;
   enqueuedAt: number;

@@ -8,6 +8,7 @@ import { Text } from '../../../components/Text';
 import { useDevice } from '../../../device/DeviceServices';
 import { formatDuration } from '../../../lib/mediaFormat';
 import { colors, radii } from '../../../theme/tokens';
+import { PhasePrompt } from '../PhasePrompt';
 
 import { RecordButton } from './RecordButton';
 import { RecorderPage, type RecorderStepProps } from './RecorderPage';
@@ -16,12 +17,17 @@ import type { CaptureProps } from './useClipRecording';
 
 const SILENT_LEVELS: number[] = Array(28).fill(0);
 
+interface AudioCaptureProps extends CaptureProps, RecorderStepProps {
+  skillId: string | null;
+}
+
 export function AudioCapture({
   recorderRef,
   recording,
+  skillId,
   ...step
-}: CaptureProps & RecorderStepProps): ReactNode {
-  const { t } = useTranslation(['recorder', 'editor']);
+}: AudioCaptureProps): ReactNode {
+  const { t } = useTranslation('recorder');
   const { Microphone } = useDevice();
   const { isRecording, remainingSec, startRecording, stopRecording } = recording;
   const [levels, setLevels] = useState(SILENT_LEVELS);
@@ -49,9 +55,7 @@ export function AudioCapture({
     >
       <Microphone ref={recorderRef} onLevelChange={appendLevel} />
       <Card variant="inverse">
-        <Text variant="cardTitle" align="center">
-          {t(`editor:prompt.${step.phase}`)}
-        </Text>
+        <PhasePrompt phase={step.phase} skillId={skillId} />
       </Card>
       <Card gap="sm">
         <Text role="timer" variant="largeNumber" align="center">

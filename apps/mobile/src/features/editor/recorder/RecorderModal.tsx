@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { FULL_WINDOW_MODAL_PROPS } from '../../../components/modalProps';
 import type { Recorder } from '../../../device/capture';
 import type { MediaEntry } from '../../../state/records/localEntry';
+import { colors } from '../../../theme/tokens';
 import { addEntry, createMediaEntry, removeEntry } from '../draft';
 import type { DraftProps } from '../useDraftEditor';
 
@@ -59,7 +60,12 @@ export function RecorderModal(props: RecorderStepProps & DraftProps): ReactNode 
       );
     }
     return kind === 'audio' ? (
-      <AudioCapture {...step} recorderRef={recorderRef} recording={recording} />
+      <AudioCapture
+        {...step}
+        skillId={draft.skillId}
+        recorderRef={recorderRef}
+        recording={recording}
+      />
     ) : (
       <VideoCapture
         recorderRef={recorderRef}
