@@ -1,6 +1,7 @@
 import { FakeCamera } from './FakeCamera';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeMicrophone } from './FakeMicrophone';
+import { fakeDocumentServices } from './fakeDocumentServices';
 import { fakeFileStore } from './fakeFileStore';
 import { fakePermissions } from './fakePermissions';
 
@@ -13,6 +14,7 @@ export const fakeDeviceServices: DeviceServices = {
     removeItem: async (key) => localStorage.removeItem(key),
   },
   files: fakeFileStore,
+  documents: fakeDocumentServices,
   permissions: fakePermissions,
   Camera: FakeCamera,
   Microphone: FakeMicrophone,

@@ -2,6 +2,7 @@ import { type ComponentType, createContext } from 'react';
 
 import { useRequiredContext } from '../lib/useRequiredContext';
 
+import type { DocumentServices } from './DocumentServices';
 import type { FileStore } from './FileStore';
 import type { CameraProps, MicrophoneProps, Permissions } from './capture';
 
@@ -25,6 +26,7 @@ export interface DatePickerProps {
 export interface DeviceServices {
   secureStorage: SecureStorage;
   files: FileStore;
+  documents: DocumentServices;
   permissions: Permissions;
   Camera: ComponentType<CameraProps>;
   Microphone: ComponentType<MicrophoneProps>;

@@ -10,6 +10,7 @@ export function createFakeDevice(overrides = {}) {
       removeItem: async (key) => void secureValues.delete(key),
     },
     files: createFakeFileStore(),
+    documents: { pickFile: jest.fn(), shareDownload: jest.fn(), printHtml: jest.fn() },
     permissions: createFakePermissions(),
     Camera: FakeCamera,
     Microphone: FakeMicrophone,
