@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ConditionOffer } from '../features/condition/ConditionOffer';
 import { RecordEditor } from '../features/editor/RecordEditor';
 import { createDraft, findResumableDraft } from '../features/editor/draft';
 import { useAccount } from '../state/account';
@@ -25,11 +26,14 @@ export function NewRecordScreen({ route }: StaticScreenProps<{ skillId?: string 
 
   if (!curriculum.data) return <StackLoadingScreen title={t('newRecord')} query={curriculum} />;
   return (
-    <RecordEditor
-      title={t('newRecord')}
-      createInitialDraft={createInitialDraft}
-      onSaved={() => navigation.navigate('Tabs', { screen: 'Records' }, { pop: true })}
-      onDiscarded={navigation.goBack}
-    />
+    <>
+      <RecordEditor
+        title={t('newRecord')}
+        createInitialDraft={createInitialDraft}
+        onSaved={() => navigation.navigate('Tabs', { screen: 'Records' }, { pop: true })}
+        onDiscarded={navigation.goBack}
+      />
+      <ConditionOffer />
+    </>
   );
 }

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 
 /** Behaves as the iOS player does: setting `playbackRate` starts a paused video. */
-class FakeVideoPlayer {
+export class FakeVideoPlayer {
   events = new EventEmitter();
   status = 'readyToPlay';
   playing = false;
@@ -34,6 +34,12 @@ class FakeVideoPlayer {
   pause() {
     this.playing = false;
     this.events.emit('playingChange', { isPlaying: false });
+  }
+
+  /** Simulates playback up to `currentTime`. */
+  advanceTo(currentTime) {
+    this.currentTime = currentTime;
+    this.events.emit('timeUpdate', { currentTime });
   }
 
   async replaceAsync(source) {
