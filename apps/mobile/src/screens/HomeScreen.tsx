@@ -7,7 +7,10 @@ import { QueryBoundary } from '../components/QueryBoundary';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { StatusMessage } from '../components/StatusMessage';
 import { TitleHeader } from '../components/TitleHeader';
+import { ConditionRow } from '../features/condition/ConditionRow';
 import { DraftList } from '../features/editor/DraftList';
+import { CurrentGoals } from '../features/goals/CurrentGoals';
+import { useGoals } from '../features/goals/queries';
 import { Greeting } from '../features/home/Greeting';
 import { PointsCard } from '../features/home/PointsCard';
 import { useHomeSummary } from '../features/home/queries';
@@ -18,7 +21,7 @@ import { useOwnRecords } from '../state/records/useOwnRecords';
 
 import { SettingsButton } from './SettingsButton';
 
-const LATEST_RECORD_COUNT = 5;
+const LATEST_RECORD_COUNT = 3;
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
@@ -26,7 +29,21 @@ export function HomeScreen(): ReactNode {
   const today = useToday();
   const summary = useHomeSummary();
   const records = useOwnRecords();
+  const goals = useGoals();
+  const isNewLearner = records.data?.length === 0 && !goals.data?.length;
   const openSkills = (): void => navigation.navigate('Tabs', { screen: 'Skills' });
+
+  const goalSection = (
+    <QueryBoundary query={goals} skeleton={['heading', 'row']}>
+      {(items) => (
+        <CurrentGoals
+          goals={items}
+          onOpenGoals={() => navigation.navigate('Tabs', { screen: 'Goals' })}
+          onCreateGoal={() => navigation.navigate('EditGoal', {})}
+        />
+      )}
+    </QueryBoundary>
+  );
 
   const recordSection = (
     <QueryBoundary query={records} skeleton={['heading', 'row', 'row']}>
@@ -50,7 +67,9 @@ export function HomeScreen(): ReactNode {
   );
 
   return (
-    <ScrollScreen refetch={() => Promise.all([summary.refetch(), records.refetch()])}>
+    <ScrollScreen
+      refetch={() => Promise.all([summary.refetch(), records.refetch(), goals.refetch()])}
+    >
       <Greeting actions={<SettingsButton />} />
       <TitleHeader overline={formatLongDate(today)} title={t('title')} />
       <Columns
@@ -62,15 +81,24 @@ export function HomeScreen(): ReactNode {
                   summary={data}
                   onCreateRecord={() => navigation.navigate('NewRecord', {})}
                   onOpenSkills={openSkills}
+                  onOpenHistory={() => navigation.navigate('Points')}
                 />
               )}
             </QueryBoundary>
             <DraftList
               onOpenDraft={(recordId) => navigation.navigate('EditRecord', { recordId })}
             />
+            <ConditionRow key={today} />
           </>
         }
-        end={summary.data && recordSection}
+        end={
+          summary.data && (
+            <>
+              {!isNewLearner && goalSection}
+              {recordSection}
+            </>
+          )
+        }
       />
     </ScrollScreen>
   );

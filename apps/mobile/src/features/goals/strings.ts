@@ -15,7 +15,6 @@ export const goalsStrings = {
   setFirstGoalHint: 'What do you want to be able to do?',
   newTitle: 'New goal',
   editTitle: 'Edit goal',
-  missingTitle: 'This goal is not here any more',
   targetDate: 'by {{date}}',
   completionDate: 'done {{date}}',
   overdue: 'Overdue',

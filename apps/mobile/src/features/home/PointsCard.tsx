@@ -9,6 +9,7 @@ import { CountUpNumber } from '../../components/CountUpNumber';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
 import { useToday } from '../../lib/useToday';
 import { useQueuedRecords } from '../../state/records/useRecords';
 import { colors, radii, spacing } from '../../theme/tokens';
@@ -20,9 +21,11 @@ interface PointsCardProps {
   summary: HomeSummary;
   onCreateRecord: () => void;
   onOpenSkills: () => void;
+  onOpenHistory: () => void;
 }
 
-export function PointsCard({ summary, onCreateRecord, onOpenSkills }: PointsCardProps): ReactNode {
+export function PointsCard(props: PointsCardProps): ReactNode {
+  const { summary, onCreateRecord, onOpenSkills, onOpenHistory } = props;
   const { t } = useTranslation(['home', 'common']);
   const today = useToday();
   const queuedRecords = useQueuedRecords();
@@ -37,9 +40,18 @@ export function PointsCard({ summary, onCreateRecord, onOpenSkills }: PointsCard
       <Row wrap align="flex-start" justify="space-between">
         <Stack gap="none">
           <Text variant="overline">{t('yourPoints')}</Text>
-          <CountUpNumber
-            value={summary.points}
-            accessibilityLabel={t('points', { count: summary.points })}
+          <Row gap="xs">
+            <CountUpNumber
+              value={summary.points}
+              accessibilityLabel={t('points', { count: summary.points })}
+            />
+            <Icon name="chevron-forward-circle" size={26} />
+          </Row>
+          {/* A sibling, because a screen reader does not expose a heading inside a button. */}
+          <Touchable
+            aria-label={t('pointsHistory')}
+            onPress={onOpenHistory}
+            style={StyleSheet.absoluteFill}
           />
         </Stack>
         {streakDayCount > 1 && (

@@ -4,6 +4,7 @@ export const homeStrings = {
   yourPoints: 'Your points',
   points_one: '{{count}} point',
   points_other: '{{count}} points',
+  pointsHistory: 'Points history',
   streak: '{{count}}-day streak',
   dayWithRecord: '{{weekday}}: record made',
   dayWithoutRecord: '{{weekday}}: no record',

@@ -1,0 +1,144 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { randomUUID } from 'expo-crypto';
+import type { TFunction } from 'i18next';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import type { GoalResponse, SkillResponse } from '../../api/generated/endpoints.schemas';
+import { MAX_GOAL_TEXT_LENGTH } from '../../api/limits';
+import { Button } from '../../components/Button';
+import { DateField } from '../../components/DateField';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { FormTextField } from '../../components/FormTextField';
+import { LeaveConfirmation } from '../../components/LeaveConfirmation';
+import { ScrollScreen } from '../../components/ScrollScreen';
+import { Row } from '../../components/Stack';
+import { StackHeader } from '../../components/StackHeader';
+import { countCharacters } from '../../lib/text';
+import { useToday } from '../../lib/useToday';
+import { sizes } from '../../theme/tokens';
+
+import { GoalSkillField } from './GoalSkillField';
+import { useSaveGoal } from './queries';
+
+const IDEAS = ['once', 'repeat', 'show'] as const;
+
+interface GoalFormValues {
+  skillId: string;
+  text: string;
+  targetDate: string | null;
+}
+
+function buildSchema(t: TFunction<'goals'>): z.ZodType<GoalFormValues, GoalFormValues> {
+  return z.object({
+    skillId: z.string().min(1, t('skillMissing')),
+    text: z
+      .string()
+      .trim()
+      .min(1, t('textMissing'))
+      .refine((text) => countCharacters(text) <= MAX_GOAL_TEXT_LENGTH),
+    targetDate: z.string().nullable(),
+  });
+}
+
+interface GoalEditorProps {
+  /** The goal to edit, or the initial values of a new one. */
+  goal: Partial<GoalResponse>;
+  skills: SkillResponse[];
+  onSaved: () => void;
+}
+
+export function GoalEditor({ goal, skills, onSaved }: GoalEditorProps): ReactNode {
+  const { skillId = '', text = '', targetDate = null } = goal;
+  const { t } = useTranslation('goals');
+  const today = useToday();
+  const [goalId] = useState(() => goal.id ?? randomUUID());
+  const save = useSaveGoal(goalId);
+  const { control, handleSubmit, formState } = useForm<GoalFormValues>({
+    defaultValues: { skillId, text, targetDate },
+    resolver: zodResolver(buildSchema(t)),
+  });
+
+  // `onSaved` navigates, so it must run after the render that disables `LeaveConfirmation`.
+  const handleSaved = useEffectEvent(onSaved);
+  useEffect(() => {
+    if (save.isSuccess) handleSaved();
+  }, [save.isSuccess]);
+
+  return (
+    <ScrollScreen
+      maxWidth={sizes.readingWidth}
+      footer={
+        <>
+          <ErrorNotice error={save.error} />
+          <Button
+            label={t('save')}
+            isLoading={save.isPending}
+            onPress={handleSubmit((values) => save.mutate(values))}
+          />
+        </>
+      }
+    >
+      <StackHeader isEditor title={t(goal.id ? 'editTitle' : 'newTitle')} />
+      <Controller
+        control={control}
+        name="skillId"
+        render={({ field, fieldState }) => (
+          <GoalSkillField
+            skills={skills}
+            skillId={field.value}
+            errorMessage={fieldState.error?.message}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        multiline
+        control={control}
+        name="text"
+        label={t('textLabel')}
+        placeholder={t('textPlaceholder')}
+        maxLength={MAX_GOAL_TEXT_LENGTH}
+      />
+      <Controller
+        control={control}
+        name="text"
+        render={({ field }) => (
+          <Row wrap gap="sm">
+            {field.value === '' &&
+              IDEAS.map((idea) => (
+                <Button
+                  key={idea}
+                  isCompact
+                  variant="container"
+                  icon="add"
+                  label={t(`ideas.${idea}`)}
+                  onPress={() => field.onChange(t(`ideas.${idea}`))}
+                />
+              ))}
+          </Row>
+        )}
+      />
+      <Controller
+        control={control}
+        name="targetDate"
+        render={({ field }) => (
+          <DateField
+            label={t('targetDateLabel')}
+            value={field.value ?? undefined}
+            minDate={today}
+            onChange={(date) => field.onChange(date ?? null)}
+          />
+        )}
+      />
+      <LeaveConfirmation
+        hasUnsavedInput={formState.isDirty && !save.isSuccess}
+        title={t('discardTitle')}
+        message={t('discardMessage')}
+        confirmLabel={t('discardConfirm')}
+      />
+    </ScrollScreen>
+  );
+}
