@@ -1,11 +1,15 @@
 import { getButton, openSkill, openTab, signIn } from '../support/app';
 import { captureQueryStates, captureScreen } from '../support/capture';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test('skill library and search', async ({ page, demoClub }) => {
   await signIn(page, demoClub, 'learner');
   await openTab(page, 'Skills');
   await captureScreen(page, 'library');
+  await getButton(page, /^Filter by grade/).click();
+  await captureScreen(page, 'library-stage-filter');
+  await page.getByRole('radio', { name: 'Grades 1–2' }).click();
+  await captureScreen(page, 'library-filtered');
   await getButton(page, 'Search skills').click();
   await page.getByRole('searchbox').fill('roll');
   await captureScreen(page, 'skill-search');
@@ -16,7 +20,25 @@ test('skill library and search', async ({ page, demoClub }) => {
 test('skill detail', async ({ page, demoClub }) => {
   await signIn(page, demoClub, 'learner');
   await openSkill(page, 'Bar', 'Pullover');
+  await getButton(page, /^2 /).click();
+  await getButton(page, 'Back').scrollIntoViewIfNeeded();
   await captureScreen(page, 'skill-detail');
+
+  await page.getByRole('switch', { name: 'Mirror' }).click();
+  await getButton(page, 'Full screen').click();
+  await captureScreen(page, 'player-full-screen');
+  await getButton(page, 'Leave full screen').click();
+
+  await getButton(page, /^Take the quiz/).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'skill-detail-guide');
+});
+
+test('model video error', async ({ page, demoClub }) => {
+  await page.route(/\.mp4/, (route) => route.abort());
+  await signIn(page, demoClub, 'learner');
+  await openSkill(page, 'Vault', 'Straddle vault');
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'player-error');
 });
 
 test('skill library states', ({ page, demoClub }) =>

@@ -17,6 +17,7 @@ export function ApparatusScreen({ route }: { route: { name: Apparatus } }): Reac
           <ApparatusSkills
             apparatus={route.name}
             skills={skills.filter((skill) => skill.apparatus === route.name)}
+            downloadControl={null}
             onOpenSkill={(skillId) => navigation.navigate('SkillDetail', { skillId })}
           />
         )}

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPage } from '../testing/builders';
+import { buildPage, buildSkill, SKILLS } from '../testing/builders';
 import { fillField, pressButton, pressControl, renderApp } from '../testing/renderApp';
 
 it('lists the skills of the selected apparatus with their progress', async () => {
@@ -24,4 +24,42 @@ it.each(['PULL', '逆上がり', 'さかあがり'])('finds a skill by searching
 
   expect(await screen.findByRole('button', { name: 'Pullover' })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Forward roll' })).toBeNull();
+});
+
+describe('with drills', () => {
+  beforeEach(async () => {
+    const drill = buildSkill({
+      id: 'mat-rock',
+      apparatus: 'mat',
+      kind: 'drill',
+      stage: 'elementary-1-2',
+      name: 'Rock and roll',
+      taskGroup: 'Rolling drills',
+    });
+    await renderApp({ skills: [...SKILLS, drill] });
+    await pressControl('tab', 'Skills');
+  });
+
+  it('lists the collapsed drill group before the skills', async () => {
+    const rows = await screen.findAllByRole('button', { name: /roll/i });
+
+    expect(rows).toHaveLength(2);
+    expect(rows[0]).toHaveTextContent(/Rolling drills/);
+  });
+
+  it('expands a drill group', async () => {
+    await pressButton('Rolling drills');
+
+    expect(screen.getByRole('button', { name: 'Rock and roll' })).toBeOnTheScreen();
+  });
+
+  it('applies the stage filter to every apparatus', async () => {
+    await pressButton('Filter by grade: All grades');
+    await pressControl('radio', 'Grades 1–2');
+    expect(screen.queryByRole('button', { name: 'Forward roll' })).toBeNull();
+
+    await pressControl('tab', 'Bar');
+
+    expect(await screen.findByText('Nothing here for those grades')).toBeOnTheScreen();
+  });
 });

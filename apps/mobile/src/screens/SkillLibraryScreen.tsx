@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { TitleHeader } from '../components/TitleHeader';
+import { StageFilterProvider } from '../features/skills/StageFilter';
 import { useProfile } from '../state/profile';
 import { spacing } from '../theme/tokens';
 
@@ -34,7 +35,7 @@ export function SkillLibraryScreen({ children }: { children: ReactNode }): React
           }
         />
       </View>
-      {children}
+      <StageFilterProvider>{children}</StageFilterProvider>
     </ScreenFrame>
   );
 }

@@ -1,28 +1,65 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryBoundary } from '../components/QueryBoundary';
-import { ScrollScreen } from '../components/ScrollScreen';
+import { PagedList } from '../components/PagedList';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { SearchField } from '../components/SearchField';
+import { SkillRow } from '../components/SkillRow';
 import { StackHeader } from '../components/StackHeader';
-import { SkillSearch } from '../features/skills/SkillSearch';
-import { useSkills } from '../state/skills';
+import { StatusMessage } from '../components/StatusMessage';
+import { replaceQueryData } from '../lib/queryState';
+import { searchSkills } from '../lib/skillSearch';
+import { useSkillProgress, useSkills } from '../state/skills';
 import { sizes } from '../theme/tokens';
 
+const SINGLE_PAGE_STATE = { hasNextPage: false, nextPageError: null, loadNextPage: () => {} };
+
 export function SkillSearchScreen(): ReactNode {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'skills']);
   const navigation = useNavigation();
+  const curriculum = useSkills();
+  const getProgressState = useSkillProgress();
+  const [searchText, setSearchText] = useState('');
+  const deferredText = useDeferredValue(searchText);
+  const results = useMemo(
+    () => curriculum.data && searchSkills(curriculum.data, deferredText),
+    [curriculum.data, deferredText],
+  );
+
   return (
-    <ScrollScreen maxWidth={sizes.readingWidth}>
-      <StackHeader isEditor title={t('searchSkills')} />
-      <QueryBoundary query={useSkills()} skeleton={['row', 'row', 'row']}>
-        {(skills) => (
-          <SkillSearch
-            skills={skills}
-            onOpenSkill={(skillId) => navigation.navigate('SkillDetail', { skillId })}
+    <ScreenFrame maxWidth={sizes.readingWidth}>
+      <PagedList
+        query={{ ...replaceQueryData(curriculum, results), ...SINGLE_PAGE_STATE }}
+        rows={results ?? []}
+        keyExtractor={(skill) => skill.id}
+        renderRow={(skill) => (
+          <SkillRow
+            skill={skill}
+            progressState={getProgressState(skill.id)}
+            onPress={() => navigation.navigate('SkillDetail', { skillId: skill.id })}
           />
         )}
-      </QueryBoundary>
-    </ScrollScreen>
+        header={
+          <>
+            <StackHeader isEditor title={t('searchSkills')} />
+            <SearchField
+              autoFocus
+              label={t('searchSkills')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
+          </>
+        }
+        emptyState={
+          <StatusMessage
+            illustration="roll"
+            title={t('noSkillFound')}
+            message={t('skills:noResultMessage')}
+          />
+        }
+        skeleton={['row', 'row', 'row']}
+      />
+    </ScreenFrame>
   );
 }

@@ -1,5 +1,8 @@
 export const quizStrings = {
   title: 'Quiz',
+  rowTitle: 'Take the quiz',
+  rowHint: 'Do you know the key points?',
+  lastScore: 'Last time: {{score}} out of {{total}}',
   progress: 'Question {{number}} of {{total}}',
   previous: 'Previous',
   next: 'Next',
@@ -20,6 +23,7 @@ export const quizStrings = {
   correct: 'Correct',
   incorrect: 'Not quite',
   yourAnswer: 'You chose: {{answer}}',
+  correctAnswer: 'Answer: {{answer}}',
   restart: 'Try again',
   done: 'Done',
 } as const;

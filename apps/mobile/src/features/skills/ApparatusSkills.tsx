@@ -1,42 +1,37 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import type { Apparatus, SkillResponse } from '../../api/generated/endpoints.schemas';
+import type { Apparatus, SkillKind, SkillResponse } from '../../api/generated/endpoints.schemas';
 import { Columns } from '../../components/Columns';
-import { Notice } from '../../components/Notice';
-import { Row, Stack } from '../../components/Stack';
 import { StatusMessage } from '../../components/StatusMessage';
-import { Text } from '../../components/Text';
 import { groupBy } from '../../lib/collections';
-import { useProfile } from '../../state/profile';
-import { useSkillProgress } from '../../state/skills';
-import { spacing } from '../../theme/tokens';
 
-import { type AchievementCount, ApparatusSummary } from './ApparatusSummary';
-import { SkillList } from './SkillList';
+import { ApparatusSummary } from './ApparatusSummary';
+import { StageFilter, useStageFilter } from './StageFilter';
+import { DrillGroup, SkillGroup } from './TaskGroups';
+import { useAchievementCount } from './achievementCount';
 
 interface ApparatusSkillsProps {
   apparatus: Apparatus;
   skills: SkillResponse[];
+  downloadControl: ReactNode;
   onOpenSkill: (skillId: string) => void;
 }
 
-/** The task groups of one apparatus, in curriculum order. */
-export function ApparatusSkills({
-  apparatus,
-  skills,
-  onOpenSkill,
-}: ApparatusSkillsProps): ReactNode {
+/** The task groups of one apparatus: drills, then skills, each in curriculum order. */
+export function ApparatusSkills(props: ApparatusSkillsProps): ReactNode {
+  const { apparatus, skills, downloadControl, onOpenSkill } = props;
   const { t } = useTranslation('skills');
-  const isLearner = useProfile().role === 'learner';
-  const getProgressState = useSkillProgress();
+  const [stage, setStage] = useStageFilter();
+  const achievement = useAchievementCount(skills.filter((skill) => skill.kind === 'skill'));
+  const listedSkills = skills.filter((skill) => stage === 'all' || skill.stage === stage);
 
-  function countAchieved(countedSkills: SkillResponse[]): AchievementCount {
-    const achievedSkills = countedSkills.filter(
-      (skill) => getProgressState(skill.id) === 'achieved',
-    );
-    return { achievedCount: achievedSkills.length, totalCount: countedSkills.length };
+  function renderGroups(kind: SkillKind): ReactNode {
+    const Group = kind === 'drill' ? DrillGroup : SkillGroup;
+    const skillsOfKind = listedSkills.filter((skill) => skill.kind === kind);
+    return [...groupBy(skillsOfKind, (skill) => skill.taskGroup)].map(([name, groupSkills]) => (
+      <Group key={name} name={name} skills={groupSkills} onOpenSkill={onOpenSkill} />
+    ));
   }
 
   if (skills.length === 0) {
@@ -45,42 +40,29 @@ export function ApparatusSkills({
     );
   }
 
-  const achievement = countAchieved(skills.filter((skill) => skill.kind === 'skill'));
-  const sections = [...groupBy(skills, (skill) => skill.taskGroup)].map(
-    ([taskGroup, groupSkills]) => {
-      const safetyNote = groupSkills[0]?.taskGroupSafetyNote;
-      return (
-        <Stack key={taskGroup} style={styles.section}>
-          <Row>
-            <Text grow variant="cardTitle" role="heading">
-              {taskGroup}
-            </Text>
-            {isLearner && (
-              <Text variant="overline" tone="secondary">
-                {t('achievedCount', { ...countAchieved(groupSkills) })}
-              </Text>
-            )}
-          </Row>
-          {safetyNote ? (
-            <Notice tone="warning" icon="shield-checkmark-outline" message={safetyNote} />
-          ) : null}
-          <SkillList skills={groupSkills} onOpenSkill={onOpenSkill} />
-        </Stack>
-      );
-    },
-  );
-
   return (
     <Columns
       startRatio={0.7}
       start={
-        <ApparatusSummary apparatus={apparatus} achievement={isLearner ? achievement : undefined} />
+        <>
+          <ApparatusSummary apparatus={apparatus} achievement={achievement} />
+          {downloadControl}
+          <StageFilter />
+        </>
       }
-      end={sections}
+      end={
+        <>
+          {renderGroups('drill')}
+          {renderGroups('skill')}
+          {listedSkills.length === 0 && (
+            <StatusMessage
+              illustration="roll"
+              title={t('emptyStageTitle')}
+              action={{ label: t('showAllStages'), onPress: () => setStage('all') }}
+            />
+          )}
+        </>
+      }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  section: { paddingTop: spacing.sm },
-});

@@ -9,16 +9,13 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import type { IllustrationName } from '../../theme/illustrations';
 
+import type { AchievementCount } from './achievementCount';
+
 const ILLUSTRATION_BY_APPARATUS: Record<Apparatus, IllustrationName> = {
   mat: 'handspring',
   vault: 'vault',
   bar: 'pullover',
 };
-
-export interface AchievementCount {
-  achievedCount: number;
-  totalCount: number;
-}
 
 interface ApparatusSummaryProps {
   apparatus: Apparatus;

@@ -1,21 +1,55 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 import { Card } from '../../components/Card';
 import { NumberMarker } from '../../components/NumberMarker';
-import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import type { Playback } from '../../components/player/playbackStore';
+import { useMarkerIndex } from '../../components/player/usePlayback';
+import { sizes, spacing } from '../../theme/tokens';
 
-export function KeyPointsCard({ keyPoints }: { keyPoints: string[] }): ReactNode {
+import { listKeyPointMarkers } from './keyPointMarkers';
+
+interface KeyPointsCardProps {
+  skill: SkillResponse;
+  playback: Playback;
+}
+
+/** Highlights the key point that the video has reached. Pressing one pauses the video there. */
+export function KeyPointsCard({ skill, playback }: KeyPointsCardProps): ReactNode {
   const { t } = useTranslation('skills');
+  const currentIndex = useMarkerIndex(playback, skill.clip.keyPointTimesSec);
   return (
-    <Card variant="inverse" overline={t('keyPoints')}>
-      {keyPoints.map((keyPoint, index) => (
-        <Row key={keyPoint} align="flex-start">
-          <NumberMarker variant="dark" value={index + 1} />
-          <Text grow>{keyPoint}</Text>
-        </Row>
+    <Card variant="inverse" gap="none" overline={t('keyPoints')} style={styles.card}>
+      {listKeyPointMarkers(skill).map(({ text, timeSec }, index) => (
+        <Touchable
+          key={text}
+          accessibilityState={{ selected: index === currentIndex }}
+          accessibilityHint={t('keyPointHint')}
+          onPress={() => playback.getState().seekTo(timeSec)}
+          style={styles.keyPoint}
+        >
+          <NumberMarker variant={index === currentIndex ? 'primary' : 'dark'} value={index + 1} />
+          {/* A change of weight would rewrap the text, and move the page while the video plays. */}
+          <Text grow tone={currentIndex === -1 || index === currentIndex ? 'primary' : 'secondary'}>
+            {text}
+          </Text>
+        </Touchable>
       ))}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  card: { paddingBottom: spacing.md },
+  keyPoint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingVertical: spacing.xs,
+  },
+});

@@ -1,0 +1,43 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryFallback } from '../components/QueryBoundary';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { ScrollPane } from '../components/ScrollScreen';
+import { StackHeader } from '../components/StackHeader';
+import { QuizAttempt } from '../features/quiz/QuizAttempt';
+import { useQuiz } from '../features/quiz/queries';
+import { SequencePicture } from '../features/skills/SequencePicture';
+import { useSkillsById } from '../state/skills';
+import { sizes } from '../theme/tokens';
+
+export function QuizScreen({ route }: StaticScreenProps<{ skillId: string }>): ReactNode {
+  const { skillId } = route.params;
+  const { t } = useTranslation('quiz');
+  const navigation = useNavigation();
+  const skill = useSkillsById().get(skillId);
+  const quiz = useQuiz(skillId);
+  const [attemptCount, setAttemptCount] = useState(1);
+  const header = <StackHeader isEditor overline={skill?.name} title={t('title')} />;
+
+  return (
+    <ScreenFrame maxWidth={sizes.readingWidth}>
+      {quiz.data ? (
+        <QuizAttempt
+          key={attemptCount}
+          quiz={quiz.data}
+          header={header}
+          illustration={skill && <SequencePicture skill={skill} />}
+          onRestart={() => setAttemptCount(attemptCount + 1)}
+          onDone={navigation.goBack}
+        />
+      ) : (
+        <ScrollPane>
+          {header}
+          <QueryFallback query={quiz} skeleton={['card', 'row', 'row', 'row']} />
+        </ScrollPane>
+      )}
+    </ScreenFrame>
+  );
+}
