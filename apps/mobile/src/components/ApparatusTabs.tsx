@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Apparatus } from '../api/generated/endpoints.schemas';
 
-import { Chip } from './Chip';
-import { Row } from './Stack';
+import { ChipTabs } from './ChipTabs';
 
 interface ApparatusTabsProps {
   value: Apparatus | undefined;
@@ -14,17 +13,11 @@ interface ApparatusTabsProps {
 export function ApparatusTabs({ value, onSelect }: ApparatusTabsProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Row gap="sm" role="tablist">
-      {Object.values(Apparatus).map((apparatus) => (
-        <Chip
-          grow
-          key={apparatus}
-          role="tab"
-          label={t(`apparatus.${apparatus}`)}
-          isSelected={apparatus === value}
-          onPress={() => onSelect(apparatus)}
-        />
-      ))}
-    </Row>
+    <ChipTabs
+      options={Object.values(Apparatus)}
+      value={value}
+      getOptionLabel={(apparatus) => t(`apparatus.${apparatus}`)}
+      onSelect={onSelect}
+    />
   );
 }

@@ -1,6 +1,10 @@
+import { AboutScreen } from '../screens/AboutScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
+import { EditGoalScreen } from '../screens/EditGoalScreen';
 import { EditRecordScreen } from '../screens/EditRecordScreen';
 import { NewRecordScreen } from '../screens/NewRecordScreen';
+import { PointsScreen } from '../screens/PointsScreen';
+import { QuizScreen } from '../screens/QuizScreen';
 import { RecordDetailScreen } from '../screens/RecordDetailScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SkillDetailScreen } from '../screens/SkillDetailScreen';
@@ -17,4 +21,8 @@ export const STACK_SCREENS = {
   Settings: SettingsScreen,
   ChangePassword: ChangePasswordScreen,
   TermsDocument: TermsDocumentScreen,
+  Quiz: QuizScreen,
+  EditGoal: EditGoalScreen,
+  Points: PointsScreen,
+  About: AboutScreen,
 };

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { Role } from '../api/generated/endpoints.schemas';
 import type { IconName } from '../components/Icon';
+import { GoalsScreen } from '../screens/GoalsScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { MyRecordsScreen } from '../screens/MyRecordsScreen';
 
@@ -25,12 +26,13 @@ export const TABS = {
     icon: 'document-text-outline',
     selectedIcon: 'document-text',
   },
+  Goals: { component: GoalsScreen, icon: 'flag-outline', selectedIcon: 'flag' },
 } satisfies Record<string, TabDefinition>;
 
 export type TabName = keyof typeof TABS;
 
 export const TAB_NAMES_BY_ROLE: Record<Role, TabName[]> = {
-  learner: ['Home', 'Skills', 'Records'],
+  learner: ['Home', 'Skills', 'Records', 'Goals'],
   instructor: ['Skills'],
   admin: ['Skills'],
 };
