@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { PagedQueryState } from '../lib/queryState';
@@ -20,6 +20,7 @@ interface PagedListProps<Row> extends Pick<FlashListProps<Row>, 'keyExtractor' |
   header: ReactNode;
   emptyState: ReactElement;
   skeleton: SkeletonShape[];
+  ref?: Ref<FlashListRef<Row>>;
 }
 
 function NextPageStatus({ query }: { query: PagedQueryState<unknown> }): ReactNode {

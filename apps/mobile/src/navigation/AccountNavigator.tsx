@@ -2,6 +2,8 @@ import { DarkTheme, NavigationContainer, StackActions } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 
+import { NotificationBanner } from '../features/notifications/NotificationBanner';
+import { useRealtimeEvents } from '../state/realtime/useRealtimeEvents';
 import { colors } from '../theme/tokens';
 
 import { SideRail } from './SideRail';
@@ -15,8 +17,14 @@ const NAVIGATION_THEME = {
 
 const Stack = createNativeStackNavigator();
 
+export interface AccountNavigatorProps {
+  /** The HTTP address of the event server, if it is not the API itself. */
+  realtimeUrl?: string;
+}
+
 /** The tabs and the screens above them, for a user who has passed consent and password checks. */
-export function AccountNavigator(): ReactNode {
+export function AccountNavigator({ realtimeUrl }: AccountNavigatorProps): ReactNode {
+  useRealtimeEvents(realtimeUrl);
   return (
     <NavigationContainer theme={NAVIGATION_THEME}>
       <Stack.Navigator
@@ -35,6 +43,7 @@ export function AccountNavigator(): ReactNode {
           <Stack.Screen key={name} name={name} component={component as ComponentType} />
         ))}
       </Stack.Navigator>
+      <NotificationBanner />
     </NavigationContainer>
   );
 }

@@ -9,9 +9,9 @@ import { AccountContext } from '../state/account';
 import { ProfileContext, useProfileQuery } from '../state/profile';
 import { useSession } from '../state/session';
 
-import { AccountNavigator } from './AccountNavigator';
+import { AccountNavigator, type AccountNavigatorProps } from './AccountNavigator';
 
-function SignedInNavigator(): ReactNode {
+function SignedInNavigator(props: AccountNavigatorProps): ReactNode {
   const query = useProfileQuery();
   const profile = query.data;
   if (!profile) return <AccountLoadingScreen query={query} />;
@@ -19,19 +19,19 @@ function SignedInNavigator(): ReactNode {
   if (profile.mustChangePassword) return <SetPasswordScreen />;
   return (
     <ProfileContext value={profile}>
-      <AccountNavigator key={profile.role} />
+      <AccountNavigator key={profile.role} {...props} />
     </ProfileContext>
   );
 }
 
 /** Sign-in, consent and the password change replace the navigator, so Back cannot skip them. */
-export function RootNavigator(): ReactNode {
+export function RootNavigator(props: AccountNavigatorProps): ReactNode {
   const { session } = useSession();
   if (session.status !== 'signedIn') return <SignInScreen />;
   return (
     <AccountContext value={session.account}>
       <QueryClientProvider client={session.account.queryClient}>
-        <SignedInNavigator />
+        <SignedInNavigator {...props} />
       </QueryClientProvider>
     </AccountContext>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AuthorHeader } from '../components/AuthorHeader';
 import { Columns } from '../components/Columns';
 import { Icon } from '../components/Icon';
 import { QueryFallback } from '../components/QueryBoundary';
@@ -9,6 +10,8 @@ import { ScrollPane } from '../components/ScrollScreen';
 import { SkillRow } from '../components/SkillRow';
 import { StackHeader } from '../components/StackHeader';
 import { TitleHeader } from '../components/TitleHeader';
+import { CommentThread } from '../features/comments/CommentThread';
+import { useMarkRecordRead } from '../features/notifications/queries';
 import { OwnerActions } from '../features/records/OwnerActions';
 import { RecordPhases } from '../features/records/RecordPhases';
 import { RecordSummary } from '../features/records/RecordSummary';
@@ -20,26 +23,38 @@ import { useAccount } from '../state/account';
 import { useRecord } from '../state/records/useRecords';
 import { useSkillsById } from '../state/skills';
 
-interface RecordDetailPaneProps {
-  recordId: string;
+export type RecordDetailParams = { recordId: string; shouldFocusComposer?: boolean };
+
+interface RecordDetailPaneProps extends RecordDetailParams {
   /** The pane is beside a list, so it has one column and no back button. */
   isEmbedded?: boolean;
 }
 
-export function RecordDetailPane({ recordId, isEmbedded }: RecordDetailPaneProps): ReactNode {
+export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
+  const { recordId, shouldFocusComposer, isEmbedded } = props;
   const { t } = useTranslation('records');
   const navigation = useNavigation();
-  const { userId } = useAccount();
+  const { userId, queryClient } = useAccount();
   const skillsById = useSkillsById();
   const formatDay = useDayFormatter();
   const query = useRecord(recordId);
   const record = query.data;
   const skill = record && skillsById.get(record.skillId);
+  const serverCopy = record?.serverCopy;
+  const isOwner = record?.userId === userId;
+  useMarkRecordRead(serverCopy?.id);
+
+  function refetchDetail(): Promise<unknown> {
+    const commentRefetch = queryClient.invalidateQueries({ queryKey: ['comments', recordId] });
+    return Promise.all([query.refetch(), commentRefetch]);
+  }
 
   const headerProps = {
     title: skill?.name ?? t('record'),
-    overline: record && joinCaption(formatDay(record.localDate), formatTime(record.practicedAt)),
-    actions: record?.userId === userId && (
+    overline: isOwner
+      ? joinCaption(formatDay(record.localDate), formatTime(record.practicedAt))
+      : undefined,
+    actions: isOwner && (
       <OwnerActions
         recordId={recordId}
         onEdit={() => navigation.navigate('EditRecord', { recordId })}
@@ -49,7 +64,7 @@ export function RecordDetailPane({ recordId, isEmbedded }: RecordDetailPaneProps
   };
 
   return (
-    <ScrollPane refetch={query.refetch}>
+    <ScrollPane refetch={refetchDetail}>
       {isEmbedded ? (
         <TitleHeader variant="compactTitle" {...headerProps} />
       ) : (
@@ -57,6 +72,9 @@ export function RecordDetailPane({ recordId, isEmbedded }: RecordDetailPaneProps
       )}
       {record ? (
         <>
+          {serverCopy && !isOwner && (
+            <AuthorHeader name={serverCopy.ownerName} instant={record.practicedAt} />
+          )}
           <RecordSummary record={record} />
           <Columns
             isSideBySide={isEmbedded ? false : undefined}
@@ -72,6 +90,9 @@ export function RecordDetailPane({ recordId, isEmbedded }: RecordDetailPaneProps
                     trailing={<Icon name="chevron-forward" size={18} />}
                     onPress={() => navigation.navigate('SkillDetail', { skillId: skill.id })}
                   />
+                )}
+                {serverCopy && (
+                  <CommentThread record={serverCopy} shouldFocusComposer={shouldFocusComposer} />
                 )}
               </>
             }

@@ -3,12 +3,13 @@ import type { ReactNode } from 'react';
 
 import { ScreenFrame } from '../components/ScreenFrame';
 
-import { RecordDetailPane } from './RecordDetailPane';
+import { RecordDetailPane, type RecordDetailParams } from './RecordDetailPane';
 
-export function RecordDetailScreen({ route }: StaticScreenProps<{ recordId: string }>): ReactNode {
+export function RecordDetailScreen({ route }: StaticScreenProps<RecordDetailParams>): ReactNode {
   return (
     <ScreenFrame>
-      <RecordDetailPane recordId={route.params.recordId} />
+      {/* A notification banner can change the parameters of the open screen. */}
+      <RecordDetailPane key={route.params.recordId} {...route.params} />
     </ScreenFrame>
   );
 }

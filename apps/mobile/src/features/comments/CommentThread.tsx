@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { RecordResponse } from '../../api/generated/endpoints.schemas';
+import { Button } from '../../components/Button';
+import { ErrorNotice } from '../../components/ErrorNotice';
+import { QueryFallback } from '../../components/QueryBoundary';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Text } from '../../components/Text';
+import { useAccount } from '../../state/account';
+
+import { CheerSummary } from './CheerSummary';
+import { CommentComposer } from './CommentComposer';
+import { CommentRow } from './CommentRow';
+import { useCheers, useComments } from './queries';
+
+interface CommentThreadProps {
+  record: RecordResponse;
+  shouldFocusComposer?: boolean;
+}
+
+/** A record's cheers and comments. One that is no longer shared keeps those that it received. */
+export function CommentThread({ record, shouldFocusComposer }: CommentThreadProps): ReactNode {
+  const { t } = useTranslation('comments');
+  const isOwner = useAccount().userId === record.userId;
+  const isShared = record.groupIds.length > 0;
+  const cheers = useCheers(record.id).data?.items;
+  const comments = useComments(record.id);
+
+  return (
+    <>
+      {cheers && (
+        <CheerSummary recordId={record.id} cheers={cheers} canCheer={isShared && !isOwner} />
+      )}
+      {(isShared || Boolean(comments.data?.length)) && <SectionHeading title={t('title')} />}
+      {isShared && (
+        <>
+          <CommentComposer recordId={record.id} isOwner={isOwner} autoFocus={shouldFocusComposer} />
+          {!comments.data && <QueryFallback query={comments} skeleton={['row', 'row']} />}
+          {comments.data?.length === 0 && (
+            <Text tone="secondary" align="center">
+              {t(isOwner ? 'ownEmpty' : 'empty')}
+            </Text>
+          )}
+        </>
+      )}
+      {comments.data?.map((comment) => (
+        <CommentRow key={comment.id} comment={comment} />
+      ))}
+      <ErrorNotice error={comments.nextPageError} />
+      {comments.hasNextPage && (
+        <Button variant="secondary" label={t('showOlder')} onPress={comments.loadNextPage} />
+      )}
+    </>
+  );
+}
