@@ -13,6 +13,7 @@ import { monitorConnectivity } from './api/connectivity';
 import { ToastProvider } from './components/ToastProvider';
 import { DeviceContext, type DeviceServices } from './device/DeviceServices';
 import { i18n } from './i18n';
+import type { AccountNavigatorProps } from './navigation/AccountNavigator';
 import { RootNavigator } from './navigation/RootNavigator';
 import { createSessionStore, SessionContext } from './state/session';
 import { colors } from './theme/tokens';
@@ -20,12 +21,12 @@ import { fontAssets } from './theme/typography';
 
 void SplashScreen.preventAutoHideAsync();
 
-interface AppProps {
+interface AppProps extends AccountNavigatorProps {
   apiUrl: string;
   device: DeviceServices;
 }
 
-export function App({ apiUrl, device }: AppProps): ReactNode {
+export function App({ apiUrl, device, realtimeUrl }: AppProps): ReactNode {
   const [sessionStore] = useState(() => createSessionStore(apiUrl, device));
   const session = useStore(sessionStore, (state) => state.session);
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
@@ -52,7 +53,7 @@ export function App({ apiUrl, device }: AppProps): ReactNode {
             <DeviceContext value={device}>
               <SessionContext value={sessionStore}>
                 <ToastProvider key={session.status}>
-                  <RootNavigator />
+                  <RootNavigator realtimeUrl={realtimeUrl} />
                 </ToastProvider>
               </SessionContext>
             </DeviceContext>

@@ -3,6 +3,7 @@ import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { EditGoalScreen } from '../screens/EditGoalScreen';
 import { EditRecordScreen } from '../screens/EditRecordScreen';
 import { NewRecordScreen } from '../screens/NewRecordScreen';
+import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PointsScreen } from '../screens/PointsScreen';
 import { QuizScreen } from '../screens/QuizScreen';
 import { RecordDetailScreen } from '../screens/RecordDetailScreen';
@@ -25,4 +26,5 @@ export const STACK_SCREENS = {
   EditGoal: EditGoalScreen,
   Points: PointsScreen,
   About: AboutScreen,
+  Notifications: NotificationsScreen,
 };

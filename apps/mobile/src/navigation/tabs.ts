@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { Role } from '../api/generated/endpoints.schemas';
 import type { IconName } from '../components/Icon';
 import { GoalsScreen } from '../screens/GoalsScreen';
+import { GroupFeedScreen } from '../screens/GroupFeedScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { MyRecordsScreen } from '../screens/MyRecordsScreen';
 
@@ -27,12 +28,13 @@ export const TABS = {
     selectedIcon: 'document-text',
   },
   Goals: { component: GoalsScreen, icon: 'flag-outline', selectedIcon: 'flag' },
+  Group: { component: GroupFeedScreen, icon: 'people-outline', selectedIcon: 'people' },
 } satisfies Record<string, TabDefinition>;
 
 export type TabName = keyof typeof TABS;
 
 export const TAB_NAMES_BY_ROLE: Record<Role, TabName[]> = {
-  learner: ['Home', 'Skills', 'Records', 'Goals'],
-  instructor: ['Skills'],
-  admin: ['Skills'],
+  learner: ['Home', 'Skills', 'Records', 'Group', 'Goals'],
+  instructor: ['Skills', 'Group'],
+  admin: ['Skills', 'Group'],
 };
