@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import type { Apparatus } from '../api/generated/endpoints.schemas';
 import { QueryBoundary } from '../components/QueryBoundary';
 import { ScrollPane } from '../components/ScrollScreen';
+import { ApparatusDownload } from '../features/downloads/ApparatusDownload';
 import { ApparatusSkills } from '../features/skills/ApparatusSkills';
 import { useSkills } from '../state/skills';
 
@@ -17,7 +18,7 @@ export function ApparatusScreen({ route }: { route: { name: Apparatus } }): Reac
           <ApparatusSkills
             apparatus={route.name}
             skills={skills.filter((skill) => skill.apparatus === route.name)}
-            downloadControl={null}
+            downloadControl={<ApparatusDownload apparatus={route.name} />}
             onOpenSkill={(skillId) => navigation.navigate('SkillDetail', { skillId })}
           />
         )}

@@ -19,7 +19,7 @@ function terminateSentence(text: string): string {
   return /[.!?]$/.test(text) ? text : `${text}.`;
 }
 
-/** Reverts `appendText`. */
+/** Reverts `appendText`, with the space that it inserted. */
 function removeText(draft: RecordDraft, phase: Phase, text: string): RecordDraft {
   const entry = draft.entries.findLast((item) => item.phase === phase && item.kind === 'text');
   if (entry?.kind !== 'text') return draft;

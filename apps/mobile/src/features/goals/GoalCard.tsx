@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { GoalResponse, GoalState } from '../../api/generated/endpoints.schemas';
+import type { GoalResponse } from '../../api/generated/endpoints.schemas';
 import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmationDialog } from '../../components/ConfirmationDialog';

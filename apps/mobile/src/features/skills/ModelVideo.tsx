@@ -8,6 +8,7 @@ import { Text } from '../../components/Text';
 import { VideoPlayerCard } from '../../components/player/VideoPlayerCard';
 import type { Playback } from '../../components/player/playbackStore';
 import { useModelView } from '../../components/player/useModelView';
+import { useModelVideoUri } from '../../state/media/modelVideos';
 
 import { listKeyPointMarkers } from './keyPointMarkers';
 
@@ -20,6 +21,7 @@ interface ModelVideoProps {
 export function ModelVideo({ skill, playback }: ModelVideoProps): ReactNode {
   const { t } = useTranslation(['skills', 'common']);
   const { url, controls, ...viewProps } = useModelView(skill);
+  const uri = useModelVideoUri(url);
   const markers = useMemo(() => listKeyPointMarkers(skill), [skill]);
   return (
     <>
@@ -34,7 +36,7 @@ export function ModelVideo({ skill, playback }: ModelVideoProps): ReactNode {
       </Row>
       <VideoPlayerCard
         {...viewProps}
-        uri={url}
+        uri={uri}
         accessibilityLabel={t('modelVideo', { skillName: skill.name })}
         playback={playback}
         markers={markers}
