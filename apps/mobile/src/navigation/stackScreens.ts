@@ -1,5 +1,6 @@
 import { AboutScreen } from '../screens/AboutScreen';
 import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
+import { CompareScreen } from '../screens/CompareScreen';
 import { EditGoalScreen } from '../screens/EditGoalScreen';
 import { EditRecordScreen } from '../screens/EditRecordScreen';
 import { NewRecordScreen } from '../screens/NewRecordScreen';
@@ -27,4 +28,5 @@ export const STACK_SCREENS = {
   Points: PointsScreen,
   About: AboutScreen,
   Notifications: NotificationsScreen,
+  Compare: CompareScreen,
 };
