@@ -1,4 +1,7 @@
-/** `npm run dev`: prepares the database, then runs the API, the preview and the phone's Metro. */
+/**
+ * `npm run dev`: prepares the database, then runs the API, the preview and the phone's Metro.
+ * With `--mock`, the API is the in-memory mock server.
+ */
 import { spawn, spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
@@ -9,6 +12,8 @@ import concurrently from 'concurrently';
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const PYTHON_PATH = 'server/.venv/bin/python';
 const PYTHON_ENVIRONMENT = { PYTHONPATH: 'server' };
+const IS_MOCK = process.argv.includes('--mock');
+const API_ENTRY_POINT = IS_MOCK ? 'dev.server.mock.main:app' : 'dev.server.main:app';
 const API_PORT = 8000;
 const METRO_PORT = 8081;
 const PREVIEW_PORT = 8082;
@@ -21,7 +26,7 @@ function findLanAddress(): string {
   );
 }
 
-function prepareDatabase(): void {
+function requireServerPackages(): void {
   if (!existsSync(PYTHON_PATH)) {
     console.error(
       'The server packages are missing. Run: python3 -m venv server/.venv && ' +
@@ -29,6 +34,9 @@ function prepareDatabase(): void {
     );
     process.exit(1);
   }
+}
+
+function prepareDatabase(): void {
   const { status } = spawnSync(PYTHON_PATH, ['-m', 'dev.server.prepare_database'], {
     stdio: 'inherit',
     env: { ...process.env, ...PYTHON_ENVIRONMENT },
@@ -38,7 +46,8 @@ function prepareDatabase(): void {
 
 async function main(): Promise<void> {
   process.chdir(ROOT_DIRECTORY);
-  prepareDatabase();
+  requireServerPackages();
+  if (!IS_MOCK) prepareDatabase();
 
   const lanApiUrl = `http://${findLanAddress()}:${API_PORT}`;
   console.log(`API: ${lanApiUrl}\nPreview: http://localhost:${PREVIEW_PORT}`);
@@ -48,7 +57,7 @@ async function main(): Promise<void> {
       {
         name: 'api',
         command:
-          `${PYTHON_PATH} -m uvicorn dev.server.main:app --host 0.0.0.0 --port ${API_PORT} ` +
+          `${PYTHON_PATH} -m uvicorn ${API_ENTRY_POINT} --host 0.0.0.0 --port ${API_PORT} ` +
           '--reload --reload-dir server/kotsu --log-level warning',
         env: PYTHON_ENVIRONMENT,
       },

@@ -1,0 +1,68 @@
+"""Switches that make the API slow, unreachable or refusing."""
+
+import asyncio
+from typing import Literal
+
+from fastapi import FastAPI
+from pydantic import Field
+from starlette.middleware import Middleware
+from starlette.types import ASGIApp, Receive, Scope, Send
+
+from kotsu.error_handlers import build_error_response
+from kotsu.errors import ErrorCode
+from kotsu.schemas import ApiModel
+
+SWITCHES_PATH = "/mock/switches"
+ERROR_CODE_BY_STATUS = {
+    401: ErrorCode.INVALID_TOKEN,
+    403: ErrorCode.ACCOUNT_DISABLED,
+    413: ErrorCode.MEDIA_TOO_LONG,
+    500: ErrorCode.INTERNAL_ERROR,
+}
+
+
+class Switches(ApiModel, extra="forbid"):
+    delay_ms: int = Field(default=0, ge=0)
+    offline: bool = False
+    status: Literal[401, 403, 413, 500] | None = None
+    path_prefix: str = "/"
+
+
+async def drop_connection(scope: Scope, send: Send) -> None:
+    if scope["type"] == "websocket":
+        await send({"type": "websocket.close"})
+    else:
+        # ASGI cannot close a socket, but uvicorn does so when a response is left incomplete.
+        await send({"type": "http.response.start", "status": 503})
+
+
+class FaultMiddleware:
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        switches: Switches = scope["app"].state.switches
+        path = scope.get("path")
+        if path is None or path == SWITCHES_PATH or not path.startswith(switches.path_prefix):
+            await self.app(scope, receive, send)
+            return
+
+        await asyncio.sleep(switches.delay_ms / 1000)
+        if switches.offline:
+            await drop_connection(scope, send)
+        elif switches.status is not None:
+            code = ERROR_CODE_BY_STATUS[switches.status]
+            await build_error_response(code, f"Set by {SWITCHES_PATH}")(scope, receive, send)
+        else:
+            await self.app(scope, receive, send)
+
+
+def install_switches(app: FastAPI) -> None:
+    app.state.switches = Switches()
+    # Innermost, so that an injected response gets the CORS headers that the preview needs.
+    app.user_middleware.append(Middleware(FaultMiddleware))
+
+    @app.put(SWITCHES_PATH)
+    async def set_switches(switches: Switches) -> Switches:
+        app.state.switches = switches
+        return switches

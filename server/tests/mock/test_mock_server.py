@@ -1,0 +1,99 @@
+"""A smoke test of the process that `npm run dev:mock` starts."""
+
+import os
+import socket
+import subprocess
+import sys
+from types import SimpleNamespace
+
+import httpx
+import pytest
+
+from dev.server.demo.members import ACCOUNTS_BY_KEY, CLUB_CODE
+from kotsu.settings import SERVER_DIRECTORY
+from tests.support.api import delete_record, get_error, list_items, log_in
+from tests.support.media import create_video_record, post_media
+
+STARTUP_TIMEOUT_SEC = 300
+
+
+@pytest.fixture(scope="module")
+def server_url():
+    with socket.create_server(("127.0.0.1", 0)) as listener:
+        url = f"http://127.0.0.1:{listener.getsockname()[1]}"
+        descriptor = listener.fileno()
+        process = subprocess.Popen(
+            [sys.executable, "-m", "uvicorn", "dev.server.mock.main:app", "--fd", str(descriptor)],
+            cwd=SERVER_DIRECTORY.parent,
+            env=os.environ | {"PYTHONPATH": "server"},
+            pass_fds=[descriptor],
+        )
+    with process:
+        yield url
+        process.terminate()
+
+
+async def set_switches(account, **switches):
+    (await account.client.put("/mock/switches", json=switches)).raise_for_status()
+
+
+@pytest.fixture
+async def learner(server_url):
+    async with httpx.AsyncClient(
+        base_url=server_url, timeout=STARTUP_TIMEOUT_SEC, trust_env=False
+    ) as client:
+        credentials = ACCOUNTS_BY_KEY["learner"]
+        response = await log_in(client, credentials["loginId"], credentials["password"], CLUB_CODE)
+        client.headers["Authorization"] = f"Bearer {response.json()['accessToken']}"
+        account = SimpleNamespace(client=client)
+        yield account
+        await set_switches(account)
+
+
+async def test_demo_records_have_utc_times(learner):
+    [record] = await list_items(learner, "/records", limit=1)
+
+    assert record["practicedAt"].endswith("Z")
+
+
+@pytest.mark.parametrize("path", ["/me", "/home", "/skills", "/goals", "/notifications"])
+async def test_read_route_works_on_sqlite(learner, path):
+    assert (await learner.client.get(path)).status_code == 200
+
+
+async def test_video_record_can_be_saved_played_and_deleted(learner):
+    record, media_id = await create_video_record(learner)
+    assert (await learner.client.get(f"/media/{media_id}")).status_code == 200
+
+    await delete_record(learner, record)
+
+    assert (await learner.client.get(f"/media/{media_id}")).status_code == 404
+
+
+@pytest.mark.parametrize(
+    "expected_error", [(401, "invalid_token"), (403, "account_disabled"), (413, "media_too_long")]
+)
+async def test_status_switch_refuses_requests(learner, expected_error):
+    await set_switches(learner, status=expected_error[0])
+
+    assert get_error(await post_media(learner)) == expected_error
+
+
+async def test_path_prefix_limits_a_switch(learner):
+    await set_switches(learner, status=413, pathPrefix="/media")
+
+    assert (await learner.client.get("/me")).status_code == 200
+
+
+async def test_offline_switch_drops_the_connection(learner):
+    await set_switches(learner, offline=True)
+
+    with pytest.raises(httpx.RemoteProtocolError):
+        await learner.client.get("/health")
+
+
+async def test_delay_switch_causes_a_timeout(learner):
+    await set_switches(learner, delayMs=3000)
+
+    with pytest.raises(httpx.ReadTimeout):
+        await learner.client.get("/health", timeout=0.2)
