@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from dev.server.demo.comments import create_comments
 from dev.server.demo.learning import create_learning_history
+from dev.server.demo.media import create_clips
 from dev.server.demo.members import ACCOUNT_MEMBERS, CLASSMATES, CLUB_CODE, create_members
 from dev.server.demo.records import create_records
 from kotsu.organisations.models import Organisation
@@ -22,5 +23,6 @@ async def create_demo_club_once(session: AsyncSession) -> None:
     organisation = await create_organisation(session, "Sakura Primary School", CLUB_CODE)
     users = await create_members(session, organisation.id, ACCOUNT_MEMBERS + CLASSMATES)
     await create_records(session, users, random)
+    await create_clips(session, users)
     await create_comments(session, users, random)
     await create_learning_history(session, users, random)
