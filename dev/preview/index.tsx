@@ -5,8 +5,17 @@ import { fakeDeviceServices } from './fakeDeviceServices';
 
 import { App } from '@kotsu/mobile/src/App';
 
-const apiPort = new URLSearchParams(location.search).get('apiPort') ?? '8000';
+const searchParameters = new URLSearchParams(location.search);
+const eventPort = searchParameters.get('eventPort');
+
+function buildLocalUrl(port: string): string {
+  return `http://${location.hostname}:${Number(port)}`;
+}
 
 registerRootComponent(() => (
-  <App apiUrl={`http://${location.hostname}:${Number(apiPort)}`} device={fakeDeviceServices} />
+  <App
+    apiUrl={buildLocalUrl(searchParameters.get('apiPort') ?? '8000')}
+    realtimeUrl={eventPort ? buildLocalUrl(eventPort) : undefined}
+    device={fakeDeviceServices}
+  />
 ));

@@ -34,6 +34,7 @@ async def drop_connection(scope: Scope, send: Send) -> None:
     else:
         # ASGI cannot close a socket, but uvicorn does so when a response is left incomplete.
         await send({"type": "http.response.start", "status": 503})
+        await send({"type": "http.response.body", "body": b"", "more_body": True})
 
 
 class FaultMiddleware:

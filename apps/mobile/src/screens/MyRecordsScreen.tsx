@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ScreenFrame } from '../components/ScreenFrame';
-import { Row, Stack } from '../components/Stack';
 import { StatusMessage } from '../components/StatusMessage';
 import { MyRecordsHeader } from '../features/records/MyRecordsHeader';
 import { RecordList } from '../features/records/RecordList';
@@ -12,7 +10,7 @@ import type { RecordFilters } from '../state/records/recordFilters';
 import { useOwnRecords } from '../state/records/useOwnRecords';
 import { useSkillProgress, useSkills } from '../state/skills';
 
-import { RecordDetailPane } from './RecordDetailPane';
+import { RecordSplitView } from './RecordSplitView';
 
 export function MyRecordsScreen(): ReactNode {
   const { t } = useTranslation(['records', 'common']);
@@ -29,37 +27,26 @@ export function MyRecordsScreen(): ReactNode {
   const createRecord = (): void => navigation.navigate('NewRecord', {});
 
   return (
-    <ScreenFrame>
-      <Row grow gap="none" align="stretch">
-        <Stack grow>
-          <RecordList
-            records={records}
-            filters={filters}
-            filterableSkills={skills.filter(({ id }) => getProgressState(id) !== 'notStarted')}
-            onChangeFilters={setFilters}
-            selectedRecordId={detailRecordId}
-            onOpenRecord={
-              isWide
-                ? setSelectedId
-                : (recordId) => navigation.navigate('RecordDetail', { recordId })
-            }
-            header={<MyRecordsHeader onCreateRecord={createRecord} />}
-            emptyState={
-              <StatusMessage
-                illustration="pullover"
-                title={t('emptyTitle')}
-                message={t('emptyMessage')}
-                action={{ label: t('createFirst'), onPress: createRecord }}
-              />
-            }
+    <RecordSplitView recordId={detailRecordId}>
+      <RecordList
+        records={records}
+        filters={filters}
+        filterableSkills={skills.filter(({ id }) => getProgressState(id) !== 'notStarted')}
+        onChangeFilters={setFilters}
+        selectedRecordId={detailRecordId}
+        onOpenRecord={
+          isWide ? setSelectedId : (recordId) => navigation.navigate('RecordDetail', { recordId })
+        }
+        header={<MyRecordsHeader onCreateRecord={createRecord} />}
+        emptyState={
+          <StatusMessage
+            illustration="pullover"
+            title={t('emptyTitle')}
+            message={t('emptyMessage')}
+            action={{ label: t('createFirst'), onPress: createRecord }}
           />
-        </Stack>
-        {detailRecordId !== undefined && (
-          <Stack grow gap="none">
-            <RecordDetailPane key={detailRecordId} isEmbedded recordId={detailRecordId} />
-          </Stack>
-        )}
-      </Row>
-    </ScreenFrame>
+        }
+      />
+    </RecordSplitView>
   );
 }

@@ -8,6 +8,7 @@ import { ScrollScreen } from '../components/ScrollScreen';
 import { SectionHeading } from '../components/SectionHeading';
 import { StackHeader } from '../components/StackHeader';
 import { StorageSection } from '../features/downloads/StorageSection';
+import { NotificationSettings } from '../features/notifications/NotificationSettings';
 import { ProfileCard } from '../features/settings/ProfileCard';
 import { SignOutButton } from '../features/settings/SignOutButton';
 
@@ -26,6 +27,7 @@ export function SettingsScreen(): ReactNode {
               title={t('auth:changePasswordTitle')}
               onPress={() => navigation.navigate('ChangePassword')}
             />
+            <NotificationSettings />
           </>
         }
         end={

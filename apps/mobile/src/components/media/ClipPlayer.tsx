@@ -11,7 +11,8 @@ import { spacing } from '../../theme/tokens';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 import { Thumbnail } from '../Thumbnail';
-import { VideoPlayerCard } from '../player/VideoPlayerCard';
+import { type VideoMarker, VideoPlayerCard } from '../player/VideoPlayerCard';
+import type { Playback } from '../player/playbackStore';
 
 import { AudioPlayer } from './AudioPlayer';
 import { RetryNotice } from './RetryNotice';
@@ -23,10 +24,18 @@ export interface ClipPlayerProps {
   durationSec: number;
   uri: QueryState<string>;
   posterUri: string | undefined;
+  playback?: Playback;
+  markers?: VideoMarker[];
 }
 
 /** Plays a learner's clip inside a `Card`, or says why it cannot be played now. */
-export function ClipPlayer({ kind, durationSec, uri, posterUri }: ClipPlayerProps): ReactNode {
+export function ClipPlayer({
+  kind,
+  durationSec,
+  uri,
+  posterUri,
+  ...videoProps
+}: ClipPlayerProps): ReactNode {
   const { t } = useTranslation(['media', 'common', 'errors']);
 
   if (uri.data !== undefined) {
@@ -35,6 +44,7 @@ export function ClipPlayer({ kind, durationSec, uri, posterUri }: ClipPlayerProp
     ) : (
       <View style={styles.fullCardWidth}>
         <VideoPlayerCard
+          {...videoProps}
           uri={uri.data}
           posterUri={posterUri}
           accessibilityLabel={t('kind.video')}

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { ConfirmationDialog } from '../../components/ConfirmationDialog';
-import { Row } from '../../components/Stack';
 import { ClipPlayer } from '../../components/media/ClipPlayer';
+import { CompareButton } from '../../components/media/CompareButton';
 import { useClipPlayerProps } from '../../state/media/useClipPlayerProps';
 import type { MediaEntry } from '../../state/records/localEntry';
 
@@ -22,16 +22,16 @@ export function DraftClip({
   return (
     <>
       <ClipPlayer {...playerProps} />
-      <Row wrap gap="sm">
-        <Button
-          grow
-          isCompact
-          variant="plain"
-          icon="trash-outline"
-          label={t(`removeClip.${entry.kind}`)}
-          onPress={() => setIsDialogOpen(true)}
-        />
-      </Row>
+      {entry.kind === 'video' && draft.skillId !== null && (
+        <CompareButton skillId={draft.skillId} mediaId={entry.mediaId} />
+      )}
+      <Button
+        isCompact
+        variant="plain"
+        icon="trash-outline"
+        label={t(`removeClip.${entry.kind}`)}
+        onPress={() => setIsDialogOpen(true)}
+      />
       <ConfirmationDialog
         isOpen={isDialogOpen}
         title={t('removeClipTitle')}
