@@ -1,0 +1,17 @@
+export const progressGridStrings = {
+  title: 'Progress',
+  chooseTaskGroup: 'Choose skills',
+  chooseTaskGroupLabel: 'Choose skills: {{name}}',
+  skillCount_one: '{{count}} skill',
+  skillCount_other: '{{count}} skills',
+  hint: 'Tap boxes, or a skill for everyone',
+  selectColumn: 'Select everyone: {{skillName}}',
+  achievedCount: '{{achievedCount}}/{{learnerCount}}',
+  cell: '{{name}}, {{skillName}}: {{state}}',
+  clear: 'Clear',
+  markAchieved: 'Mark {{count}} achieved',
+  marked: '{{count}} marked achieved',
+  revertTitle: 'Take this back?',
+  revertMessage: '{{skillName}} will no longer be achieved for {{name}}.',
+  revertConfirm: 'Take back',
+} as const;
