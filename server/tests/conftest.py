@@ -123,3 +123,8 @@ async def peer(club):
 @pytest.fixture
 async def instructor(club):
     return await club.add_account("mori", role="instructor")
+
+
+@pytest.fixture
+async def admin(club):
+    return await club.add_account("sato", role="admin")

@@ -1,6 +1,9 @@
 import pytest
+from sqlalchemy import delete, select
 
+from kotsu.media.models import MediaAsset
 from kotsu.media.storage import get_owner_directory
+from kotsu.users.models import User
 from tests.support.api import (
     build_entry,
     build_record,
@@ -104,3 +107,11 @@ async def test_one_directory_holds_all_files_of_a_user(learner, settings):
     await upload_media(learner)
 
     assert list(settings.media_root.iterdir()) == [get_owner_directory(settings, learner.id)]
+
+
+async def test_deleting_a_user_cascades_to_attached_assets(club, learner):
+    await create_video_record(learner)
+
+    await club.execute_statement(delete(User).filter_by(id=learner.id))
+
+    assert (await club.execute_statement(select(MediaAsset.id))).all() == []

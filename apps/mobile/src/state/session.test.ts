@@ -3,7 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 
 import { buildProfile, buildRecord, buildSaveOperation, TOKENS } from '../testing/builders';
 import { createFakeDevice } from '../testing/fakeDevice';
-import { API_URL, listRequests, mockServer } from '../testing/mockServer';
+import { API_URL, createDeferred, listRequests, mockServer } from '../testing/mockServer';
 
 import { createSessionStore } from './session';
 
@@ -91,4 +91,22 @@ it('neither shows nor sends unsent records under another account', async () => {
 
   expect(account.syncQueue.getState().itemsById).toEqual({});
   expect(listRequests('put', '/records')).toEqual([]);
+});
+
+it("discards a response that arrives after its account's sign-out", async () => {
+  const response = createDeferred();
+  const query = {
+    queryKey: ['records'],
+    queryFn: () => response.promise,
+    meta: { persist: 'account' },
+  };
+  const request = (await signIn('hana')).queryClient.query(query).catch(() => undefined);
+  await store.getState().signOut();
+  const account = await signIn('ren');
+
+  response.resolve([buildRecord()]);
+  await request;
+
+  expect(account.queryClient.getQueryData(['records'])).toBeUndefined();
+  expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('records'))).toEqual([]);
 });

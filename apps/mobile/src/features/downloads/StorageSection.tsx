@@ -50,7 +50,7 @@ export function StorageSection(): ReactNode {
         isOpen={isDialogOpen}
         title={t('clearTitle')}
         message={t('clearMessage')}
-        confirmLabel={t('clear')}
+        confirmLabel={t('clearConfirm')}
         onConfirm={clearVideos}
         onCancel={() => setIsDialogOpen(false)}
       />

@@ -11,6 +11,7 @@ export const downloadsStrings = {
   videoCount_other: '{{count}} videos',
   clear: 'Clear',
   clearLabel: 'Clear model videos',
+  clearConfirm: 'Clear videos',
   clearTitle: 'Clear the model videos?',
   clearMessage:
     'Everyone who uses this device will need Wi-Fi to watch them again. Your records and clips stay.',

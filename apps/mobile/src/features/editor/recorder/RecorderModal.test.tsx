@@ -1,0 +1,126 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+
+import { loadDraftStore } from '../../../state/drafts';
+import { createFakePermissions, FakeCamera } from '../../../testing/fakeCapture';
+import { createFakeDevice } from '../../../testing/fakeDevice';
+import { buildErrorReply, listRequests } from '../../../testing/mockServer';
+import { mockUploads, stallAfterFirstChunk } from '../../../testing/mockUploads';
+import { openEditor } from '../../../testing/openEditor';
+import { fillField, pressButton, pressControl } from '../../../testing/renderApp';
+
+async function openCamera(permissionStates) {
+  const device = createFakeDevice({ permissions: createFakePermissions(permissionStates) });
+  await openEditor({ device });
+  await fillField('Before text', 'Kick high.');
+  await pressButton('Film your attempt');
+  return device;
+}
+
+async function recordClip() {
+  await pressButton('Start recording');
+  await pressButton('Stop recording');
+}
+
+async function saveVideoRecord() {
+  await openCamera();
+  await recordClip();
+  await pressButton('Use video');
+  await pressButton('Save record');
+  await screen.findByRole('heading', { name: 'My records' });
+}
+
+function changeAppState(state) {
+  return act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)),
+  );
+}
+
+it('asks for the camera and the microphone after an explanation', async () => {
+  const device = await openCamera({ camera: 'undetermined', microphone: 'undetermined' });
+
+  await pressButton('Continue');
+
+  expect(device.permissions.states).toEqual({ camera: 'granted', microphone: 'granted' });
+});
+
+it('opens the camera when the permission was granted in Settings', async () => {
+  const { permissions } = await openCamera({ camera: 'denied' });
+  permissions.openSettings.mockImplementation(() => (permissions.states.camera = 'granted'));
+
+  await pressButton('Open Settings');
+  await changeAppState('active');
+
+  expect(await screen.findByRole('button', { name: 'Start recording' })).toBeEnabled();
+});
+
+it('films without sound when only the microphone is denied', async () => {
+  await openCamera({ microphone: 'denied' });
+
+  await screen.findByText('The microphone is off, so this video has no sound.');
+
+  expect(screen.UNSAFE_getByType(FakeCamera).props.isMuted).toBe(true);
+});
+
+it('starts recording at the end of the countdown', async () => {
+  await openCamera();
+  await pressControl('switch', '5 second timer');
+
+  await pressButton('Start recording');
+
+  expect(screen.getByRole('button', { name: 'Cancel timer' })).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Stop recording', {}, { interval: 1000 })).toBeOnTheScreen();
+});
+
+it('stores an interrupted recording in the draft', async () => {
+  await openCamera();
+  await pressButton('Start recording');
+
+  await changeAppState('background');
+
+  await screen.findByRole('button', { name: 'Use video' });
+  const [draft] = Object.values((await loadDraftStore('user-hana')).getState().draftsByRecordId);
+  expect(draft.entries.at(-1)).toMatchObject({ phase: 'attempt', kind: 'video' });
+});
+
+it('deletes the file of a clip that is retaken', async () => {
+  const { files } = await openCamera();
+  await recordClip();
+
+  await pressButton('Retake');
+
+  expect(await files.listFiles('accounts/user-hana/clips')).toEqual([]);
+});
+
+it('refuses to record on a full device and keeps the text', async () => {
+  const { files } = await openCamera();
+  files.freeBytes = 1_000_000;
+
+  await pressButton('Start recording');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/This device is full/);
+  expect(screen.getByLabelText('Before text')).toHaveDisplayValue('Kick high.');
+});
+
+it('shows the progress of the upload in My records', async () => {
+  stallAfterFirstChunk(mockUploads());
+
+  await saveVideoRecord();
+
+  expect(await screen.findByText('Sending 43%')).toBeOnTheScreen();
+});
+
+it('sends the text of a record once its refused clip is removed', async () => {
+  mockUploads().replyToChunk = () => buildErrorReply(413, 'media_too_long');
+  await saveVideoRecord();
+  await pressButton('Failed');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/A clip is too long/);
+
+  await pressButton('Edit record');
+  await pressButton('Remove video');
+  await pressButton('Remove');
+  await pressButton('Save record');
+
+  await waitFor(() => expect(listRequests('put', '/records')).not.toEqual([]));
+  expect(listRequests('put', '/records')[0].body.entries).toMatchObject([{ text: 'Kick high.' }]);
+});
