@@ -14,6 +14,7 @@ import { useGoals } from '../features/goals/queries';
 import { Greeting } from '../features/home/Greeting';
 import { PointsCard } from '../features/home/PointsCard';
 import { useHomeSummary } from '../features/home/queries';
+import { NotificationsButton } from '../features/notifications/NotificationsButton';
 import { RecordPreviewList } from '../features/records/RecordPreviewList';
 import { formatLongDate } from '../lib/dates';
 import { useToday } from '../lib/useToday';
@@ -70,7 +71,14 @@ export function HomeScreen(): ReactNode {
     <ScrollScreen
       refetch={() => Promise.all([summary.refetch(), records.refetch(), goals.refetch()])}
     >
-      <Greeting actions={<SettingsButton />} />
+      <Greeting
+        actions={
+          <>
+            <NotificationsButton />
+            <SettingsButton />
+          </>
+        }
+      />
       <TitleHeader overline={formatLongDate(today)} title={t('title')} />
       <Columns
         start={
