@@ -1,0 +1,141 @@
+import type { Motion, Pose } from '../../src/motion';
+import { HAND_SUPPORT, LANDING, STRETCH } from '../shared/poses';
+import { TUMBLING_APPROACH } from '../shared/running';
+import { createFinish } from '../shared/sequences';
+
+const INVERTED: Pose = { ...HAND_SUPPORT, neck: -16, armSpread: 5 };
+
+export default {
+  scene: [{ type: 'mat', start: -4.5, end: 3.3 }],
+  views: ['side', 'oblique'],
+  poster: 'snap down',
+  sequence: ['lunge', 'first hand', 'legs join', 'snap down', 'landing'],
+  keyframes: [
+    ...TUMBLING_APPROACH,
+    {
+      duration: 0.12,
+      contacts: ['footL'],
+      pose: {
+        ...STRETCH,
+        pitch: 84,
+        twist: 20,
+        spineTwist: 20,
+        spine: 10,
+        sideBend: -8,
+        neck: -15,
+        hip: [114, -8],
+        legSpread: [18, 8],
+        knee: [56, 0],
+        ankle: [-24, 60],
+        wrist: 30,
+      },
+    },
+    {
+      label: 'first hand',
+      duration: 0.12,
+      contacts: ['ballL', { type: 'handL', x: 0.82, z: 0.02, heading: -95 }],
+      pose: {
+        ...INVERTED,
+        pitch: 120,
+        twist: 48,
+        spineTwist: 30,
+        spine: 10,
+        sideBend: -18,
+        hip: [114, -10],
+        legSpread: [42, 20],
+        knee: [22, 0],
+        ankle: [4, 60],
+        wrist: [90, 50],
+        pronation: [-20, 30],
+      },
+    },
+    {
+      label: 'second hand',
+      duration: 0.18,
+      contacts: ['handL', { type: 'handR', heading: -150 }],
+      pose: {
+        ...INVERTED,
+        pitch: 166,
+        tilt: -5,
+        twist: 105,
+        spineTwist: 25,
+        sideBend: -4,
+        hip: [14, 0],
+        legSpread: [34, 14],
+        pronation: [35, 20],
+      },
+    },
+    {
+      label: 'legs join',
+      duration: 0.15,
+      contacts: ['hand'],
+      pose: {
+        ...INVERTED,
+        pitch: 204,
+        tilt: -2,
+        twist: 160,
+        spineTwist: -16,
+        spine: 6,
+        hip: 4,
+        legSpread: 1,
+        shrug: [0.03, 0],
+        pronation: [50, 5],
+        wrist: 80,
+      },
+    },
+    {
+      label: 'snap down',
+      duration: 0.13,
+      contacts: [],
+      pose: { ...STRETCH, pitch: 256, twist: 178, spine: 22, hip: 42, ankle: 45, shoulder: 160 },
+    },
+    {
+      label: 'landing',
+      duration: 0.15,
+      contacts: [{ type: 'ball', x: 1.92 }],
+      pose: {
+        ...STRETCH,
+        pitch: 322,
+        twist: 180,
+        spine: 20,
+        neck: -10,
+        hip: 34,
+        knee: 24,
+        ankle: 0,
+        shoulder: 150,
+      },
+    },
+    {
+      duration: 0.2,
+      contacts: ['foot'],
+      pose: { ...LANDING, pitch: 338, twist: 180, hip: 62, knee: 70, ankle: -30, shoulder: 140 },
+    },
+    ...createFinish({ pitch: 358, twist: 180 }, 0.6),
+  ],
+  assertions: [
+    {
+      description: 'Elbows stay straight',
+      at: ['first hand', 'legs join'],
+      measure: 'elbow',
+      max: 5,
+    },
+    {
+      description: 'Legs are together from the push',
+      at: ['legs join', 'landing'],
+      measure: ({ ankleL, ankleR }) => ankleL.distanceTo(ankleR),
+      max: 0.17,
+    },
+    {
+      description: 'Hands leave before the feet land',
+      at: 'snap down',
+      measure: ({ wrist, toe }) => Math.min(wrist.y, toe.y),
+      min: 0.2,
+    },
+    {
+      description: 'The landing faces the start',
+      at: 'landing',
+      measure: ({ ankle, toe }) => ankle.x - toe.x,
+      min: 0.05,
+    },
+  ],
+} satisfies Motion;

@@ -1,0 +1,80 @@
+import type { ContactSpec, Motion, Pose } from '../../src/motion';
+import { HANDSTAND, HANDSTAND_ENTRY, HANDSTAND_STEP_DOWN } from '../shared/handstand';
+import { STAND } from '../shared/poses';
+
+const SPOTTER: Pose = { ...STAND, yaw: 90, pitch: 4, hip: 10, knee: 12, ankle: -6, legSpread: 10 };
+const READY: Pose = { ...SPOTTER, shoulder: 25, elbow: 105, armSpread: 22, armTurn: 25 };
+const HOLDING: Pose = { ...SPOTTER, shoulder: 75, elbow: 55, neck: -10 };
+const HOLDING_CONTACTS: ContactSpec[] = [
+  'foot',
+  { type: 'spotL', target: 'thighL', face: 'back', along: 0.3 },
+  { type: 'spotR', target: 'thighL', face: 'front', along: 0.3 },
+];
+
+export default {
+  scene: [{ type: 'mat', start: -0.5, end: 2.5, halfWidth: 0.75 }],
+  views: ['side', 'oblique'],
+  poster: 'straight line',
+  sequence: ['lunge', 'hands down', 'straight line', 'step down'],
+  keyframes: [
+    ...HANDSTAND_ENTRY,
+    { label: 'straight line', duration: 0.45, contacts: ['hand'], balance: true, pose: HANDSTAND },
+    { label: 'hold', duration: 1, contacts: ['hand'], balance: true, pose: HANDSTAND },
+    ...HANDSTAND_STEP_DOWN,
+  ],
+  partners: [
+    {
+      keyframes: [
+        {
+          at: 0,
+          contacts: [{ type: 'footL', x: 1.6, z: -0.43 }, 'footR'],
+          balance: true,
+          pose: { ...READY, neckTurn: 50 },
+        },
+        { at: 'hands down', contacts: ['foot'], balance: true, pose: { ...READY, neckTurn: 35 } },
+        {
+          at: 'split',
+          contacts: ['foot'],
+          balance: true,
+          pose: {
+            ...HOLDING,
+            shoulder: [75, 35],
+            elbow: [55, 110],
+            armSpread: 18,
+            armTurn: [0, 20],
+          },
+        },
+        { at: 'straight line', contacts: HOLDING_CONTACTS, balance: true, pose: HOLDING },
+        { at: 'hold', contacts: HOLDING_CONTACTS, balance: true, pose: HOLDING },
+        { at: 4.05, contacts: ['foot'], balance: true, pose: READY },
+        { at: 'finish', contacts: ['foot'], balance: true, pose: { ...SPOTTER, neckTurn: 45 } },
+      ],
+    },
+  ],
+  assertions: [
+    {
+      description: 'Arms are by the ears in the lunge',
+      at: 'lunge',
+      measure: 'shoulder',
+      min: 160,
+    },
+    {
+      description: 'Elbows stay straight',
+      at: ['hands down', 'step down'],
+      measure: 'elbow',
+      max: 5,
+    },
+    {
+      description: 'Ankles are above the wrists',
+      at: ['straight line', 'hold'],
+      measure: ({ ankle, wrist }) => Math.abs(ankle.x - wrist.x),
+      max: 0.12,
+    },
+    {
+      description: 'One foot lands first',
+      at: 'step down',
+      measure: ({ toeL, toeR }) => toeR.y - toeL.y,
+      min: 0.8,
+    },
+  ],
+} satisfies Motion;

@@ -1,0 +1,52 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { pipeline } from 'node:stream/promises';
+
+import { FRAME_RATE_HZ } from '../math/numbers';
+import type { View } from '../motion';
+import { renderFrame } from '../render/frame';
+import { planCameras, VIDEO_SIZE } from '../render/framing';
+import { Raster } from '../render/Raster';
+import type { SolvedMotion } from '../solver/types';
+
+/** A keyframe every quarter of a second keeps seeking and frame stepping quick. */
+const GOP_FRAMES = 15;
+const CONSTANT_RATE_FACTOR = 26;
+/** Caps the bit rate of a long clip, so that the whole library stays within 60 MB. */
+const MAX_VIDEO_BITS = 8 * 270_000;
+
+function listEncoderArguments(frameCount: number, outputPath: string): string[] {
+  const maxBitRate = Math.round((MAX_VIDEO_BITS * FRAME_RATE_HZ) / frameCount);
+  const options = [
+    '-v error -y',
+    `-f rawvideo -pix_fmt rgba -s ${VIDEO_SIZE.width}x${VIDEO_SIZE.height} -r ${FRAME_RATE_HZ} -i -`,
+    '-vf scale=out_color_matrix=bt709:flags=area -filter_threads 1 -pix_fmt yuv420p',
+    '-colorspace bt709 -color_primaries bt709 -color_trc bt709',
+    `-c:v libx264 -threads 1 -preset faster -tune animation -g ${GOP_FRAMES} -bf 0`,
+    `-crf ${CONSTANT_RATE_FACTOR} -maxrate ${maxBitRate} -bufsize ${MAX_VIDEO_BITS / 5}`,
+    '-movflags +faststart',
+  ];
+  return [...options.flatMap((group) => group.split(' ')), outputPath];
+}
+
+function* renderFrames(solved: SolvedMotion, view: View): Generator<Buffer> {
+  const raster = new Raster(VIDEO_SIZE);
+  for (const [frameIndex, camera] of planCameras(solved, view).entries()) {
+    yield Buffer.from(renderFrame(raster, solved, frameIndex, camera).buffer);
+  }
+}
+
+export async function writeVideo(
+  solved: SolvedMotion,
+  view: View,
+  outputPath: string,
+): Promise<void> {
+  const encoder = spawn('ffmpeg', listEncoderArguments(solved.gymnast.frames.length, outputPath), {
+    stdio: ['pipe', 'inherit', 'inherit'],
+  });
+  const [[exitCode]] = await Promise.all([
+    once(encoder, 'close'),
+    pipeline(renderFrames(solved, view), encoder.stdin),
+  ]);
+  if (exitCode !== 0) throw new Error(`ffmpeg exited with code ${exitCode} for ${outputPath}`);
+}

@@ -1,0 +1,82 @@
+import { type Canvas, createCanvas, ImageData } from '@napi-rs/canvas';
+
+import type { Camera } from './Camera';
+import type { Face } from './faces';
+import { drawFigures } from './figures';
+import { type Paint, Raster, VERTEX_STRIDE } from './Raster';
+import { buildFloor, buildScenery } from './sceneryMesh';
+import { Skeleton } from '../body/Skeleton';
+import type { Scenery } from '../scene/scenery';
+import { createGroundField } from '../scene/solids';
+import type { SolvedMotion } from '../solver/types';
+
+const BACKGROUND_COLOUR = 0x0b0c0d;
+/** The floor is drawn this far to each side of the camera's target. */
+const FLOOR_REACH_M = 7;
+
+export interface FrameOptions {
+  /** Draws only this scenery, on a transparent background without a floor. */
+  isolatedScenery?: Scenery[];
+}
+
+function drawFace(raster: Raster, camera: Camera, { points, colour, isBackdrop }: Face): void {
+  const vertices = new Float64Array(points.length * VERTEX_STRIDE);
+  points.forEach(({ x, y, z }, index) =>
+    camera.projectVertex(x, y, z, vertices, index * VERTEX_STRIDE),
+  );
+  const paint: Paint = {
+    colourIndex: raster.registerColour(colour),
+    mode: isBackdrop ? 'backdrop' : 'solid',
+    minCoveredIndex: 0,
+    depthBias: 0,
+  };
+  for (let index = 2; index < points.length; index++) {
+    raster.fillTriangle(vertices, 0, (index - 1) * VERTEX_STRIDE, index * VERTEX_STRIDE, paint);
+  }
+}
+
+/** Renders one frame into `raster` and returns its RGBA bytes. */
+export function renderFrame(
+  raster: Raster,
+  { motion, gymnast, partners }: SolvedMotion,
+  frameIndex: number,
+  camera: Camera,
+  { isolatedScenery }: FrameOptions = {},
+): Uint8ClampedArray {
+  const skeletons = [gymnast, ...partners].map(
+    ({ frames }) => new Skeleton(frames[frameIndex].values),
+  );
+  const { targetX } = camera.viewpoint;
+  // Mats come first, because the other backdrops stand on or beside them.
+  const scenery = (isolatedScenery ?? motion.scene).toSorted(
+    (left, right) => Number(right.type === 'mat') - Number(left.type === 'mat'),
+  );
+  const faces = [
+    ...(isolatedScenery ? [] : buildFloor(targetX - FLOOR_REACH_M, targetX + FLOOR_REACH_M)),
+    ...scenery.flatMap((item) => buildScenery(item, skeletons[0].boardDeflection)),
+  ];
+
+  raster.clear(isolatedScenery ? undefined : BACKGROUND_COLOUR);
+  for (const face of faces.filter(({ isBackdrop }) => isBackdrop)) drawFace(raster, camera, face);
+  for (const face of faces.filter(({ isBackdrop }) => !isBackdrop)) drawFace(raster, camera, face);
+  drawFigures(
+    raster,
+    camera,
+    skeletons,
+    createGroundField(gymnast.getEnvironment(frameIndex).solids),
+  );
+  return raster.resolvePixels();
+}
+
+export function renderStill(
+  solved: SolvedMotion,
+  frameIndex: number,
+  camera: Camera,
+  options?: FrameOptions,
+): Canvas {
+  const { width, height } = camera.size;
+  const pixels = renderFrame(new Raster(camera.size), solved, frameIndex, camera, options);
+  const canvas = createCanvas(width, height);
+  canvas.getContext('2d').putImageData(new ImageData(pixels, width, height), 0, 0);
+  return canvas;
+}

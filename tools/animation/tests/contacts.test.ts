@@ -1,0 +1,13 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { BAR_EXAMPLES } from './examples/bar';
+import { GROUND_EXAMPLES } from './examples/ground';
+import { checkMotion } from '../src/checks/checkMotion';
+import { solveMotion } from '../src/solver/solveMotion';
+
+for (const [name, motion] of Object.entries({ ...GROUND_EXAMPLES, ...BAR_EXAMPLES })) {
+  test(`${name} passes the physical checks`, () => {
+    assert.deepEqual(checkMotion(solveMotion(motion)), []);
+  });
+}

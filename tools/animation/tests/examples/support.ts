@@ -1,0 +1,20 @@
+import { holdKeyframe } from '../../motions/shared/sequences';
+import type { ContactSpec, Keyframe, Motion, Pose, Scenery } from '../../src/motion';
+
+export const MAT: Scenery = { type: 'mat', start: -2, end: 2, halfWidth: 1.2 };
+
+export function createMotion(scene: Scenery[], keyframes: Keyframe[]): Motion {
+  return { scene, keyframes, views: ['side'], poster: 'start', assertions: [] };
+}
+
+export function createStillMotion(
+  scene: Scenery[],
+  contacts: ContactSpec[],
+  pose: Pose,
+  balance = true,
+): Motion {
+  return createMotion(
+    scene,
+    holdKeyframe({ label: 'start', duration: 0, contacts, pose, balance }),
+  );
+}
