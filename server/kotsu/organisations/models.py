@@ -10,4 +10,5 @@ class Organisation(Base):
     name: Mapped[str]
     # Stored in the form that `normalize_identifier` returns.
     club_code: Mapped[str] = mapped_column(unique=True)
+    contact_email: Mapped[str | None]
     created_at: Mapped[Timestamp]

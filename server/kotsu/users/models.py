@@ -2,9 +2,10 @@ from enum import StrEnum, auto
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, validates
 
 from kotsu.database import Base, Timestamp, UuidPrimaryKey
+from kotsu.identifiers import normalize_identifier
 from kotsu.organisations.models import Organisation
 
 
@@ -30,3 +31,8 @@ class User(Base):
     # The sum of the user's point events. Only the points package writes it.
     points: Mapped[int] = mapped_column(default=0)
     created_at: Mapped[Timestamp]
+
+    @validates("login_id")
+    def update_normalized_login_id(self, _key: str, login_id: str) -> str:
+        self.normalized_login_id = normalize_identifier(login_id)
+        return login_id

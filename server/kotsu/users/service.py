@@ -4,7 +4,6 @@ from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.groups.service import list_user_groups
-from kotsu.identifiers import normalize_identifier
 from kotsu.organisations.models import Organisation
 from kotsu.terms.service import build_missing_consent_condition
 from kotsu.users.models import Role, User
@@ -24,7 +23,6 @@ async def create_user(
     user = User(
         org_id=org_id,
         login_id=login_id,
-        normalized_login_id=normalize_identifier(login_id),
         display_name=display_name,
         role=role,
         password_hash=password_hash,
