@@ -1,0 +1,74 @@
+"""Finds the header of a table, and the column of each field."""
+
+import re
+from collections.abc import Iterable
+from dataclasses import dataclass
+from itertools import islice
+
+from kotsu.errors import ApiError, ErrorCode
+from kotsu.identifiers import normalize_identifier
+from kotsu.rosters.vocabulary import HEADINGS_BY_COLUMN, Column, normalize_term
+
+MAX_HEADER_SEARCH_ROW_COUNT = 30
+MAX_COLUMN_COUNT = 100
+NUMBERED_ID_PATTERN = re.compile(r"(?=.*[0-9])[a-z0-9._@-]+")
+
+
+@dataclass(frozen=True)
+class TableRow:
+    """A non-blank row. `number` is the one that a spreadsheet shows beside it."""
+
+    number: int
+    cells: list[str]
+
+
+@dataclass(frozen=True)
+class Layout:
+    header: TableRow
+    index_by_column: dict[Column, int]
+
+    def get_cell(self, row: TableRow, column: Column) -> str:
+        index = self.index_by_column.get(column)
+        return row.cells[index] if index is not None and index < len(row.cells) else ""
+
+    def list_ignored_headings(self) -> list[str]:
+        return [
+            heading
+            for index, heading in enumerate(self.header.cells)
+            if heading and index not in self.index_by_column.values()
+        ]
+
+
+HEADERLESS_LAYOUT = Layout(TableRow(0, ["", ""]), {Column.LOGIN_ID: 0, Column.NAME: 1})
+
+
+def parse_header(row: TableRow) -> Layout | None:
+    """Return None unless `row` has headings for both the login ID and the name."""
+    terms = [normalize_term(cell) for cell in row.cells]
+    index_by_column = {}
+    for column, headings in HEADINGS_BY_COLUMN.items():
+        if heading := next((heading for heading in headings if heading in terms), None):
+            index_by_column[column] = terms.index(heading)
+    has_name = Column.NAME in index_by_column or Column.GIVEN_NAME in index_by_column
+    if Column.LOGIN_ID not in index_by_column or not has_name:
+        return None
+    for index in index_by_column.values():
+        if terms.count(terms[index]) > 1:
+            detail = f"Row {row.number} has the heading {row.cells[index]!r} more than once"
+            raise ApiError(ErrorCode.ROSTER_DUPLICATE_COLUMN, detail)
+    return Layout(row, index_by_column)
+
+
+def is_id_and_name(row: TableRow) -> bool:
+    """True for a row such as `001, Hana`, which is neither a title nor an unknown header."""
+    has_two_cells = len(row.cells) > 1 and bool(row.cells[1]) and not any(row.cells[2:])
+    return has_two_cells and bool(NUMBERED_ID_PATTERN.fullmatch(normalize_identifier(row.cells[0])))
+
+
+def find_layout(rows: Iterable[TableRow]) -> Layout | None:
+    """Skip title rows. Without a header, only the two columns ID and name are unambiguous."""
+    first_rows = list(islice(rows, MAX_HEADER_SEARCH_ROW_COUNT))
+    for row in first_rows:
+        if layout := parse_header(row):
+            return layout
+    return HEADERLESS_LAYOUT if first_rows and is_id_and_name(first_rows[0]) else None
