@@ -15,6 +15,9 @@ from kotsu.resources import Resources
 from kotsu.routers import ROUTERS
 from kotsu.static_files import ImmutableStaticFiles
 
+# The upload and roster routers set their own limits.
+MAX_BODY_SIZE_BYTES = 1_000_000
+
 
 def get_operation_id(route: APIRoute) -> str:
     """Name the app's generated request function after the route function."""
@@ -36,6 +39,7 @@ def create_app(resources: Resources) -> FastAPI:
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         # The interactive documentation loads scripts from a third-party CDN.
         docs=None,
+        max_body_size=MAX_BODY_SIZE_BYTES,
     )
     app.state.resources = resources
 

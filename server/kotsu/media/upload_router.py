@@ -10,6 +10,7 @@ from kotsu.auth.dependencies import CurrentLearner
 from kotsu.dependencies import AppSettings, DatabaseSession
 from kotsu.errors import ApiError, ErrorCode
 from kotsu.media import uploads
+from kotsu.media.limits import MAX_SIZE_BYTES_BY_KIND
 from kotsu.media.models import MediaAsset, UploadState
 from kotsu.media.schemas import CreateMediaRequest, UploadTarget
 from kotsu.media.storage import get_media_paths
@@ -27,7 +28,9 @@ async def require_tus_version(
         raise HTTPException(412, detail, {"Tus-Version": TUS_VERSION})
 
 
-router = APIRouter(dependencies=[Depends(require_tus_version)])
+router = APIRouter(
+    dependencies=[Depends(require_tus_version)], max_body_size=max(MAX_SIZE_BYTES_BY_KIND.values())
+)
 
 
 def build_offset_response(status_code: int, asset: MediaAsset, offset: int) -> Response:
