@@ -6,6 +6,7 @@ from celery.schedules import crontab
 
 from kotsu.auth.tasks import delete_expired_device_sessions
 from kotsu.mail.tasks import send_mail
+from kotsu.media.reconciliation import reconcile_media_files
 from kotsu.media.retention import delete_abandoned_uploads
 from kotsu.media.tasks import delete_media_files, extract_poster
 from kotsu.personal_data.tasks import delete_user_files
@@ -30,4 +31,5 @@ TASK_DEFINITIONS = [
     TaskDefinition(recalculate_point_totals, schedule=crontab(hour=18, minute=0)),
     TaskDefinition(delete_abandoned_uploads, schedule=crontab(hour=18, minute=0)),
     TaskDefinition(delete_expired_device_sessions, schedule=crontab(hour=18, minute=0)),
+    TaskDefinition(reconcile_media_files, schedule=crontab(hour=18, minute=30)),
 ]
