@@ -1,6 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { useDevice } from '../device/DeviceServices';
+import { getTimeZone } from '../lib/dates';
 
 import { useAccount } from './account';
 
@@ -24,7 +25,7 @@ export function useShareApiFile(): UseMutationResult<void, Error, ApiFile> {
       await renewAccessToken(getTokens().accessToken);
       await documents.shareDownload({
         url: apiUrl + path,
-        headers: { Authorization: `Bearer ${getTokens().accessToken}` },
+        headers: { Authorization: `Bearer ${getTokens().accessToken}`, 'Time-Zone': getTimeZone() },
         fileName: fileName.replace(RESERVED_FILE_NAME_CHARACTERS, '-'),
         mimeType,
       });
