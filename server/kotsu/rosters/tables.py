@@ -20,6 +20,8 @@ ENCODINGS = ["utf_8", "utf_16", "cp932", "cp1252"]
 DELIMITERS = "\t,;|，、"
 # Spaces of every width, and the invisible characters that come with pasted text.
 PADDING_CHARACTERS = " \t\r\n\u00a0\u3000\u200b\u200e\u200f\ufeff\x1a"
+# A line break or tab inside a cell, or a no-break space copied from a web page.
+IRREGULAR_SPACE_PATTERN = re.compile(r"[\t\r\n\u00a0]+")
 ZIP_SIGNATURE = b"PK\x03\x04"
 MAX_UNPACKED_SIZE_BYTES = 10_000_000
 MAX_SHEET_COUNT = 50
@@ -37,11 +39,16 @@ class Table:
     rows: list[TableRow]
 
 
+def clean_cell(cell: str) -> str:
+    return IRREGULAR_SPACE_PATTERN.sub(" ", cell.strip(PADDING_CHARACTERS))
+
+
 def iterate_rows(raw_rows: Iterable[list[str]]) -> Iterator[TableRow]:
+    """Skip the rows without a letter or digit, which are blank or a rule such as `-----`."""
     for number, raw_cells in enumerate(raw_rows, start=1):
         if any(raw_cells):
-            cells = [cell.strip(PADDING_CHARACTERS) for cell in raw_cells[:MAX_COLUMN_COUNT]]
-            if any(cells):
+            cells = [clean_cell(cell) for cell in raw_cells[:MAX_COLUMN_COUNT]]
+            if any(character.isalnum() for character in "".join(cells)):
                 yield TableRow(number, cells)
 
 
