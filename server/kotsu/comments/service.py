@@ -3,7 +3,7 @@
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import delete, exists, select
+from sqlalchemy import delete, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.comments.models import Comment, CommentKind
@@ -16,8 +16,12 @@ from kotsu.points.ledger import award_points, reverse_awards
 from kotsu.points.models import PointReason
 from kotsu.realtime.schemas import EventType
 from kotsu.records.events import publish_to_readers
-from kotsu.records.models import FeelRecord, RecordShare
-from kotsu.records.visibility import get_readable_owner_id, select_reader_ids
+from kotsu.records.models import FeelRecord
+from kotsu.records.visibility import (
+    get_readable_owner_id,
+    select_reader_ids,
+    select_shared_group_ids,
+)
 from kotsu.users.models import Role
 from kotsu.users.service import lock_user
 
@@ -33,7 +37,7 @@ async def authorize_comment(session: AsyncSession, comment: Comment) -> UUID:
     if comment.author_id == owner_id:
         if comment.kind is CommentKind.CHEER:
             raise ApiError(ErrorCode.FORBIDDEN, f"The owner cannot cheer record {record_id}")
-    elif not await session.scalar(select(exists().where(RecordShare.record_id == record_id))):
+    elif not await session.scalar(select_shared_group_ids(record_id)):
         raise ApiError(ErrorCode.FORBIDDEN, f"Record {record_id} is not shared")
     return owner_id
 

@@ -13,6 +13,8 @@ from kotsu.conditions.schemas import (
     SaveConditionLogRequest,
 )
 from kotsu.dates import get_local_date, get_utc_now
+from kotsu.instructors.events import publish_to_instructors
+from kotsu.realtime.schemas import EventType
 from kotsu.users.service import lock_user
 
 
@@ -38,6 +40,7 @@ async def save_condition_log(
     if request.pain >= log.pain:
         log.pain, log.pain_note = request.pain, request.pain_note or log.pain_note
     await session.flush()
+    await publish_to_instructors(session, EventType.LEARNER_UPDATED, learner_id)
     return ConditionLogResponse.model_validate(log)
 
 

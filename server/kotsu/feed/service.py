@@ -60,6 +60,7 @@ FEED_STATEMENT = (
     )
     .join_from(RecordShare, FeelRecord, FeelRecord.id == RecordShare.record_id)
     .join(User, User.id == RecordShare.owner_id)
+    .where(~FeelRecord.is_hidden)
 )
 
 

@@ -14,6 +14,8 @@ class NotificationKind(StrEnum):
     CHEER = "cheer"
     # A comment by the owner of a record on which the recipient has commented.
     REPLY = "reply"
+    EVALUATION = "evaluation"
+    SKILL_ACHIEVED = "skillAchieved"
 
 
 # Settings offers a user a switch for each kind that the user's role receives.
@@ -21,6 +23,8 @@ RECIPIENT_ROLES_BY_KIND = {
     NotificationKind.COMMENT: {Role.LEARNER},
     NotificationKind.CHEER: {Role.LEARNER},
     NotificationKind.REPLY: set(Role),
+    NotificationKind.EVALUATION: {Role.LEARNER},
+    NotificationKind.SKILL_ACHIEVED: {Role.LEARNER},
 }
 
 
@@ -40,6 +44,9 @@ class Notification(Base):
     skill_id: Mapped[str | None] = mapped_column(ForeignKey("skills.id"))
     comment_id: Mapped[UUID | None] = mapped_column(
         ForeignKey("comments.id", ondelete="CASCADE"), index=True
+    )
+    evaluation_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("evaluations.id", ondelete="CASCADE"), index=True
     )
     created_at: Mapped[Timestamp]
     read_at: Mapped[datetime | None]

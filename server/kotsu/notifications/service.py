@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.comments.models import Comment
 from kotsu.dates import get_utc_now
+from kotsu.evaluations.models import Evaluation
 from kotsu.notifications.models import Notification
 from kotsu.notifications.schemas import MarkReadRequest, NotificationPage
 from kotsu.pagination import PageQuery, fetch_page
@@ -46,10 +47,11 @@ async def list_notifications(
             Notification.read_at,
             func.coalesce(Notification.skill_id, FeelRecord.skill_id).label("skill_id"),
             User.display_name.label("actor_name"),
-            Comment.text,
+            func.coalesce(Comment.text, Evaluation.advice).label("text"),
         )
         .join(User, User.id == Notification.actor_id)
         .outerjoin(Comment, Comment.id == Notification.comment_id)
+        .outerjoin(Evaluation, Evaluation.id == Notification.evaluation_id)
     )
     sort_key = (Notification.created_at, Notification.id)
     rows, next_cursor = await fetch_page(session, statement, sort_key, page)

@@ -17,6 +17,13 @@ class EventType(StrEnum):
     RECORD_UNSHARED = "record.unshared"
     POINTS_CHANGED = "points.changed"
     NOTIFICATION_CREATED = "notification.created"
+    EVALUATION_CREATED = "evaluation.created"
+    EVALUATION_UPDATED = "evaluation.updated"
+    SKILL_ACHIEVED = "skill.achieved"
+    SKILL_REVERTED = "skill.reverted"
+    RECORD_CREATED = "record.created"
+    # For instructors: a learner edited or deleted a record, or saved a condition log.
+    LEARNER_UPDATED = "learner.updated"
 
 
 class RealtimeEvent(ApiModel):

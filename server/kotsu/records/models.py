@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index
+from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from kotsu.database import Base, SkillForeignKey, Timestamp, UserForeignKey
@@ -77,6 +77,12 @@ class FeelRecord(Base):
     __table_args__ = (
         Index(None, "user_id", "practiced_at", "id"),
         Index(None, "user_id", "local_date"),
+        Index(
+            "ix_feel_records_unevaluated",
+            "user_id",
+            "local_date",
+            postgresql_where=text("NOT is_evaluated"),
+        ),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -88,6 +94,9 @@ class FeelRecord(Base):
     local_date: Mapped[date]
     self_rating: Mapped[int | None]
     visibility: Mapped[Visibility]
+    # Set by an instructor. While it is true, the record's shares have no effect.
+    is_hidden: Mapped[bool] = mapped_column(default=False, server_default=false())
+    is_evaluated: Mapped[bool] = mapped_column(default=False, server_default=false())
     created_at: Mapped[Timestamp]
     updated_at: Mapped[Timestamp]
 

@@ -96,6 +96,8 @@ class RecordResponse(ApiModel):
     self_rating: int | None
     visibility: Visibility
     group_ids: list[UUID]
+    is_hidden: bool
+    is_evaluated: bool
     entries: list[EntryResponse]
     created_at: datetime
     updated_at: datetime

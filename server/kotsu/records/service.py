@@ -9,8 +9,11 @@ from sqlalchemy.orm import selectinload
 
 from kotsu.dates import get_local_date, get_utc_now
 from kotsu.errors import ApiError, ErrorCode
+from kotsu.evaluations.backlog import update_backlog
+from kotsu.instructors.events import publish_to_instructors
 from kotsu.points import record_awards
 from kotsu.progress.service import update_progress_from_records
+from kotsu.realtime.schemas import EventType
 from kotsu.records.entries import delete_media, get_media_ids, merge_entries
 from kotsu.records.models import FeelRecord, RecordEntry, RecordTombstone, Visibility
 from kotsu.records.schemas import EntryInput, SaveRecordRequest
@@ -60,6 +63,7 @@ async def insert_record(
     )
     session.add(record)
     await record_awards.award_new_record(session, record)
+    await update_backlog(session, user_id)
     return record
 
 
@@ -91,6 +95,8 @@ async def save_record(
     await apply_visibility(session, record, request.visibility, request.group_ids)
     for skill_id in affected_skill_ids:
         await update_progress_from_records(session, user_id, skill_id)
+    event_type = EventType.LEARNER_UPDATED if stored_record else EventType.RECORD_CREATED
+    await publish_to_instructors(session, event_type, user_id, record_id)
     return stored_record is None
 
 
@@ -105,6 +111,8 @@ async def delete_record(session: AsyncSession, user_id: UUID, record_id: UUID) -
     await delete_media(session, get_media_ids(record))
     await record_awards.reverse_record_awards(session, record)
     await update_progress_from_records(session, user_id, record.skill_id)
+    await update_backlog(session, user_id)
+    await publish_to_instructors(session, EventType.LEARNER_UPDATED, user_id, record_id)
 
 
 async def save_entry(

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, CompoundSelect, exists, or_, select, union
+from sqlalchemy import ColumnElement, CompoundSelect, Select, exists, or_, select, union
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.errors import ApiError, ErrorCode
@@ -21,7 +21,7 @@ def build_owner_or_instructor_condition(viewer_id: UUID) -> ColumnElement[bool]:
 
 def build_readable_condition(viewer_id: UUID) -> ColumnElement[bool]:
     """True for a `FeelRecord` that `viewer_id` owns, instructs the owner of, or was shared with."""
-    is_shared_with_viewer = (
+    is_shared_with_viewer = ~FeelRecord.is_hidden & (
         exists()
         .where(RecordShare.record_id == FeelRecord.id)
         .where(RecordShare.group_id.in_(select_group_ids(viewer_id)))
@@ -30,15 +30,19 @@ def build_readable_condition(viewer_id: UUID) -> ColumnElement[bool]:
     return or_(build_owner_or_instructor_condition(viewer_id), is_shared_with_viewer)
 
 
+def select_shared_group_ids(record_id: UUID) -> Select[UUID]:
+    """Select the groups that see `record_id`: none while an instructor hides it."""
+    return select(RecordShare.group_id).join(FeelRecord).filter_by(id=record_id, is_hidden=False)
+
+
 def select_reader_ids(record_id: UUID) -> CompoundSelect[UUID]:
     """Select the users for whom `build_readable_condition` is true of `record_id`."""
     owner_ids = select(FeelRecord.user_id).where(FeelRecord.id == record_id)
     owner_group_ids = select(Membership.group_id).where(Membership.user_id.in_(owner_ids))
-    shared_group_ids = select(RecordShare.group_id).where(RecordShare.record_id == record_id)
     return union(
         owner_ids,
         select_member_ids(owner_group_ids).where(Membership.is_instructor),
-        select_member_ids(shared_group_ids),
+        select_member_ids(select_shared_group_ids(record_id)),
     )
 
 

@@ -5,6 +5,7 @@ from kotsu.realtime.schemas import EventType, RealtimeEvent
 from kotsu.transactions import open_unit_of_work
 from tests.support.api import build_record, create_record, delete_record, put_record
 from tests.support.comments import create_comment, delete_comment, share_record
+from tests.support.evaluations import create_evaluation, mark_achieved
 from tests.support.sockets import receive_event
 
 
@@ -61,7 +62,46 @@ async def test_private_record_causes_no_event_for_those_who_cannot_read_it(
 async def test_editing_a_shared_record_does_not_announce_it_again(learner, collect_event_types):
     record = await share_record(learner)
 
-    assert await collect_event_types(put_record(learner, record, selfRating=3)) == {}
+    event_types = await collect_event_types(put_record(learner, record, selfRating=3))
+
+    assert event_types == {"mori": ["learner.updated"]}
+
+
+async def test_private_record_is_announced_to_the_instructor(learner, collect_event_types):
+    assert (await collect_event_types(create_record(learner)))["mori"] == ["record.created"]
+
+
+async def test_condition_log_is_announced_to_the_instructor_only(learner, collect_event_types):
+    log = {"fatigue": 1, "pain": 4, "motivation": 3}
+
+    event_types = await collect_event_types(learner.client.put("/conditions/2026-03-01", json=log))
+
+    assert event_types == {"mori": ["learner.updated"]}
+
+
+async def test_evaluation_of_a_shared_record_reaches_no_peer(
+    learner, instructor, collect_event_types
+):
+    record = await share_record(learner)
+
+    assert await collect_event_types(create_evaluation(instructor, record)) == {
+        "hana": ["notification.created", "evaluation.created"],
+        "mori": ["evaluation.created"],
+    }
+
+
+async def test_achieved_skill_is_announced_to_its_learner(learner, instructor, collect_event_types):
+    event_types = await collect_event_types(mark_achieved(instructor, [learner]))
+
+    assert event_types == {"hana": ["notification.created", "skill.achieved"]}
+
+
+async def test_hidden_record_is_withdrawn_from_its_group(learner, instructor, collect_event_types):
+    path = f"/records/{(await share_record(learner))['id']}/hidden"
+
+    event_types = await collect_event_types(instructor.client.put(path))
+
+    assert list_recipients(event_types, "record.unshared") == ["hana", "ren", "mori"]
 
 
 async def test_two_awards_send_one_event_to_their_learner(learner, collect_event_types):
