@@ -9,6 +9,8 @@ import { StatusMessage } from '../components/StatusMessage';
 import { TitleHeader } from '../components/TitleHeader';
 import { ConditionRow } from '../features/condition/ConditionRow';
 import { DraftList } from '../features/editor/DraftList';
+import { LatestAdviceCard } from '../features/evaluations/LatestAdviceCard';
+import { useReceivedEvaluations } from '../features/evaluations/queries';
 import { CurrentGoals } from '../features/goals/CurrentGoals';
 import { useGoals } from '../features/goals/queries';
 import { Greeting } from '../features/home/Greeting';
@@ -31,6 +33,7 @@ export function HomeScreen(): ReactNode {
   const summary = useHomeSummary();
   const records = useOwnRecords();
   const goals = useGoals();
+  const evaluations = useReceivedEvaluations();
   const isNewLearner = records.data?.length === 0 && !goals.data?.length;
   const openSkills = (): void => navigation.navigate('Tabs', { screen: 'Skills' });
 
@@ -69,7 +72,9 @@ export function HomeScreen(): ReactNode {
 
   return (
     <ScrollScreen
-      refetch={() => Promise.all([summary.refetch(), records.refetch(), goals.refetch()])}
+      refetch={() =>
+        Promise.all([summary, records, goals, evaluations].map((query) => query.refetch()))
+      }
     >
       <Greeting
         actions={
@@ -93,6 +98,7 @@ export function HomeScreen(): ReactNode {
                 />
               )}
             </QueryBoundary>
+            {evaluations.data?.[0] && <LatestAdviceCard evaluation={evaluations.data[0]} />}
             <DraftList
               onOpenDraft={(recordId) => navigation.navigate('EditRecord', { recordId })}
             />

@@ -11,6 +11,8 @@ import { SkillRow } from '../components/SkillRow';
 import { StackHeader } from '../components/StackHeader';
 import { TitleHeader } from '../components/TitleHeader';
 import { CommentThread } from '../features/comments/CommentThread';
+import { EvaluateButton, RecordEvaluations } from '../features/evaluations/RecordEvaluations';
+import { RecordModeration } from '../features/evaluations/RecordModeration';
 import { useMarkRecordRead } from '../features/notifications/queries';
 import { OwnerActions } from '../features/records/OwnerActions';
 import { RecordPhases } from '../features/records/RecordPhases';
@@ -20,6 +22,7 @@ import { formatTime } from '../lib/dates';
 import { joinCaption } from '../lib/text';
 import { useDayFormatter } from '../lib/useToday';
 import { useAccount } from '../state/account';
+import { useProfile } from '../state/profile';
 import { useRecord } from '../state/records/useRecords';
 import { useSkillsById } from '../state/skills';
 
@@ -42,11 +45,13 @@ export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
   const skill = record && skillsById.get(record.skillId);
   const serverCopy = record?.serverCopy;
   const isOwner = record?.userId === userId;
+  const isInstructor = useProfile().role !== 'learner';
   useMarkRecordRead(serverCopy?.id);
 
   function refetchDetail(): Promise<unknown> {
     const commentRefetch = queryClient.invalidateQueries({ queryKey: ['comments', recordId] });
-    return Promise.all([query.refetch(), commentRefetch]);
+    const evaluationRefetch = queryClient.invalidateQueries({ queryKey: ['evaluations'] });
+    return Promise.all([query.refetch(), commentRefetch, evaluationRefetch]);
   }
 
   const headerProps = {
@@ -64,7 +69,10 @@ export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
   };
 
   return (
-    <ScrollPane refetch={refetchDetail}>
+    <ScrollPane
+      refetch={refetchDetail}
+      footer={serverCopy && isInstructor && <EvaluateButton record={serverCopy} />}
+    >
       {isEmbedded ? (
         <TitleHeader variant="compactTitle" {...headerProps} />
       ) : (
@@ -76,9 +84,15 @@ export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
             <AuthorHeader name={serverCopy.ownerName} instant={record.practicedAt} />
           )}
           <RecordSummary record={record} />
+          {serverCopy && <RecordModeration record={serverCopy} />}
           <Columns
             isSideBySide={isEmbedded ? false : undefined}
-            start={<RecordPhases record={record} />}
+            start={
+              <>
+                {serverCopy && <RecordEvaluations record={serverCopy} />}
+                <RecordPhases record={record} />
+              </>
+            }
             end={
               <>
                 {record.selfRating !== null && <SelfRatingCard rating={record.selfRating} />}

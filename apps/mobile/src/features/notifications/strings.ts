@@ -18,5 +18,7 @@ export const notificationsStrings = {
     comment: { title: '{{name}} commented', setting: 'Comments' },
     cheer: { title: '{{name}} cheered you on', setting: 'Cheers' },
     reply: { title: '{{name}} replied', setting: 'Replies' },
+    evaluation: { title: '{{name}} gave you advice', setting: 'Advice from my coach' },
+    skillAchieved: { title: '{{name}} says you achieved a skill!', setting: 'Skills achieved' },
   } as const satisfies Record<NotificationKind, { title: string; setting: string }>,
 } as const;

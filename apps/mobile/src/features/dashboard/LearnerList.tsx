@@ -1,0 +1,113 @@
+import { type ReactNode, startTransition, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DashboardLearner } from '../../api/generated/endpoints.schemas';
+import { PagedList } from '../../components/PagedList';
+import { SearchField } from '../../components/SearchField';
+import { SectionHeading } from '../../components/SectionHeading';
+import { Row, Stack } from '../../components/Stack';
+import { StatusMessage } from '../../components/StatusMessage';
+import { type PagedQueryState, type QueryState, replaceQueryData } from '../../lib/queryState';
+import { joinCaption, matchesSearch } from '../../lib/text';
+
+import { BacklogCard } from './BacklogCard';
+import { LearnerRow, PainRow } from './LearnerRows';
+import { SortButton } from './SortButton';
+import { listFlaggedLearners, sortLearners, type SortOrder } from './learnerOrder';
+
+/** Holds the text itself, so that a keystroke does not wait for the list to render. */
+function LearnerSearch({ onSearch }: { onSearch: (search: string) => void }): ReactNode {
+  const { t } = useTranslation('dashboard');
+  const [text, setText] = useState('');
+
+  function changeText(changedText: string): void {
+    setText(changedText);
+    startTransition(() => onSearch(changedText.trim()));
+  }
+
+  return <SearchField label={t('search')} value={text} onChangeText={changeText} />;
+}
+
+interface LearnerListProps {
+  dashboard: QueryState<DashboardLearner[]>;
+  header: ReactNode;
+  selectedId: string | undefined;
+  onOpenLearner: (learner: DashboardLearner, isPainReport: boolean) => void;
+  onStartReview: () => void;
+}
+
+export function LearnerList(props: LearnerListProps): ReactNode {
+  const { dashboard, header, selectedId, onOpenLearner, onStartReview } = props;
+  const { t } = useTranslation('dashboard');
+  const [search, setSearch] = useState('');
+  const [order, setOrder] = useState<SortOrder>('name');
+
+  const learners = useMemo(
+    () =>
+      sortLearners(dashboard.data ?? [], order).filter(({ displayName, loginId }) =>
+        matchesSearch(search, [displayName, loginId]),
+      ),
+    [dashboard.data, order, search],
+  );
+  const flaggedLearners = listFlaggedLearners(learners);
+  const singlePage: PagedQueryState<DashboardLearner> = {
+    ...replaceQueryData(dashboard, dashboard.data),
+    hasNextPage: false,
+    nextPageError: null,
+    loadNextPage: () => undefined,
+  };
+
+  // Hidden during a search, which moves the results above the keyboard.
+  const summary = search === '' && (
+    <>
+      <BacklogCard learners={learners} onStartReview={onStartReview} />
+      {flaggedLearners.length > 0 && <SectionHeading title={t('painHeading')} />}
+      {flaggedLearners.map((learner) => (
+        <PainRow key={learner.id} learner={learner} onPress={() => onOpenLearner(learner, true)} />
+      ))}
+    </>
+  );
+  const controls = Boolean(dashboard.data?.length) && (
+    <>
+      <SectionHeading
+        title={joinCaption(t('learners'), order !== 'name' && t(`sortOrder.${order}`))}
+      />
+      <Row gap="sm">
+        <Stack grow>
+          <LearnerSearch onSearch={setSearch} />
+        </Stack>
+        <SortButton value={order} onSelect={setOrder} />
+      </Row>
+    </>
+  );
+
+  return (
+    <PagedList
+      query={singlePage}
+      rows={learners}
+      keyExtractor={(learner) => learner.id}
+      skeleton={['card', 'heading', 'row', 'row', 'row']}
+      header={
+        <>
+          {header}
+          {summary}
+          {controls}
+        </>
+      }
+      renderRow={(learner) => (
+        <LearnerRow
+          learner={learner}
+          isSelected={learner.id === selectedId}
+          onPress={() => onOpenLearner(learner, false)}
+        />
+      )}
+      emptyState={
+        <StatusMessage
+          illustration="cartwheel"
+          title={t(search ? 'noMatchTitle' : 'emptyTitle')}
+          message={t(search ? 'noMatchMessage' : 'emptyMessage')}
+        />
+      }
+    />
+  );
+}

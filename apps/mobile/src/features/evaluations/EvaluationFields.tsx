@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SkillResponse } from '../../api/generated/endpoints.schemas';
+import { MAX_ADVICE_LENGTH } from '../../api/limits';
+import { Checkbox } from '../../components/Checkbox';
+import { RatingScale } from '../../components/RatingScale';
+import { TextField } from '../../components/TextField';
+
+import { PhraseList } from './PhraseList';
+import type { EvaluationEditor } from './useEvaluationEditor';
+
+export function RatingField({ editor }: { editor: EvaluationEditor }): ReactNode {
+  const { t } = useTranslation('evaluations');
+  return (
+    <RatingScale
+      accessibilityLabel={t('rating')}
+      minLabel={t('ratingMin')}
+      maxLabel={t('ratingMax')}
+      value={editor.draft.rating}
+      onSelect={(rating) => editor.updateDraft({ rating })}
+    />
+  );
+}
+
+interface AdviceFieldsProps {
+  editor: EvaluationEditor;
+  skill: SkillResponse | undefined;
+  isSkillAchieved: boolean;
+}
+
+export function AdviceFields({ editor, skill, isSkillAchieved }: AdviceFieldsProps): ReactNode {
+  const { draft, updateDraft } = editor;
+  const { t } = useTranslation('evaluations');
+  const changeAdvice = (advice: string): void => updateDraft({ advice });
+  return (
+    <>
+      <PhraseList skill={skill} advice={draft.advice} onChangeAdvice={changeAdvice} />
+      <TextField
+        multiline
+        label={t('advice')}
+        placeholder={t('advicePlaceholder')}
+        maxLength={MAX_ADVICE_LENGTH}
+        value={draft.advice}
+        onChangeText={changeAdvice}
+      />
+      {skill && !isSkillAchieved && (
+        <Checkbox
+          label={t('markAchieved', { skillName: skill.name })}
+          isChecked={draft.shouldMarkAchieved}
+          onChange={(shouldMarkAchieved) => updateDraft({ shouldMarkAchieved })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+/** The column geometry that the header and the rows share. */
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
+
+import { useLayout } from '../../lib/useLayout';
+import { colors, spacing } from '../../theme/tokens';
+
+const MIN_SKILL_COLUMN_WIDTH = 84;
+const MAX_SKILL_COLUMN_WIDTH = 150;
+
+function useNameColumnWidth(): number {
+  return useLayout().isWide ? 180 : 116;
+}
+
+export function useMinGridWidth(skillCount: number): number {
+  return useNameColumnWidth() + skillCount * MIN_SKILL_COLUMN_WIDTH + spacing.xl;
+}
+
+interface GridLineProps {
+  scrollX: SharedValue<number>;
+  /** Stays at the left edge while the columns scroll under it. */
+  heading: ReactNode;
+  children: ReactNode;
+}
+
+export function GridLine({ scrollX, heading, children }: GridLineProps): ReactNode {
+  const width = useNameColumnWidth();
+  const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: scrollX.get() }] }));
+  return (
+    <View style={styles.line}>
+      <Animated.View style={[styles.heading, { width }, offsetStyle]}>{heading}</Animated.View>
+      {children}
+    </View>
+  );
+}
+
+export function GridColumn({ children }: { children: ReactNode }): ReactNode {
+  return <View style={styles.column}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', paddingRight: spacing.xl },
+  heading: {
+    zIndex: 1,
+    justifyContent: 'center',
+    paddingLeft: spacing.xl,
+    paddingRight: spacing.xs,
+    backgroundColor: colors.background,
+  },
+  column: { flex: 1, maxWidth: MAX_SKILL_COLUMN_WIDTH, padding: 2 },
+});

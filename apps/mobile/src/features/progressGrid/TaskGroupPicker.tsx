@@ -1,0 +1,57 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Apparatus, SkillResponse } from '../../api/generated/endpoints.schemas';
+import { ApparatusTabs } from '../../components/ApparatusTabs';
+import { BottomSheet, type BottomSheetHandle } from '../../components/BottomSheet';
+import { Chip } from '../../components/Chip';
+import { RadioRow } from '../../components/RadioRow';
+import { Stack } from '../../components/Stack';
+import { Thumbnail } from '../../components/Thumbnail';
+import { groupBy } from '../../lib/collections';
+
+interface TaskGroupPickerProps {
+  skills: SkillResponse[];
+  value: string;
+  onSelect: (taskGroup: string) => void;
+}
+
+export function TaskGroupPicker({ skills, value, onSelect }: TaskGroupPickerProps): ReactNode {
+  const { t } = useTranslation('progressGrid');
+  const sheetRef = useRef<BottomSheetHandle>(null);
+  const [apparatus, setApparatus] = useState<Apparatus>(
+    () => skills.find((skill) => skill.taskGroup === value)?.apparatus ?? 'mat',
+  );
+  const apparatusSkills = skills.filter((skill) => skill.apparatus === apparatus);
+
+  function selectTaskGroup(taskGroup: string): void {
+    onSelect(taskGroup);
+    sheetRef.current?.close();
+  }
+
+  return (
+    <>
+      <Chip
+        trailingIcon="chevron-down"
+        label={value}
+        accessibilityLabel={t('chooseTaskGroupLabel', { name: value })}
+        onPress={() => sheetRef.current?.open()}
+      />
+      <BottomSheet ref={sheetRef} title={t('chooseTaskGroup')}>
+        <ApparatusTabs value={apparatus} onSelect={setApparatus} />
+        <Stack gap="none" role="radiogroup" aria-label={t('chooseTaskGroup')}>
+          {[...groupBy(apparatusSkills, (skill) => skill.taskGroup)].map(([name, groupSkills]) => (
+            <RadioRow
+              key={name}
+              title={name}
+              subtitle={t('skillCount', { count: groupSkills.length })}
+              leading={<Thumbnail source={groupSkills[0]?.clip.thumbnailUrl} />}
+              isChecked={name === value}
+              onPress={() => selectTaskGroup(name)}
+            />
+          ))}
+        </Stack>
+      </BottomSheet>
+    </>
+  );
+}

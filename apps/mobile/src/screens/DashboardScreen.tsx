@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { DashboardLearner, GroupSummary } from '../api/generated/endpoints.schemas';
+import { GroupPicker } from '../components/GroupPicker';
+import { IconButton } from '../components/IconButton';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { Row, Stack } from '../components/Stack';
+import { TitleHeader } from '../components/TitleHeader';
+import { LearnerList } from '../features/dashboard/LearnerList';
+import { useDashboard } from '../features/dashboard/useDashboard';
+import type { OverviewSection } from '../features/learnerOverview/SectionTabs';
+import { useLayout } from '../lib/useLayout';
+import { useSelectedGroup } from '../state/instructor/useSelectedGroup';
+
+import { LearnerOverviewPane } from './LearnerOverviewPane';
+import { NoGroupScreen } from './NoGroupScreen';
+import { SettingsButton } from './SettingsButton';
+
+function DashboardHeader(props: { group: GroupSummary; learnerCount?: number }): ReactNode {
+  const { group, learnerCount: count } = props;
+  const { t } = useTranslation('dashboard');
+  const navigation = useNavigation();
+  const { groups, selectGroup } = useSelectedGroup();
+  return (
+    <>
+      <TitleHeader
+        title={group.name}
+        overline={count === undefined ? t('learners') : t('learnerCount', { count })}
+        actions={
+          <>
+            <IconButton
+              icon="people-outline"
+              label={t('manageGroup')}
+              onPress={() => navigation.navigate('ManageGroup', { groupId: group.id })}
+            />
+            <SettingsButton />
+          </>
+        }
+      />
+      <GroupPicker groups={groups} selectedId={group.id} onSelect={selectGroup} />
+    </>
+  );
+}
+
+function GroupDashboard({ group }: { group: GroupSummary }): ReactNode {
+  const navigation = useNavigation();
+  const { isWide, isExtraWide } = useLayout();
+  const dashboard = useDashboard(group.id);
+  const [selectedId, setSelectedId] = useState<string>();
+  const [section, setSection] = useState<OverviewSection>('records');
+  const selectedLearner =
+    dashboard.data?.find(({ id }) => id === selectedId) ?? dashboard.data?.[0];
+  const detailLearner = isWide ? selectedLearner : undefined;
+
+  function openLearner(learner: DashboardLearner, isPainReport: boolean): void {
+    if (isWide) {
+      setSelectedId(learner.id);
+      if (isPainReport) setSection('condition');
+    } else {
+      const initialSection = isPainReport ? 'condition' : 'records';
+      navigation.navigate('LearnerOverview', { learner, initialSection });
+    }
+  }
+
+  return (
+    <ScreenFrame>
+      <Row grow gap="none" align="stretch">
+        <Stack grow>
+          <LearnerList
+            dashboard={dashboard}
+            header={<DashboardHeader group={group} learnerCount={dashboard.data?.length} />}
+            selectedId={detailLearner?.id}
+            onOpenLearner={openLearner}
+            onStartReview={() => navigation.navigate('ReviewQueue', { groupId: group.id })}
+          />
+        </Stack>
+        {detailLearner && (
+          <Stack gap="none" style={{ flex: isExtraWide ? 1.5 : 1 }}>
+            <LearnerOverviewPane
+              isEmbedded
+              learner={detailLearner}
+              section={section}
+              onSelectSection={setSection}
+            />
+          </Stack>
+        )}
+      </Row>
+    </ScreenFrame>
+  );
+}
+
+export function DashboardScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { group } = useSelectedGroup();
+  return group ? <GroupDashboard group={group} /> : <NoGroupScreen title={t('tabs.Learners')} />;
+}

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { GroupSummary } from '../api/generated/endpoints.schemas';
+import { Button } from '../components/Button';
+import { GroupPicker } from '../components/GroupPicker';
+import { QueryBoundary } from '../components/QueryBoundary';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { ScrollPane } from '../components/ScrollScreen';
+import { Row, Stack } from '../components/Stack';
+import { StatusMessage } from '../components/StatusMessage';
+import { TitleHeader } from '../components/TitleHeader';
+import { ProgressGrid } from '../features/progressGrid/ProgressGrid';
+import { TaskGroupPicker } from '../features/progressGrid/TaskGroupPicker';
+import { findMostPractisedTaskGroup } from '../features/progressGrid/taskGroups';
+import { useGroupProgress } from '../features/progressGrid/useGroupProgress';
+import { useLayout } from '../lib/useLayout';
+import { useSelectedGroup } from '../state/instructor/useSelectedGroup';
+import { useSkills } from '../state/skills';
+import { spacing } from '../theme/tokens';
+
+import { NoGroupScreen } from './NoGroupScreen';
+
+/** On a phone the grid needs the height, so the group is chosen on the Learners tab only. */
+function ProgressHeader(props: { group: GroupSummary; children: ReactNode }): ReactNode {
+  const { group, children } = props;
+  const { t } = useTranslation(['progressGrid', 'report']);
+  const navigation = useNavigation();
+  const { isWide } = useLayout();
+  const { groups, selectGroup } = useSelectedGroup();
+  return (
+    <Stack gap="sm" style={styles.header}>
+      <TitleHeader
+        variant={isWide ? 'screenTitle' : 'compactTitle'}
+        overline={group.name}
+        title={t('title')}
+        actions={
+          <Button
+            isCompact
+            variant="container"
+            icon="share-outline"
+            label={t('report:title')}
+            onPress={() => navigation.navigate('TermReport', { group })}
+          />
+        }
+      />
+      <Row gap="sm">
+        {children}
+        {isWide && <GroupPicker groups={groups} selectedId={group.id} onSelect={selectGroup} />}
+      </Row>
+    </Stack>
+  );
+}
+
+function GroupProgress({ group }: { group: GroupSummary }): ReactNode {
+  const { t } = useTranslation('dashboard');
+  const curriculum = useSkills();
+  const progress = useGroupProgress(group.id);
+  const { data: skills = [] } = curriculum;
+  const { data: learners = [] } = progress;
+  const [selectedTaskGroup, setSelectedTaskGroup] = useState<string>();
+
+  // The default is stored, so that the grid does not switch when the progress changes.
+  const taskGroup =
+    selectedTaskGroup ?? (progress.data && findMostPractisedTaskGroup(skills, learners));
+  if (taskGroup !== selectedTaskGroup) setSelectedTaskGroup(taskGroup);
+
+  return (
+    <ScreenFrame>
+      <ProgressHeader group={group}>
+        {taskGroup !== undefined && (
+          <TaskGroupPicker skills={skills} value={taskGroup} onSelect={setSelectedTaskGroup} />
+        )}
+      </ProgressHeader>
+      {taskGroup !== undefined && learners.length > 0 ? (
+        <ProgressGrid
+          key={group.id + taskGroup}
+          learners={learners}
+          skills={skills.filter((skill) => skill.taskGroup === taskGroup)}
+          refetch={progress.refetch}
+        />
+      ) : (
+        <ScrollPane refetch={progress.refetch}>
+          <QueryBoundary<unknown>
+            query={progress.data ? curriculum : progress}
+            skeleton={['card', 'row', 'row', 'row']}
+          >
+            {() => (
+              <StatusMessage
+                illustration="cartwheel"
+                title={t('emptyTitle')}
+                message={t('emptyMessage')}
+              />
+            )}
+          </QueryBoundary>
+        </ScrollPane>
+      )}
+    </ScreenFrame>
+  );
+}
+
+export function ProgressScreen(): ReactNode {
+  const { t } = useTranslation('progressGrid');
+  const { group } = useSelectedGroup();
+  return group ? <GroupProgress group={group} /> : <NoGroupScreen title={t('title')} />;
+}
+
+const styles = StyleSheet.create({
+  header: { padding: spacing.xl, paddingBottom: spacing.md },
+});

@@ -1,0 +1,66 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../components/Button';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { Row, Stack } from '../components/Stack';
+import { useDashboard } from '../features/dashboard/useDashboard';
+import { ClipPreloader } from '../features/reviewQueue/ClipPreloader';
+import { QueueEnd } from '../features/reviewQueue/QueueEnd';
+import { QueueHeader } from '../features/reviewQueue/QueueHeader';
+import { QueueList } from '../features/reviewQueue/QueueList';
+import { useReviewQueue } from '../features/reviewQueue/useReviewQueue';
+import { useLayout } from '../lib/useLayout';
+
+import { EvaluationPane } from './EvaluationPane';
+
+export function ReviewQueueScreen({ route }: StaticScreenProps<{ groupId: string }>): ReactNode {
+  const { groupId } = route.params;
+  const { t } = useTranslation('reviewQueue');
+  const { isWide, isExtraWide } = useLayout();
+  const { data: learners } = useDashboard(groupId);
+  const queue = useReviewQueue(groupId);
+  const { currentItem, nextItem } = queue;
+  const hasList = isWide && queue.items.length > 0;
+
+  return (
+    <ScreenFrame>
+      <Row grow gap="none" align="stretch">
+        {hasList && (
+          <View style={styles.list}>
+            <QueueList queue={queue} />
+          </View>
+        )}
+        <Stack grow gap="none">
+          <QueueHeader queue={queue} isEmbedded={hasList} />
+          {currentItem ? (
+            <EvaluationPane
+              key={currentItem.record.id}
+              {...currentItem}
+              learner={learners?.find(({ id }) => id === currentItem.record.userId)}
+              isSideBySide={isExtraWide}
+              saveLabel={t('saveAndNext')}
+              onSaved={() => queue.markSaved(currentItem.record.id)}
+              secondaryAction={
+                <Button
+                  variant="secondary"
+                  label={t('skip')}
+                  onPress={() => queue.markSkipped(currentItem.record.id)}
+                />
+              }
+            />
+          ) : (
+            <QueueEnd queue={queue} />
+          )}
+        </Stack>
+      </Row>
+      {nextItem && <ClipPreloader record={nextItem.record} />}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { width: 300 },
+});

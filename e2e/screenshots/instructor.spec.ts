@@ -1,0 +1,164 @@
+import {
+  disconnectFromApi,
+  getButton,
+  getField,
+  getHeading,
+  getText,
+  openTab,
+  signIn,
+} from '../support/app';
+import { captureQueryStates, captureScreen } from '../support/capture';
+import { createApiClient, createRecord } from '../support/club';
+import { API_URL } from '../support/environment';
+import { expect, test } from '../support/fixtures';
+import { openLearner, selectPhraseAndRating } from '../support/instructor';
+
+const SECTION_NAMES = ['Records', 'Condition', 'Skills', 'Goals', 'Quizzes'];
+
+test('dashboard and learner overview', async ({ page, demoClub }) => {
+  await signIn(page, demoClub, 'instructor');
+  await expect(getButton(page, 'Start reviewing')).toBeVisible();
+  await captureScreen(page, 'dashboard');
+  await getButton(page, 'Sort learners').click();
+  await captureScreen(page, 'dashboard-sort-sheet');
+  await page.getByRole('radio', { name: 'Most points' }).click();
+  await getButton(page, /^Sota Ito.*Pain 4/).click();
+  await captureScreen(page, 'learner-pain');
+  await getButton(page, 'Back').click();
+  await page.getByRole('searchbox').fill('nobody');
+  await captureScreen(page, 'dashboard-no-match');
+  await openLearner(page, 'Hana Suzuki');
+  for (const name of SECTION_NAMES) {
+    await openTab(page, name);
+    await captureScreen(page, `learner-${name.toLowerCase()}`);
+  }
+  await getButton(page, 'Back').click();
+  await openLearner(page, 'Kai Nakamura');
+  await captureScreen(page, 'learner-empty');
+});
+
+test('review queue', async ({ page, demoClub }) => {
+  await signIn(page, demoClub, 'instructor');
+  await getButton(page, 'Start reviewing').click();
+  await getButton(page, 'Skip').click();
+  await selectPhraseAndRating(page);
+  await captureScreen(page, 'queue');
+  await getButton(page, 'Choose records').click();
+  await captureScreen(page, 'queue-filter-sheet');
+  await getButton(page, 'Review these').click();
+  await disconnectFromApi(page);
+  await getButton(page, 'Save and next').click();
+  await captureScreen(page, 'queue-save-failed');
+});
+
+test('end of the queue, evaluated record and hidden record', async ({ page, club }) => {
+  await createRecord(await createApiClient(club, 'learner'), { visibility: 'group' });
+  await signIn(page, club, 'instructor');
+  await getButton(page, 'Start reviewing').click();
+  await selectPhraseAndRating(page);
+  await getButton(page, 'Save and next').click();
+  await expect(getHeading(page, 'All done')).toBeVisible();
+  await captureScreen(page, 'queue-done');
+  await getButton(page, 'Back to learners').click();
+  await captureScreen(page, 'dashboard-no-backlog');
+  await openLearner(page, 'Hana Suzuki');
+  await getButton(page, /^Pullover/).click();
+  await getButton(page, 'Hide from group').click();
+  await expect(getButton(page, 'Show to group again')).toBeVisible();
+  await captureScreen(page, 'record-hidden');
+  await getButton(page, 'Correct evaluation').click();
+  await getField(page, 'Advice').fill('Keep your chin in. '.repeat(53));
+  await captureScreen(page, 'evaluate-text-too-long');
+});
+
+test('advice on a video', async ({ page, demoClub }) => {
+  await signIn(page, demoClub, 'instructor');
+  await openLearner(page, 'Hana Suzuki');
+  await getButton(page, /· Video/)
+    .first()
+    .click();
+  await getButton(page, /^(Evaluate|Add more advice)$/).click();
+  await expect(page.getByRole('slider', { name: 'Video position' })).not.toHaveAttribute(
+    'aria-valuemax',
+    '0',
+  );
+  await page.getByRole('slider', { name: 'Video position' }).click();
+  await getButton(page, 'Point at this moment').click();
+  await captureScreen(page, 'evaluate-video');
+  await selectPhraseAndRating(page);
+  await getButton(page, 'Save evaluation').click();
+  await getButton(page, /^See it at/)
+    .first()
+    .click();
+  await expect(getText(page, 'Evaluation saved')).toBeHidden();
+  await captureScreen(page, 'video-moment');
+});
+
+test('advice as the learner sees it', async ({ page, demoClub }) => {
+  await signIn(page, demoClub, 'learner');
+  await getButton(page, /^Advice from/).click();
+  await captureScreen(page, 'record-advice');
+});
+
+test('progress grid and term report', async ({ page, demoClub }) => {
+  await signIn(page, demoClub, 'instructor');
+  await openTab(page, 'Progress');
+  const practisingCells = page.getByRole('checkbox', { name: /Practising$/ });
+  await expect(practisingCells.first()).toBeVisible();
+  await captureScreen(page, 'grid');
+  await practisingCells.nth(0).click();
+  await practisingCells.nth(1).click();
+  await captureScreen(page, 'grid-selection');
+  await getButton(page, 'Mark 2 achieved').click();
+  await getButton(page, /: Achieved$/)
+    .first()
+    .click();
+  await captureScreen(page, 'grid-revert-dialog');
+  await getButton(page, 'Cancel').click();
+  await getButton(page, /^Choose skills/).click();
+  await captureScreen(page, 'grid-task-group-sheet');
+  await getButton(page.getByRole('dialog'), 'Close').click();
+  await getButton(page, 'Term report').click();
+  await captureScreen(page, 'term-report');
+});
+
+test('group without learners', async ({ page, club }) => {
+  const json = { items: [], nextCursor: null };
+  await page.route(`${API_URL}/groups/*/{dashboard,progress}`, (route) => route.fulfill({ json }));
+  await signIn(page, club, 'instructor');
+  await captureScreen(page, 'dashboard-empty');
+  await openTab(page, 'Progress');
+  await captureScreen(page, 'grid-empty');
+});
+
+test('instructor without a group', async ({ page, club }) => {
+  await page.route(`${API_URL}/me`, async (route) => {
+    const profile = await (await route.fetch()).json();
+    await route.fulfill({ json: { ...profile, groups: [], groupIds: [] } });
+  });
+  await signIn(page, club, 'instructor');
+  await captureScreen(page, 'dashboard-no-group');
+});
+
+test('dashboard states', ({ page, demoClub }) =>
+  captureQueryStates(page, 'dashboard', '/groups/*/dashboard', () =>
+    signIn(page, demoClub, 'instructor'),
+  ));
+
+test('learner overview states', ({ page, demoClub }) =>
+  captureQueryStates(page, 'learner', '/learners/**', async () => {
+    await signIn(page, demoClub, 'instructor');
+    await openLearner(page, 'Hana Suzuki');
+  }));
+
+test('review queue states', ({ page, demoClub }) =>
+  captureQueryStates(page, 'queue', '/groups/*/review-queue?*', async () => {
+    await signIn(page, demoClub, 'instructor');
+    await getButton(page, 'Start reviewing').click();
+  }));
+
+test('progress grid states', ({ page, demoClub }) =>
+  captureQueryStates(page, 'grid', '/groups/*/progress', async () => {
+    await signIn(page, demoClub, 'instructor');
+    await openTab(page, 'Progress');
+  }));

@@ -1,0 +1,19 @@
+import type { Page } from '@playwright/test';
+
+import { getButton } from './app';
+
+/** The first two of the three taps that evaluate a record. */
+export async function selectPhraseAndRating(page: Page): Promise<void> {
+  await page
+    .getByRole('group', { name: 'Tap to add advice' })
+    .getByRole('checkbox')
+    .first()
+    .click();
+  await page.getByRole('radio', { name: '4 out of 5' }).click();
+}
+
+/** Opens a learner's overview from the dashboard. */
+export async function openLearner(page: Page, name: string): Promise<void> {
+  await page.getByRole('searchbox', { name: 'Search learners' }).fill(name);
+  await getButton(page, new RegExp(`^${name}.*points`)).click();
+}
