@@ -7,16 +7,22 @@ import { authStrings } from './features/auth/strings';
 import { commentsStrings } from './features/comments/strings';
 import { compareStrings } from './features/compare/strings';
 import { conditionStrings } from './features/condition/strings';
+import { dashboardStrings } from './features/dashboard/strings';
 import { downloadsStrings } from './features/downloads/strings';
 import { recorderStrings } from './features/editor/recorder/strings';
 import { editorStrings } from './features/editor/strings';
+import { evaluationsStrings } from './features/evaluations/strings';
 import { feedStrings } from './features/feed/strings';
 import { goalsStrings } from './features/goals/strings';
 import { homeStrings } from './features/home/strings';
+import { learnerOverviewStrings } from './features/learnerOverview/strings';
 import { notificationsStrings } from './features/notifications/strings';
 import { pointsStrings } from './features/points/strings';
+import { progressGridStrings } from './features/progressGrid/strings';
 import { quizStrings } from './features/quiz/strings';
 import { recordsStrings } from './features/records/strings';
+import { reportStrings } from './features/report/strings';
+import { reviewQueueStrings } from './features/reviewQueue/strings';
 import { settingsStrings } from './features/settings/strings';
 import { skillsStrings } from './features/skills/strings';
 import { termsStrings } from './features/terms/strings';
@@ -31,18 +37,24 @@ const englishResources = {
   comments: commentsStrings,
   compare: compareStrings,
   condition: conditionStrings,
+  dashboard: dashboardStrings,
   downloads: downloadsStrings,
   editor: editorStrings,
+  evaluations: evaluationsStrings,
   feed: feedStrings,
   goals: goalsStrings,
   home: homeStrings,
+  learnerOverview: learnerOverviewStrings,
   media: mediaStrings,
   notifications: notificationsStrings,
   player: playerStrings,
   points: pointsStrings,
+  progressGrid: progressGridStrings,
   quiz: quizStrings,
   recorder: recorderStrings,
   records: recordsStrings,
+  report: reportStrings,
+  reviewQueue: reviewQueueStrings,
   settings: settingsStrings,
   skills: skillsStrings,
   terms: termsStrings,

@@ -7,4 +7,10 @@ export {
   saveGoalBodyTextMax as MAX_GOAL_TEXT_LENGTH,
   saveConditionLogBodyPainNoteMaxOne as MAX_CONDITION_NOTE_LENGTH,
   createCommentBodyTextMaxOne as MAX_COMMENT_LENGTH,
+  createUserBodyLoginIdMax as MAX_LOGIN_ID_LENGTH,
+  createUserBodyLoginIdRegExp as LOGIN_ID_PATTERN,
+  createUserBodyDisplayNameMax as MAX_DISPLAY_NAME_LENGTH,
+  createGroupBodyNameMax as MAX_GROUP_NAME_LENGTH,
+  previewRosterBodyFileBase64MaxOne as MAX_ROSTER_BASE64_LENGTH,
+  saveEvaluationBodyAdviceMax as MAX_ADVICE_LENGTH,
 } from './generated/requestSchemas';

@@ -3,15 +3,20 @@ import { ChangePasswordScreen } from '../screens/ChangePasswordScreen';
 import { CompareScreen } from '../screens/CompareScreen';
 import { EditGoalScreen } from '../screens/EditGoalScreen';
 import { EditRecordScreen } from '../screens/EditRecordScreen';
+import { EvaluateScreen } from '../screens/EvaluateScreen';
+import { LearnerOverviewScreen } from '../screens/LearnerOverviewScreen';
 import { NewRecordScreen } from '../screens/NewRecordScreen';
 import { NotificationsScreen } from '../screens/NotificationsScreen';
 import { PointsScreen } from '../screens/PointsScreen';
 import { QuizScreen } from '../screens/QuizScreen';
 import { RecordDetailScreen } from '../screens/RecordDetailScreen';
+import { ReviewQueueScreen } from '../screens/ReviewQueueScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { SkillDetailScreen } from '../screens/SkillDetailScreen';
 import { SkillSearchScreen } from '../screens/SkillSearchScreen';
+import { TermReportScreen } from '../screens/TermReportScreen';
 import { TermsDocumentScreen } from '../screens/TermsDocumentScreen';
+import { VideoMomentScreen } from '../screens/VideoMomentScreen';
 
 /** The screens that open above the tabs, by route name. */
 export const STACK_SCREENS = {
@@ -29,4 +34,9 @@ export const STACK_SCREENS = {
   About: AboutScreen,
   Notifications: NotificationsScreen,
   Compare: CompareScreen,
+  LearnerOverview: LearnerOverviewScreen,
+  Evaluate: EvaluateScreen,
+  ReviewQueue: ReviewQueueScreen,
+  VideoMoment: VideoMomentScreen,
+  TermReport: TermReportScreen,
 };

@@ -2,10 +2,12 @@ import type { ComponentType } from 'react';
 
 import type { Role } from '../api/generated/endpoints.schemas';
 import type { IconName } from '../components/Icon';
+import { DashboardScreen } from '../screens/DashboardScreen';
 import { GoalsScreen } from '../screens/GoalsScreen';
 import { GroupFeedScreen } from '../screens/GroupFeedScreen';
 import { HomeScreen } from '../screens/HomeScreen';
 import { MyRecordsScreen } from '../screens/MyRecordsScreen';
+import { ProgressScreen } from '../screens/ProgressScreen';
 
 import { SkillLibraryNavigator } from './SkillLibraryNavigator';
 
@@ -29,12 +31,14 @@ export const TABS = {
   },
   Goals: { component: GoalsScreen, icon: 'flag-outline', selectedIcon: 'flag' },
   Group: { component: GroupFeedScreen, icon: 'people-outline', selectedIcon: 'people' },
+  Learners: { component: DashboardScreen, icon: 'clipboard-outline', selectedIcon: 'clipboard' },
+  Progress: { component: ProgressScreen, icon: 'grid-outline', selectedIcon: 'grid' },
 } satisfies Record<string, TabDefinition>;
 
 export type TabName = keyof typeof TABS;
 
 export const TAB_NAMES_BY_ROLE: Record<Role, TabName[]> = {
   learner: ['Home', 'Skills', 'Records', 'Group', 'Goals'],
-  instructor: ['Skills', 'Group'],
-  admin: ['Skills', 'Group'],
+  instructor: ['Learners', 'Progress', 'Skills', 'Group'],
+  admin: ['Learners', 'Progress', 'Skills', 'Group'],
 };
