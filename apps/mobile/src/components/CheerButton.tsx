@@ -17,16 +17,14 @@ export function CheerButton(props: CheerButtonProps): ReactNode {
   const { count, isCheered, isCountHidden, onPress } = props;
   const countLabel = count > 0 && !isCountHidden && String(count);
   const { t } = useTranslation('comments');
+  const stateLabel = t(isCheered ? 'cheered' : 'cheer');
   return (
     <Button
       isCompact
       variant={isCheered ? 'primary' : 'secondary'}
       icon={isCheered ? 'heart' : 'heart-outline'}
-      label={joinCaption(t(isCheered ? 'cheered' : 'cheer'), countLabel)}
-      accessibilityLabel={joinCaption(
-        t(isCheered ? 'removeCheer' : 'cheer'),
-        t('cheerCount', { count }),
-      )}
+      label={joinCaption(stateLabel, countLabel)}
+      accessibilityLabel={joinCaption(stateLabel, t('cheerCount', { count }))}
       onPress={onPress}
     />
   );

@@ -67,7 +67,7 @@ it('shows a cheer before the server has answered', async () => {
 
   await pressButton('Cheer · No cheers yet');
 
-  expect(await screen.findByLabelText('Take back my cheer · 1 cheer')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Cheered · 1 cheer')).toBeOnTheScreen();
 });
 
 it('undoes a cheer that fails and says why', async () => {
@@ -84,7 +84,7 @@ it('deletes a cheer on a second tap', async () => {
   mockServer.onDelete().reply(204);
   await openFeed({}, [{ ...item, cheerCount: 1, ownCheerId: 'cheer-1' }]);
 
-  await pressButton('Take back my cheer · 1 cheer');
+  await pressButton('Cheered · 1 cheer');
 
   expect(listRequests('delete', '/comments/cheer-1')).toHaveLength(1);
 });

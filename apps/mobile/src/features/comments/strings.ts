@@ -2,7 +2,6 @@ export const commentsStrings = {
   title: 'Comments',
   cheer: 'Cheer',
   cheered: 'Cheered',
-  removeCheer: 'Take back my cheer',
   cheerCount_zero: 'No cheers yet',
   cheerCount_one: '{{count}} cheer',
   cheerCount_other: '{{count}} cheers',

@@ -8,7 +8,7 @@ export const feedStrings = {
   commentCount_one: '{{count}} comment',
   commentCount_other: '{{count}} comments',
   emptyTitle: 'Nothing shared yet',
-  emptyMessage: 'Choose "My group" when you save a record, and your friends can cheer you on.',
+  emptyMessage: 'Share a record with your group, so that your friends can cheer you on.',
   instructorEmptyMessage: 'Records that learners share with this group appear here.',
   noMatchTitle: 'No records match',
   noMatchMessage: 'Try another name or skill. Only shared records are here.',

@@ -53,6 +53,7 @@ export function useFeed(groupId: string, search: string): Feed {
   return {
     ...feed,
     data: items,
+    hasNextPage: items !== undefined && feed.hasNextPage,
     // A failure is reported through `refreshError`.
     refetch: items ? () => refresh.mutateAsync().catch(() => undefined) : query.refetch,
     hasNewerItems: items !== undefined && query.data?.pages[0]?.hasNewerItems === true,
