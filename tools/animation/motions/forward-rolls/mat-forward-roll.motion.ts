@@ -73,6 +73,7 @@ export default {
       contacts: ['foot'],
       pose: { ...SQUAT, pitch: 370, spine: 48, hip: 120, knee: 142, ankle: -34, shoulder: 148 },
     },
+    { duration: 0.4, contacts: ['foot'], balance: true, pose: { ...SQUAT, pitch: 384 } },
     ...createFinish({ pitch: 362 }, 0.75),
   ],
   assertions: [

@@ -7,7 +7,7 @@ import { type ClipMetadata, computeMotionHash } from '../catalog';
 import { FRAME_RATE_HZ } from '../math/numbers';
 import { VIEWS } from '../motion';
 import { type Fit, fitCamera, getViewpoint } from '../render/Camera';
-import { renderStill } from '../render/frame';
+import { renderSmoothStill } from '../render/frame';
 import { measureActionBounds, measureFigureBounds, VIDEO_FIT, VIDEO_SIZE } from '../render/framing';
 import { getLabelFrameIndex, listLabels } from '../solver/labels';
 import type { SolvedMotion } from '../solver/types';
@@ -50,8 +50,8 @@ async function writeStills(solved: SolvedMotion, outputDirectory: string): Promi
     THUMBNAIL_FIT,
   );
   const stills = {
-    poster: renderStill(solved, frameIndex, posterCamera),
-    thumbnail: renderStill(solved, frameIndex, thumbnailCamera),
+    poster: renderSmoothStill(solved, frameIndex, posterCamera),
+    thumbnail: renderSmoothStill(solved, frameIndex, thumbnailCamera),
     sequence: drawSequence(solved),
   };
   for (const [name, canvas] of Object.entries(stills)) {

@@ -7,7 +7,7 @@ import { getColliderCentres } from '../body/colliders';
 import { Skeleton } from '../body/Skeleton';
 import { clamp, computeSum, spaceEvenly } from '../math/numbers';
 import { Camera, getViewpoint, type Viewpoint } from '../render/Camera';
-import { renderStill } from '../render/frame';
+import { renderSmoothStill } from '../render/frame';
 import { measureActionBounds, uniteBounds } from '../render/framing';
 import { buildScenery } from '../render/sceneryMesh';
 import { isFloorMat, type Scenery } from '../scene/scenery';
@@ -103,7 +103,7 @@ export function drawSequence(solved: SolvedMotion): Canvas {
     );
     context.globalAlpha = label === primaryLabel ? 1 : SECONDARY_OPACITY;
     context.drawImage(
-      renderStill(solved, frameIndex, camera, { isolatedScenery: scenery }),
+      renderSmoothStill(solved, frameIndex, camera, { isolatedScenery: scenery }),
       Math.round(left),
       0,
     );

@@ -1,6 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { pipeline } from 'node:stream/promises';
+import type { Writable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { promisify } from 'node:util';
 
 import { FRAME_RATE_HZ } from '../math/numbers';
 import type { View } from '../motion';
@@ -11,9 +13,9 @@ import type { SolvedMotion } from '../solver/types';
 
 /** A keyframe every quarter of a second keeps seeking and frame stepping quick. */
 const GOP_FRAMES = 15;
-const CONSTANT_RATE_FACTOR = 26;
+const CONSTANT_RATE_FACTOR = 24;
 /** Caps the bit rate of a long clip, so that the whole library stays within 60 MB. */
-const MAX_VIDEO_BITS = 8 * 270_000;
+const MAX_VIDEO_BITS = 8 * 330_000;
 
 function listEncoderArguments(frameCount: number, outputPath: string): string[] {
   const maxBitRate = Math.round((MAX_VIDEO_BITS * FRAME_RATE_HZ) / frameCount);
@@ -22,18 +24,21 @@ function listEncoderArguments(frameCount: number, outputPath: string): string[] 
     `-f rawvideo -pix_fmt rgba -s ${VIDEO_SIZE.width}x${VIDEO_SIZE.height} -r ${FRAME_RATE_HZ} -i -`,
     '-vf scale=out_color_matrix=bt709:flags=area -filter_threads 1 -pix_fmt yuv420p',
     '-colorspace bt709 -color_primaries bt709 -color_trc bt709',
-    `-c:v libx264 -threads 1 -preset faster -tune animation -g ${GOP_FRAMES} -bf 0`,
+    `-c:v libx264 -threads 1 -preset veryfast -tune animation -g ${GOP_FRAMES} -bf 0`,
     `-crf ${CONSTANT_RATE_FACTOR} -maxrate ${maxBitRate} -bufsize ${MAX_VIDEO_BITS / 5}`,
     '-movflags +faststart',
   ];
   return [...options.flatMap((group) => group.split(' ')), outputPath];
 }
 
-function* renderFrames(solved: SolvedMotion, view: View): Generator<Buffer> {
+async function writeFrames(solved: SolvedMotion, view: View, output: Writable): Promise<void> {
   const raster = new Raster(VIDEO_SIZE);
   for (const [frameIndex, camera] of planCameras(solved, view).entries()) {
-    yield Buffer.from(renderFrame(raster, solved, frameIndex, camera).buffer);
+    const pixels = renderFrame(raster, solved, frameIndex, camera);
+    // The next frame overwrites `pixels`, so the write must complete first.
+    await promisify(output.write.bind(output))(Buffer.from(pixels.buffer));
   }
+  output.end();
 }
 
 export async function writeVideo(
@@ -46,7 +51,8 @@ export async function writeVideo(
   });
   const [[exitCode]] = await Promise.all([
     once(encoder, 'close'),
-    pipeline(renderFrames(solved, view), encoder.stdin),
+    finished(encoder.stdin),
+    writeFrames(solved, view, encoder.stdin),
   ]);
   if (exitCode !== 0) throw new Error(`ffmpeg exited with code ${exitCode} for ${outputPath}`);
 }

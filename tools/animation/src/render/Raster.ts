@@ -1,9 +1,8 @@
 import type { ImageSize } from './Camera';
 
-/** Four one-byte samples per row of a pixel, so that one 32-bit comparison tests the row. */
-const SAMPLES_X = 4;
-const SAMPLES_Y = 3;
-const REPEAT_BYTE = 0x01010101;
+/** Four one-byte samples per pixel, so that one 32-bit comparison tests a pixel. */
+const SAMPLES_X = 2;
+const SAMPLES_Y = 2;
 const OPAQUE = 0xff000000;
 export const VERTEX_STRIDE = 3;
 export const BACKGROUND_INDEX = 0;
@@ -18,6 +17,12 @@ export interface Paint {
   minCoveredIndex: number;
   /** Subtracted from the nearness of each sample. */
   depthBias: number;
+  /** A triangle whose nearness changes less than this per pixel is skipped. */
+  minDepthGradient: number;
+}
+
+export function createPaint(colourIndex: number, mode: Paint['mode']): Paint {
+  return { colourIndex, mode, minCoveredIndex: 0, depthBias: 0, minDepthGradient: 0 };
 }
 
 /** A supersampled z-buffer of flat-coloured triangles, with a palette of up to 256 colours. */
@@ -26,6 +31,7 @@ export class Raster {
   private readonly rowCount: number;
   private readonly samples: Uint8Array;
   private readonly nearness: Float32Array;
+  private readonly pixels: Int32Array;
   /** Little-endian RGBA. */
   private palette: number[] = [];
 
@@ -33,6 +39,7 @@ export class Raster {
     this.columnCount = size.width * SAMPLES_X;
     this.rowCount = size.height * SAMPLES_Y;
     this.samples = new Uint8Array(this.columnCount * this.rowCount);
+    this.pixels = new Int32Array(size.width * size.height);
     this.nearness = new Float32Array(this.samples.length);
   }
 
@@ -67,6 +74,7 @@ export class Raster {
     const acDepth = vertices[c + 2] - vertices[a + 2];
     const depthPerX = (abDepth * acY - acDepth * abY) / area;
     const depthPerY = (acDepth * abX - abDepth * acX) / area;
+    if (depthPerX ** 2 + depthPerY ** 2 < paint.minDepthGradient ** 2) return;
     const originDepth =
       vertices[a + 2] - paint.depthBias - depthPerX * vertices[a] - depthPerY * vertices[a + 1];
 
@@ -76,21 +84,27 @@ export class Raster {
     else if (vertices[c + 1] > vertices[bottom + 1]) bottom = c;
     const middle = a + b + c - top - bottom;
 
-    const endRow = Math.min(this.rowCount, Math.ceil(vertices[bottom + 1] * SAMPLES_Y));
-    for (let row = Math.max(0, Math.ceil(vertices[top + 1] * SAMPLES_Y)); row < endRow; row++) {
+    const longSlope = getEdgeSlope(vertices, top, bottom);
+    const upperSlope = getEdgeSlope(vertices, top, middle);
+    const lowerSlope = getEdgeSlope(vertices, middle, bottom);
+    const middleX = vertices[middle];
+    const middleY = vertices[middle + 1];
+    const oppositeX = vertices[top] + longSlope * (middleY - vertices[top + 1]);
+
+    const startRow = Math.max(0, Math.ceil(vertices[top + 1] * SAMPLES_Y) | 0);
+    const endRow = Math.min(this.rowCount, Math.ceil(vertices[bottom + 1] * SAMPLES_Y) | 0);
+    for (let row = startRow; row < endRow; row++) {
       const y = row / SAMPLES_Y;
-      const longX = intersectEdge(vertices, top, bottom, y);
-      const shortX =
-        y < vertices[middle + 1]
-          ? intersectEdge(vertices, top, middle, y)
-          : intersectEdge(vertices, middle, bottom, y);
-      const start = Math.max(0, Math.ceil((longX < shortX ? longX : shortX) * SAMPLES_X) | 0);
-      const end = Math.min(
-        this.columnCount,
-        Math.ceil((longX < shortX ? shortX : longX) * SAMPLES_X) | 0,
-      );
+      // Odd rows are shifted by half a sample, which doubles the shades of a steep edge.
+      const shift = (row & 1) / 2;
+      const longX = oppositeX + longSlope * (y - middleY);
+      const shortX = middleX + (y < middleY ? upperSlope : lowerSlope) * (y - middleY);
+      const longColumn = Math.ceil(longX * SAMPLES_X + shift) | 0;
+      const shortColumn = Math.ceil(shortX * SAMPLES_X + shift) | 0;
+      const start = Math.max(0, Math.min(longColumn, shortColumn));
+      const end = Math.min(this.columnCount, Math.max(longColumn, shortColumn));
       if (start >= end) continue;
-      const depth = originDepth + (depthPerX * start) / SAMPLES_X + depthPerY * y;
+      const depth = originDepth + (depthPerX * (start - shift)) / SAMPLES_X + depthPerY * y;
       const rowOffset = (row * this.columnCount) | 0;
       this.fillSpan(rowOffset + start, rowOffset + end, depth, depthPerX / SAMPLES_X, paint);
     }
@@ -117,26 +131,28 @@ export class Raster {
     }
   }
 
-  /** Returns the image as RGBA bytes. */
+  /** Returns the image as RGBA bytes, which the next call overwrites. */
   resolvePixels(): Uint8ClampedArray {
-    const { width, height } = this.size;
-    const sampleRows = new Int32Array(this.samples.buffer);
-    const palette = Int32Array.from(this.palette);
-    const pixels = new Int32Array(width * height);
-    for (let y = 0; y < height; y++) {
-      for (let x = 0, offset = y * SAMPLES_Y * width; x < width; x++, offset++) {
-        const firstRow = sampleRows[offset];
-        const colourIndex = firstRow & 0xff;
-        const isUniform =
-          firstRow === Math.imul(colourIndex, REPEAT_BYTE) &&
-          firstRow === sampleRows[offset + width] &&
-          firstRow === sampleRows[offset + 2 * width];
-        pixels[y * width + x] = isUniform
-          ? palette[colourIndex]
-          : this.averageSamples(offset * SAMPLES_X);
+    const sampleRows = new Uint16Array(this.samples.buffer);
+    for (let y = 0; y < this.size.height; y++) this.resolveRow(sampleRows, y);
+    return new Uint8ClampedArray(this.pixels.buffer);
+  }
+
+  /** Averages only the pixels whose samples differ from those of their left neighbour. */
+  private resolveRow(sampleRows: Uint16Array, y: number): void {
+    const { pixels } = this;
+    const { width } = this.size;
+    const rowOffset = y * SAMPLES_Y * width;
+    let previousSamples = 0;
+    let colour = this.palette[BACKGROUND_INDEX];
+    for (let x = 0, pixelIndex = y * width; x < width; x++, pixelIndex++) {
+      const samples = sampleRows[rowOffset + x] | (sampleRows[rowOffset + width + x] << 16);
+      if (samples !== previousSamples) {
+        colour = this.averageSamples((rowOffset + x) * SAMPLES_X);
+        previousSamples = samples;
       }
+      pixels[pixelIndex] = colour;
     }
-    return new Uint8ClampedArray(pixels.buffer);
   }
 
   private averageSamples(origin: number): number {
@@ -167,9 +183,8 @@ function packColour(colour: number): number {
   return OPAQUE | ((colour & 0xff) << 16) | (colour & 0xff00) | (colour >> 16);
 }
 
-/** Returns the x at which the edge between two vertex offsets crosses `y`. */
-function intersectEdge(vertices: Float64Array, upper: number, lower: number, y: number): number {
+/** Returns the change of x per unit of y along the edge between two vertex offsets. */
+function getEdgeSlope(vertices: Float64Array, upper: number, lower: number): number {
   const height = vertices[lower + 1] - vertices[upper + 1];
-  const fraction = height > 0 ? (y - vertices[upper + 1]) / height : 0;
-  return vertices[upper] + (vertices[lower] - vertices[upper]) * fraction;
+  return height > 0 ? (vertices[lower] - vertices[upper]) / height : 0;
 }

@@ -16,7 +16,7 @@ const CAP = { ...createEllipsoid(0.088, 0.088, 0.077, -7), keyline: [] };
 const PARTS_WITHOUT_KEYLINE: ProfileName[] = ['thumb', 'scapula', 'neck', 'sole'];
 const TOE_TIP_RADIUS_M = 0.008;
 /** Toe extensions to try in order; the negative ones apply when the instep faces the ground. */
-const TOE_BENDS_DEG = [...createRange(0, 95), ...createRange(-45, 0).reverse()];
+const TOE_BENDS_DEG = [...createRange(0, 95), ...createRange(-80, 0).reverse()];
 
 export interface BodyPart {
   surface: Ring[];

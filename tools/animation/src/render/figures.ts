@@ -1,7 +1,7 @@
 import { type BodyPart, buildBodyMesh } from './bodyMesh';
 import type { Camera } from './Camera';
 import type { Ring } from './lofts';
-import { BACKGROUND_INDEX, type Paint, type Raster, VERTEX_STRIDE } from './Raster';
+import { BACKGROUND_INDEX, createPaint, type Paint, type Raster, VERTEX_STRIDE } from './Raster';
 import { SIDE_SIGNS } from '../body/channels';
 import type { Skeleton } from '../body/Skeleton';
 import { createRange, lerp, smoothstep } from '../math/numbers';
@@ -18,6 +18,8 @@ const PARTNER_COSTUME: Costume = { suit: 0x565a63, skin: 0x8f9096, farSkin: 0x6f
 
 /** A keyline appears only where a part is at least this far in front of another. */
 const KEYLINE_DEPTH_BIAS_M = 0.028;
+/** A keyline face that is flatter than this lies behind its own part, not on the silhouette. */
+const KEYLINE_MIN_SLOPE = 0.8;
 const MAX_RING_COUNT = 64;
 const THIN_PART_RADIUS_M = 0.042;
 
@@ -26,7 +28,7 @@ function createUnitCircle(vertexCount: number): { cosine: number; sine: number }
   return angles.map((angle) => ({ cosine: Math.cos(angle), sine: Math.sin(angle) }));
 }
 
-const FINE_CIRCLE = createUnitCircle(28);
+const FINE_CIRCLE = createUnitCircle(24);
 const COARSE_CIRCLE = createUnitCircle(12);
 const vertices = new Float64Array(MAX_RING_COUNT * FINE_CIRCLE.length * VERTEX_STRIDE);
 
@@ -105,12 +107,9 @@ export function drawFigures(
     const costume = index === 0 ? GYMNAST_COSTUME : PARTNER_COSTUME;
     for (const part of parts) {
       const colours = [costume.suit, getSkinColour(part, skeletons[index], camera, costume)];
-      const [suit, skin] = colours.map((colour): Paint => ({
-        colourIndex: raster.registerColour(colour, firstFigureIndex),
-        mode: 'solid',
-        minCoveredIndex: 0,
-        depthBias: 0,
-      }));
+      const [suit, skin] = colours.map((colour) =>
+        createPaint(raster.registerColour(colour, firstFigureIndex), 'solid'),
+      );
       drawLoft(raster, camera, part.surface, ({ section }) =>
         section.distance < part.suitLength ? suit : skin,
       );
@@ -122,6 +121,7 @@ export function drawFigures(
     mode: 'keyline',
     minCoveredIndex: firstFigureIndex,
     depthBias: KEYLINE_DEPTH_BIAS_M,
+    minDepthGradient: KEYLINE_MIN_SLOPE / camera.scale,
   };
   for (const part of meshes.flat()) drawLoft(raster, camera, part.keyline, () => keyline);
 }

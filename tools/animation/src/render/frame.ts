@@ -1,9 +1,9 @@
 import { type Canvas, createCanvas, ImageData } from '@napi-rs/canvas';
 
-import type { Camera } from './Camera';
+import { Camera } from './Camera';
 import type { Face } from './faces';
 import { drawFigures } from './figures';
-import { type Paint, Raster, VERTEX_STRIDE } from './Raster';
+import { createPaint, Raster, VERTEX_STRIDE } from './Raster';
 import { buildFloor, buildScenery } from './sceneryMesh';
 import { Skeleton } from '../body/Skeleton';
 import type { Scenery } from '../scene/scenery';
@@ -24,12 +24,7 @@ function drawFace(raster: Raster, camera: Camera, { points, colour, isBackdrop }
   points.forEach(({ x, y, z }, index) =>
     camera.projectVertex(x, y, z, vertices, index * VERTEX_STRIDE),
   );
-  const paint: Paint = {
-    colourIndex: raster.registerColour(colour),
-    mode: isBackdrop ? 'backdrop' : 'solid',
-    minCoveredIndex: 0,
-    depthBias: 0,
-  };
+  const paint = createPaint(raster.registerColour(colour), isBackdrop ? 'backdrop' : 'solid');
   for (let index = 2; index < points.length; index++) {
     raster.fillTriangle(vertices, 0, (index - 1) * VERTEX_STRIDE, index * VERTEX_STRIDE, paint);
   }
@@ -78,5 +73,26 @@ export function renderStill(
   const pixels = renderFrame(new Raster(camera.size), solved, frameIndex, camera, options);
   const canvas = createCanvas(width, height);
   canvas.getContext('2d').putImageData(new ImageData(pixels, width, height), 0, 0);
+  return canvas;
+}
+
+/** Renders at twice the resolution and scales down, for pictures that stay on the screen. */
+export function renderSmoothStill(
+  solved: SolvedMotion,
+  frameIndex: number,
+  camera: Camera,
+  options?: FrameOptions,
+): Canvas {
+  const { width, height } = camera.size;
+  const largeCamera = new Camera(
+    camera.viewpoint,
+    { width: 2 * width, height: 2 * height },
+    camera.centre,
+    2 * camera.scale,
+  );
+  const canvas = createCanvas(width, height);
+  canvas
+    .getContext('2d')
+    .drawImage(renderStill(solved, frameIndex, largeCamera, options), 0, 0, width, height);
   return canvas;
 }

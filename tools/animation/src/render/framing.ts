@@ -25,7 +25,7 @@ const EXTREMITY_MARGIN_M = 0.035;
 const GROUND_MARGIN_M = 0.04;
 /** The figure may travel this far from the image centre before the camera pans. */
 const PAN_SLACK_M = 0.5;
-const SMOOTHING_RADIUS_FRAMES = convertToFrames(0.55);
+const SMOOTHING_RADIUS_FRAMES = convertToFrames(0.45);
 const WINDOW_OFFSETS = createRange(-SMOOTHING_RADIUS_FRAMES, SMOOTHING_RADIUS_FRAMES + 1);
 const WINDOW_WEIGHTS = WINDOW_OFFSETS.map(
   (offset) => 1 + Math.cos((Math.PI * offset) / SMOOTHING_RADIUS_FRAMES),
