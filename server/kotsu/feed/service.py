@@ -67,7 +67,7 @@ FEED_STATEMENT = (
 async def list_feed(
     session: AsyncSession, viewer_id: UUID, group_id: UUID, query: FeedQuery
 ) -> FeedPage:
-    """Every share of a group is readable by its members, so membership is the only check."""
+    """Members read every share that is not hidden, so membership is the only check."""
     await require_membership(session, viewer_id, group_id)
     search_conditions = await build_search_conditions(session, group_id, query.search)
     statement = FEED_STATEMENT.where(RecordShare.group_id == group_id, *search_conditions)

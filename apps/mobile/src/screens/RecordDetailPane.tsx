@@ -68,6 +68,23 @@ export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
     ),
   };
 
+  // A shared record leaves the end column to its comments.
+  const isShared = record?.visibility === 'group';
+  const ratingAndSkill = record && (
+    <>
+      {record.selfRating !== null && <SelfRatingCard rating={record.selfRating} />}
+      {skill && (
+        <SkillRow
+          skill={skill}
+          title={t('openSkill')}
+          subtitle={skill.name}
+          trailing={<Icon name="chevron-forward" size={18} />}
+          onPress={() => navigation.navigate('SkillDetail', { skillId: skill.id })}
+        />
+      )}
+    </>
+  );
+
   return (
     <ScrollPane
       refetch={refetchDetail}
@@ -91,20 +108,12 @@ export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
               <>
                 {serverCopy && <RecordEvaluations record={serverCopy} />}
                 <RecordPhases record={record} />
+                {isShared && ratingAndSkill}
               </>
             }
             end={
               <>
-                {record.selfRating !== null && <SelfRatingCard rating={record.selfRating} />}
-                {skill && (
-                  <SkillRow
-                    skill={skill}
-                    title={t('openSkill')}
-                    subtitle={skill.name}
-                    trailing={<Icon name="chevron-forward" size={18} />}
-                    onPress={() => navigation.navigate('SkillDetail', { skillId: skill.id })}
-                  />
-                )}
+                {!isShared && ratingAndSkill}
                 {serverCopy && (
                   <CommentThread record={serverCopy} shouldFocusComposer={shouldFocusComposer} />
                 )}

@@ -23,7 +23,7 @@ interface CommentThreadProps {
 export function CommentThread({ record, shouldFocusComposer }: CommentThreadProps): ReactNode {
   const { t } = useTranslation('comments');
   const isOwner = useAccount().userId === record.userId;
-  const isShared = record.groupIds.length > 0;
+  const isShared = record.groupIds.length > 0 && !record.isHidden;
   const cheers = useCheers(record.id).data?.items;
   const comments = useComments(record.id);
 
