@@ -1,0 +1,95 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { SignInCard, SignInCardBatch } from '../../../api/generated/endpoints.schemas';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ErrorNotice } from '../../../components/ErrorNotice';
+import { LeaveConfirmation } from '../../../components/LeaveConfirmation';
+import { ListRow } from '../../../components/ListRow';
+import { ScrollScreen } from '../../../components/ScrollScreen';
+import { SectionHeading } from '../../../components/SectionHeading';
+import { Row } from '../../../components/Stack';
+import { StackHeader } from '../../../components/StackHeader';
+import { Text } from '../../../components/Text';
+import { useDevice } from '../../../device/DeviceServices';
+import { sizes } from '../../../theme/tokens';
+import { CountHeadline } from '../CountHeadline';
+import { IncrementalList } from '../IncrementalList';
+
+import { buildCardsHtml } from './cardsHtml';
+
+function CardRow({ user, password }: SignInCard): ReactElement {
+  const { t } = useTranslation('settings');
+  return (
+    <ListRow
+      title={user.displayName}
+      subtitle={t('loginId', { loginId: user.loginId })}
+      trailing={
+        <Text selectable variant="bodyStrong" style={styles.password}>
+          {password}
+        </Text>
+      }
+    />
+  );
+}
+
+interface SignInCardsProps {
+  batch: SignInCardBatch;
+  overline?: string;
+  onDone: () => void;
+}
+
+/** Shows one-time passwords. They are kept in memory only, so leaving needs a confirmation. */
+export function SignInCards({ batch, overline, onDone }: SignInCardsProps): ReactNode {
+  const { t } = useTranslation(['cards', 'auth']);
+  const { documents } = useDevice();
+  const print = useMutation({ mutationFn: () => documents.printHtml(buildCardsHtml(batch, t)) });
+  const count = batch.cards.length;
+
+  const footer = (
+    <>
+      <ErrorNotice error={print.error} />
+      <Row>
+        <Button variant="secondary" label={t('done')} onPress={onDone} />
+        <Button
+          grow
+          icon="print-outline"
+          label={t('print')}
+          isLoading={print.isPending}
+          onPress={print.mutate}
+        />
+      </Row>
+    </>
+  );
+
+  return (
+    <ScrollScreen maxWidth={sizes.readingWidth} footer={footer}>
+      <StackHeader isEditor title={t('title', { count })} overline={overline} />
+      <Card variant="inverse" gap="xs" overline={batch.organisationName}>
+        <CountHeadline count={count} label={t('ready', { count })} />
+        <Text variant="cardTitle">{t('clubCodeValue', { clubCode: batch.clubCode })}</Text>
+        <Text tone="secondary">{t('shownOnce', { count })}</Text>
+      </Card>
+      <Row justify="flex-end">
+        <SectionHeading title={t('password')} />
+      </Row>
+      <IncrementalList
+        items={batch.cards}
+        renderItem={(card) => <CardRow key={card.user.id} {...card} />}
+      />
+      <LeaveConfirmation
+        hasUnsavedInput
+        title={t('leaveTitle')}
+        message={t('leaveMessage')}
+        confirmLabel={t('leaveConfirm')}
+      />
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  password: { maxWidth: '60%', letterSpacing: 1 },
+});

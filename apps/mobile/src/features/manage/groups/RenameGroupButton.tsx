@@ -1,0 +1,33 @@
+import { type ReactNode, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { renameGroup } from '../../../api/generated/endpoints';
+import type { GroupSummary } from '../../../api/generated/endpoints.schemas';
+import type { BottomSheetHandle } from '../../../components/BottomSheet';
+import { IconButton } from '../../../components/IconButton';
+
+import { GroupNameSheet } from './GroupNameSheet';
+
+export function RenameGroupButton({ group }: { group: GroupSummary }): ReactNode {
+  const { t } = useTranslation('groups');
+  const sheetRef = useRef<BottomSheetHandle>(null);
+  const [name, setName] = useState(group.name);
+  return (
+    <>
+      <IconButton
+        icon="create-outline"
+        label={t('rename')}
+        onPress={() => sheetRef.current?.open()}
+      />
+      <GroupNameSheet
+        ref={sheetRef}
+        title={t('rename')}
+        submitLabel={t('saveName')}
+        maxHeight={340}
+        name={name}
+        onChangeName={setName}
+        sendRequest={(api) => renameGroup(group.id, { name }, api)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '../../../components/Card';
+import { Row, Stack } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
+
+export function RosterFormatCard(): ReactNode {
+  const { t } = useTranslation('roster');
+  return (
+    <Card variant="inverse" overline={t('formatOverline')}>
+      <Row align="flex-start">
+        {t('exampleColumns', { returnObjects: true }).map(([heading, ...cells]) => (
+          <Stack grow key={heading} gap="none">
+            <Text variant="bodyStrong">{heading}</Text>
+            <Text variant="label">{cells.join('\n')}</Text>
+          </Stack>
+        ))}
+      </Row>
+      <Text variant="label" tone="secondary">
+        {t('formatHelp')}
+      </Text>
+    </Card>
+  );
+}

@@ -1,0 +1,4 @@
+/** Returns `ids` with `id` added, or removed if it is present. */
+export function toggleId(ids: string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter((otherId) => otherId !== id) : [...ids, id];
+}
