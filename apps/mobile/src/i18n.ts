@@ -16,6 +16,11 @@ import { feedStrings } from './features/feed/strings';
 import { goalsStrings } from './features/goals/strings';
 import { homeStrings } from './features/home/strings';
 import { learnerOverviewStrings } from './features/learnerOverview/strings';
+import { accountsStrings } from './features/manage/accounts/strings';
+import { cardsStrings } from './features/manage/cards/strings';
+import { groupsStrings } from './features/manage/groups/strings';
+import { rosterStrings } from './features/manage/roster/strings';
+import { manageStrings } from './features/manage/strings';
 import { notificationsStrings } from './features/notifications/strings';
 import { pointsStrings } from './features/points/strings';
 import { progressGridStrings } from './features/progressGrid/strings';
@@ -33,7 +38,9 @@ const englishResources = {
   common: commonStrings,
   errors: errorStrings,
   about: aboutStrings,
+  accounts: accountsStrings,
   auth: authStrings,
+  cards: cardsStrings,
   comments: commentsStrings,
   compare: compareStrings,
   condition: conditionStrings,
@@ -43,8 +50,10 @@ const englishResources = {
   evaluations: evaluationsStrings,
   feed: feedStrings,
   goals: goalsStrings,
+  groups: groupsStrings,
   home: homeStrings,
   learnerOverview: learnerOverviewStrings,
+  manage: manageStrings,
   media: mediaStrings,
   notifications: notificationsStrings,
   player: playerStrings,
@@ -55,6 +64,7 @@ const englishResources = {
   records: recordsStrings,
   report: reportStrings,
   reviewQueue: reviewQueueStrings,
+  roster: rosterStrings,
   settings: settingsStrings,
   skills: skillsStrings,
   terms: termsStrings,

@@ -17,6 +17,12 @@ import { SkillSearchScreen } from '../screens/SkillSearchScreen';
 import { TermReportScreen } from '../screens/TermReportScreen';
 import { TermsDocumentScreen } from '../screens/TermsDocumentScreen';
 import { VideoMomentScreen } from '../screens/VideoMomentScreen';
+import { EditAccountScreen } from '../screens/manage/EditAccountScreen';
+import { ImportRosterScreen } from '../screens/manage/ImportRosterScreen';
+import { ManageAccountScreen } from '../screens/manage/ManageAccountScreen';
+import { ManageGroupScreen } from '../screens/manage/ManageGroupScreen';
+import { NewAccountScreen } from '../screens/manage/NewAccountScreen';
+import { SignInCardsScreen } from '../screens/manage/SignInCardsScreen';
 
 /** The screens that open above the tabs, by route name. */
 export const STACK_SCREENS = {
@@ -39,4 +45,10 @@ export const STACK_SCREENS = {
   ReviewQueue: ReviewQueueScreen,
   VideoMoment: VideoMomentScreen,
   TermReport: TermReportScreen,
+  ManageGroup: ManageGroupScreen,
+  ManageAccount: ManageAccountScreen,
+  NewAccount: NewAccountScreen,
+  EditAccount: EditAccountScreen,
+  ImportRoster: ImportRosterScreen,
+  SignInCards: SignInCardsScreen,
 };

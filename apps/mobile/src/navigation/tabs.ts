@@ -6,6 +6,7 @@ import { DashboardScreen } from '../screens/DashboardScreen';
 import { GoalsScreen } from '../screens/GoalsScreen';
 import { GroupFeedScreen } from '../screens/GroupFeedScreen';
 import { HomeScreen } from '../screens/HomeScreen';
+import { ManageScreen } from '../screens/manage/ManageScreen';
 import { MyRecordsScreen } from '../screens/MyRecordsScreen';
 import { ProgressScreen } from '../screens/ProgressScreen';
 
@@ -33,6 +34,7 @@ export const TABS = {
   Group: { component: GroupFeedScreen, icon: 'people-outline', selectedIcon: 'people' },
   Learners: { component: DashboardScreen, icon: 'clipboard-outline', selectedIcon: 'clipboard' },
   Progress: { component: ProgressScreen, icon: 'grid-outline', selectedIcon: 'grid' },
+  Manage: { component: ManageScreen, icon: 'id-card-outline', selectedIcon: 'id-card' },
 } satisfies Record<string, TabDefinition>;
 
 export type TabName = keyof typeof TABS;
@@ -40,5 +42,5 @@ export type TabName = keyof typeof TABS;
 export const TAB_NAMES_BY_ROLE: Record<Role, TabName[]> = {
   learner: ['Home', 'Skills', 'Records', 'Group', 'Goals'],
   instructor: ['Learners', 'Progress', 'Skills', 'Group'],
-  admin: ['Learners', 'Progress', 'Skills', 'Group'],
+  admin: ['Learners', 'Progress', 'Skills', 'Group', 'Manage'],
 };
