@@ -6,14 +6,9 @@ from kotsu.auth.dependencies import CurrentUser
 from kotsu.auth.principal import Principal
 from kotsu.dependencies import DatabaseSession
 from kotsu.errors import ApiError, ErrorCode
+from kotsu.instructors.dependencies import CurrentInstructor
 from kotsu.organisations.service import lock_organisation
 from kotsu.users.models import Role
-
-
-async def get_current_staff(user: CurrentUser) -> Principal:
-    if user.role is Role.LEARNER:
-        raise ApiError(ErrorCode.FORBIDDEN, "The route requires role instructor or admin")
-    return user
 
 
 async def get_current_admin(user: CurrentUser) -> Principal:
@@ -22,11 +17,10 @@ async def get_current_admin(user: CurrentUser) -> Principal:
     return user
 
 
-CurrentStaff = Annotated[Principal, Depends(get_current_staff)]
 CurrentAdmin = Annotated[Principal, Depends(get_current_admin)]
 
 
-async def lock_current_organisation(session: DatabaseSession, user: CurrentStaff) -> None:
+async def lock_current_organisation(session: DatabaseSession, user: CurrentInstructor) -> None:
     await lock_organisation(session, user.org_id)
 
 

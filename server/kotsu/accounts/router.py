@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query
 
 from kotsu.accounts import one_time_passwords, queries, service
-from kotsu.accounts.dependencies import ORGANISATION_LOCK, CurrentAdmin, CurrentStaff
+from kotsu.accounts.dependencies import ORGANISATION_LOCK, CurrentAdmin
 from kotsu.accounts.schemas import (
     NewUser,
     PasswordResetRequest,
@@ -17,6 +17,7 @@ from kotsu.accounts.schemas import (
 from kotsu.dependencies import DatabaseSession, RedisClient
 from kotsu.errors import ApiError, ErrorCode
 from kotsu.groups.service import select_instructed_learner_ids
+from kotsu.instructors.dependencies import CurrentInstructor
 from kotsu.users.models import Role, User
 
 router = APIRouter(tags=["accounts"])
@@ -56,7 +57,10 @@ async def update_user(
 
 @router.post("/password-resets", dependencies=ORGANISATION_LOCK)
 async def reset_passwords(
-    session: DatabaseSession, redis: RedisClient, staff: CurrentStaff, body: PasswordResetRequest
+    session: DatabaseSession,
+    redis: RedisClient,
+    staff: CurrentInstructor,
+    body: PasswordResetRequest,
 ) -> SignInCardBatch:
     """An admin may reset any other account, and an instructor the learners that they instruct."""
     if staff.id in body.user_ids:

@@ -3,12 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Depends
 
-from kotsu.accounts.dependencies import (
-    ORGANISATION_LOCK,
-    CurrentAdmin,
-    CurrentStaff,
-    get_current_admin,
-)
+from kotsu.accounts.dependencies import ORGANISATION_LOCK, CurrentAdmin, get_current_admin
 from kotsu.accounts.queries import load_users
 from kotsu.dependencies import DatabaseSession
 from kotsu.errors import ApiError, ErrorCode
@@ -23,6 +18,7 @@ from kotsu.group_management.schemas import (
     TransferRequest,
 )
 from kotsu.groups.models import Group, Membership
+from kotsu.instructors.dependencies import CurrentInstructor
 from kotsu.users.models import Role
 
 router = APIRouter(prefix="/groups", tags=["groups"])
@@ -31,7 +27,7 @@ ADMIN_WRITE = [Depends(get_current_admin), *ORGANISATION_LOCK]
 
 
 async def load_requested_group(
-    session: DatabaseSession, staff: CurrentStaff, group_id: UUID
+    session: DatabaseSession, staff: CurrentInstructor, group_id: UUID
 ) -> Group:
     return await queries.load_managed_group(session, staff, group_id)
 
@@ -77,7 +73,7 @@ async def add_group_members(
 
 @router.delete("/{group_id}/members/{user_id}", status_code=204, dependencies=ORGANISATION_LOCK)
 async def remove_group_member(
-    session: DatabaseSession, staff: CurrentStaff, group: ManagedGroup, user_id: UUID
+    session: DatabaseSession, staff: CurrentInstructor, group: ManagedGroup, user_id: UUID
 ) -> None:
     membership = await session.get(Membership, {"group_id": group.id, "user_id": user_id})
     if membership and membership.is_instructor and staff.role is not Role.ADMIN:

@@ -55,6 +55,9 @@ def render_records_page(data: LearnerData) -> str:
     for record in records:
         if rating := record["self_rating"]:
             html_by_record_id[record["id"]] += render_paragraph("How it went", f"{rating}/5")
+    for evaluation in sort_rows("evaluations", "created_at"):
+        label = f"{names.get(evaluation['instructor_id'], 'Coach')} ({evaluation['rating']}/5)"
+        html_by_record_id[evaluation["record_id"]] += render_paragraph(label, evaluation["advice"])
     for comment in sort_rows("comments", "created_at"):
         paragraph = render_paragraph(names[comment["author_id"]], comment["text"] or "Cheer!")
         html_by_record_id[comment["record_id"]] += paragraph

@@ -28,7 +28,10 @@ async def media_id(club, admin, instructor, learner, peer, peer_record):
     condition = {"fatigue": 1, "pain": 2, "motivation": 3}
     quiz_attempt = {"id": str(uuid4()), "answerIndexes": [0] * 10}
     preference = {"kind": "cheer", "isBannerEnabled": False}
+    evaluation = {"recordId": video_record["id"], "rating": 3, "advice": "From the instructor."}
+    video_moment = {"mediaId": video_id, "videoTimeSec": 1}
     requests = [
+        (instructor, "PUT", f"/evaluations/{uuid4()}", evaluation | video_moment),
         (learner, "POST", "/quizzes/bar-pullover/attempts", quiz_attempt),
         (learner, "PUT", "/preparatory-checks/bar-hang", None),
         (learner, "PUT", "/notifications/preferences", preference),

@@ -4,7 +4,7 @@ import pytest
 
 from kotsu.database import Base
 from tests.support.admin import erase_user
-from tests.support.api import get_error, get_points
+from tests.support.api import get_error, get_points, list_items
 from tests.support.media import create_video_record
 
 pytestmark = pytest.mark.usefixtures("media_id")
@@ -51,6 +51,13 @@ async def test_erased_learner_is_signed_out(admin, learner):
     await erase_user(admin, learner)
 
     assert get_error(await learner.client.get("/me")) == (401, "invalid_token")
+
+
+async def test_learner_keeps_the_advice_of_an_erased_instructor(admin, learner, instructor):
+    await erase_user(admin, instructor)
+
+    [evaluation] = await list_items(learner, "/evaluations")
+    assert (evaluation["advice"], evaluation["instructorName"]) == ("From the instructor.", None)
 
 
 async def test_peer_keeps_their_points_and_media(admin, learner, peer):

@@ -22,6 +22,7 @@ async def test_export_has_the_video_as_it_is_served(archive, learner, media_id):
     [
         ("record_entries", "text", {None, "<b>Kick</b> high."}),
         ("comments", "text", {"From the peer.", "From the learner."}),
+        ("evaluations", "advice", {"From the instructor."}),
         ("goals", "text", {"Ten times"}),
         ("condition_logs", "pain", {2}),
     ],
@@ -39,6 +40,10 @@ def test_export_has_no_password_hash_or_peer_record(archive, text):
 
 def test_records_page_escapes_the_learners_text(archive):
     assert "&lt;b&gt;Kick&lt;/b&gt; high." in archive.read("records.html").decode()
+
+
+def test_records_page_names_the_author_of_advice(archive):
+    assert "Mori (3/5):</b> From the instructor." in archive.read("records.html").decode()
 
 
 def test_records_page_links_to_the_video(archive, media_id):
