@@ -51,7 +51,7 @@ it('reopens a done goal after a confirmation', async () => {
   await pressControl('tab', 'Done');
 
   await pressButton('Reopen: No help');
-  await pressButton('Reopen');
+  await pressButton('Reopen goal');
 
   expect(await screen.findByText('No goals done yet')).toBeOnTheScreen();
 });

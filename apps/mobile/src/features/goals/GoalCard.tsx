@@ -73,7 +73,7 @@ export function GoalCard({ goal, onOpenSkill, onEdit }: GoalCardProps): ReactNod
         isOpen={isDialogOpen}
         title={t('reopenTitle')}
         message={t('reopenMessage')}
-        confirmLabel={t('action.open')}
+        confirmLabel={t('reopenConfirm')}
         onConfirm={reopenGoal}
         onCancel={() => setIsDialogOpen(false)}
       />

@@ -15,7 +15,7 @@ import type {
 } from '../../api/generated/endpoints.schemas';
 import { invalidateResources } from '../../api/queryClient';
 import type { PagedQueryState } from '../../lib/queryState';
-import { usePagedItems } from '../../lib/usePagedItems';
+import { CURSOR_PAGING_OPTIONS, usePagedItems } from '../../lib/usePagedItems';
 import { useAccount } from '../../state/account';
 
 const OWN_GOALS_KEY = ['goals', 'own'] as const;
@@ -27,8 +27,7 @@ export function useGoals(): PagedQueryState<GoalResponse> {
   const query = useInfiniteQuery({
     queryKey: OWN_GOALS_KEY,
     queryFn: ({ pageParam }) => listGoals({ cursor: pageParam, limit: PAGE_SIZE }, api),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING_OPTIONS,
     meta: { persist: 'account' },
   });
   return usePagedItems(query);

@@ -28,6 +28,7 @@ export const goalsStrings = {
   },
   reopenTitle: 'Reopen this goal?',
   reopenMessage: 'Its points go away until you finish it again.',
+  reopenConfirm: 'Reopen goal',
   textLabel: 'My goal',
   textPlaceholder: 'What do you want to be able to do?',
   ideas: { once: 'Do it once', repeat: 'Three in a row', show: 'Show it to my group' },

@@ -3,7 +3,7 @@ import { useInfiniteQuery, useQuery, type UseQueryResult } from '@tanstack/react
 import { listPointEvents, listPointRules } from '../../api/generated/endpoints';
 import type { PointEventResponse, PointRule } from '../../api/generated/endpoints.schemas';
 import type { PagedQueryState } from '../../lib/queryState';
-import { usePagedItems } from '../../lib/usePagedItems';
+import { CURSOR_PAGING_OPTIONS, usePagedItems } from '../../lib/usePagedItems';
 import { useAccount } from '../../state/account';
 
 const PAGE_SIZE = 50;
@@ -13,8 +13,7 @@ export function usePointEvents(): PagedQueryState<PointEventResponse> {
   const query = useInfiniteQuery({
     queryKey: ['points', 'events'],
     queryFn: ({ pageParam }) => listPointEvents({ cursor: pageParam, limit: PAGE_SIZE }, api),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
+    ...CURSOR_PAGING_OPTIONS,
     meta: { persist: 'account' },
   });
   return usePagedItems(query);
