@@ -24,25 +24,31 @@ export function CommentThread({ record, shouldFocusComposer }: CommentThreadProp
   const { t } = useTranslation('comments');
   const isOwner = useAccount().userId === record.userId;
   const isShared = record.groupIds.length > 0 && !record.isHidden;
-  const cheers = useCheers(record.id).data?.items;
+  const cheers = useCheers(record.id);
   const comments = useComments(record.id);
+  const refetch = (): Promise<unknown> => Promise.all([comments.refetch(), cheers.refetch()]);
 
   return (
     <>
-      {cheers && (
-        <CheerSummary recordId={record.id} cheers={cheers} canCheer={isShared && !isOwner} />
-      )}
       {(isShared || Boolean(comments.data?.length)) && <SectionHeading title={t('title')} />}
       {isShared && (
-        <>
-          <CommentComposer recordId={record.id} isOwner={isOwner} autoFocus={shouldFocusComposer} />
-          {!comments.data && <QueryFallback query={comments} skeleton={['row', 'row']} />}
-          {comments.data?.length === 0 && (
-            <Text tone="secondary" align="center">
-              {t(isOwner ? 'ownEmpty' : 'empty')}
-            </Text>
-          )}
-        </>
+        <CommentComposer recordId={record.id} isOwner={isOwner} autoFocus={shouldFocusComposer} />
+      )}
+      {/* What loads later is below the composer, so that it is not pushed under the keyboard. */}
+      {cheers.data && (
+        <CheerSummary
+          recordId={record.id}
+          cheers={cheers.data.items}
+          canCheer={isShared && !isOwner}
+        />
+      )}
+      {isShared && !comments.data && (
+        <QueryFallback query={{ ...comments, refetch }} skeleton={['row', 'row']} />
+      )}
+      {isShared && comments.data?.length === 0 && (
+        <Text tone="secondary" align="center">
+          {t(isOwner ? 'ownEmpty' : 'empty')}
+        </Text>
       )}
       {comments.data?.map((comment) => (
         <CommentRow key={comment.id} comment={comment} />

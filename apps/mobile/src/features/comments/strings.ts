@@ -1,5 +1,5 @@
 export const commentsStrings = {
-  title: 'Comments',
+  title: 'Comments and cheers',
   cheer: 'Cheer',
   cheered: 'Cheered',
   cheerCount_zero: 'No cheers yet',
