@@ -39,24 +39,31 @@ def build_queue_conditions(group_id: UUID, query: ReviewQueueQuery) -> list[Colu
     return conditions
 
 
+async def fetch_review_items(
+    session: AsyncSession, instructor_id: UUID, record_ids: list[UUID]
+) -> list[ReviewItem]:
+    result = await session.execute(
+        select_readable_records(instructor_id)
+        .add_columns(IS_SKILL_ACHIEVED.label("is_skill_achieved"))
+        .where(FeelRecord.id.in_(record_ids))
+    )
+    rows = sorted(result.mappings(), key=lambda row: record_ids.index(row["id"]))
+    return [
+        ReviewItem(record=record, is_skill_achieved=row["is_skill_achieved"])
+        for record, row in zip(await build_record_responses(session, rows), rows, strict=True)
+    ]
+
+
 async def list_review_queue(
     session: AsyncSession, instructor_id: UUID, group_id: UUID, query: ReviewQueueQuery
 ) -> ReviewQueuePage:
-    conditions = build_queue_conditions(group_id, query)
-    statement = (
-        select_readable_records(instructor_id)
-        .add_columns(IS_SKILL_ACHIEVED.label("is_skill_achieved"))
-        .where(*conditions)
-    )
+    """Sort and count ids only, so that a long backlog costs no joins."""
+    queued_ids = select(FeelRecord.id).where(*build_queue_conditions(group_id, query))
     sort_key = (FeelRecord.practiced_at, FeelRecord.id)
-    rows, next_cursor = await fetch_page(session, statement, sort_key, query)
-    records = await build_record_responses(session, rows)
-    counts = await session.scalars(select(func.count()).select_from(FeelRecord).where(*conditions))
+    rows, next_cursor = await fetch_page(session, queued_ids, sort_key, query)
+    counts = await session.scalars(queued_ids.with_only_columns(func.count()))
     return ReviewQueuePage(
-        items=[
-            ReviewItem(record=record, is_skill_achieved=row["is_skill_achieved"])
-            for record, row in zip(records, rows, strict=True)
-        ],
+        items=await fetch_review_items(session, instructor_id, [row["id"] for row in rows]),
         next_cursor=next_cursor,
         total_count=counts.one(),
     )
