@@ -44,7 +44,7 @@ export function PainRow({ learner, ...rowProps }: LearnerRowProps): ReactNode {
         painNote && t('note', { note: painNote }),
       )}
       leading={<Avatar name={displayName} />}
-      badge={<Badge tone="warning" label={t('pain', { pain })} />}
+      badge={pain !== null && <Badge tone="warning" label={t('pain', { pain })} />}
     />
   );
 }

@@ -28,12 +28,12 @@ function EvaluationActions({ record, evaluation }: EvaluationActionsProps): Reac
   if (!clip && !isAuthor) return null;
   return (
     <Row wrap gap="sm">
-      {clip && (
+      {clip && evaluation.videoTimeSec !== null && (
         <Button
           isCompact
           variant="dark"
           icon="play"
-          label={t('openMoment', { time: evaluation.videoTimeSec?.toFixed(1) })}
+          label={t('openMoment', { time: evaluation.videoTimeSec.toFixed(1) })}
           onPress={() => navigation.navigate('VideoMoment', { clip, evaluation })}
         />
       )}

@@ -21,7 +21,7 @@ export interface EvaluationDraft {
 
 export type EvaluationValidationError = 'ratingMissing' | 'adviceMissing' | 'adviceTooLong';
 
-export function getVideoMoment(evaluation: EvaluationResponse): VideoMoment | undefined {
+function getVideoMoment(evaluation: EvaluationResponse): VideoMoment | undefined {
   const { mediaId, videoTimeSec } = evaluation;
   return mediaId === null || videoTimeSec === null ? undefined : { mediaId, videoTimeSec };
 }

@@ -11,7 +11,7 @@ import { useDayFormatter } from '../../lib/useToday';
 export function PainNotice({ learner }: { learner: DashboardLearner | undefined }): ReactNode {
   const { t } = useTranslation('learnerOverview');
   const formatDay = useDayFormatter(formatShortDate);
-  if (!learner?.painDate) return null;
+  if (!learner?.pain || !learner.painDate) return null;
   const message = joinCaption(
     t('painNotice', { day: formatDay(learner.painDate), pain: learner.pain }),
     learner.painNote && t('note', { note: learner.painNote }),
