@@ -10,7 +10,7 @@ test('a denied camera shows an explanation and Settings, and text still works', 
   await signIn(page, club, 'learner');
   await openNewRecord(page, 'Bar', 'Pullover');
 
-  await getButton(page, 'Film your attempt').click();
+  await getButton(page, /^Film your attempt/).click();
   await getButton(page, 'Continue').click();
 
   await expect(getHeading(page, 'The camera is turned off')).toBeVisible();

@@ -10,7 +10,7 @@ test('video recorder', async ({ page, club }) => {
   await openNewRecord(page, 'Bar', 'Pullover');
   await getButton(page, 'Add audio to Attempt').scrollIntoViewIfNeeded();
   await captureScreen(page, 'editor-add-clip');
-  await getButton(page, 'Film your attempt').click();
+  await getButton(page, /^Film your attempt/).click();
   await captureScreen(page, 'recorder-permission');
   await getButton(page, 'Continue').click();
   await captureScreen(page, 'recorder-denied');
@@ -77,18 +77,21 @@ test('sync states', async ({ page, club }) => {
   releaseRefusal();
   await expect(getButton(page, 'Retry')).toBeVisible();
   await captureScreen(page, 'record-detail-failed');
+  await getButton(page, 'Edit record').click();
+  await getButton(page, 'Remove audio').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'editor-refused-clip');
 });
 
 test('synced clips', async ({ page, demoClub }) => {
   await signIn(page, demoClub, 'learner');
   await openTab(page, 'Records');
   await captureScreen(page, 'records-posters');
-  await getButton(page, /Video · Audio/).click();
+  await getButton(page, /Audio · Video/).click();
   await captureScreen(page, 'record-detail-clips');
   await disconnectFromApi(page);
   await page.reload();
   await openTab(page, 'Records');
-  await getButton(page, /Video · Audio/).click();
+  await getButton(page, /Audio · Video/).click();
   await expect(getText(page, 'You can play this when').first()).toBeVisible();
   await captureScreen(page, 'record-detail-clips-offline');
 });

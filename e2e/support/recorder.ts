@@ -18,7 +18,7 @@ export async function recordClip(page: Page): Promise<void> {
 /** Opens the recorder with the button `buttonName`, grants the permissions and records a clip. */
 export async function recordFirstClip(page: Page, buttonName: string): Promise<void> {
   acceptPermissionDialogs(page);
-  await getButton(page, buttonName).click();
+  await page.getByRole('button', { name: buttonName }).click();
   await getButton(page, 'Continue').click();
   await recordClip(page);
 }

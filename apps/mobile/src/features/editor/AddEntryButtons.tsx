@@ -44,7 +44,7 @@ export function AddEntryButtons({ phase, entries, onAdd }: AddEntryButtonsProps)
   return (
     <>
       {isVideoProminent && (
-        <Touchable aria-label={t('filmAttempt')} onPress={() => onAdd('video')}>
+        <Touchable onPress={() => onAdd('video')}>
           <Row>
             <Thumbnail icon="videocam" />
             <Stack grow gap="none">

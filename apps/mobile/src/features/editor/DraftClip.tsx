@@ -1,10 +1,14 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
-import { Button } from '../../components/Button';
 import { ConfirmationDialog } from '../../components/ConfirmationDialog';
+import { FieldError } from '../../components/FieldError';
+import { IconButton } from '../../components/IconButton';
+import { Row, Stack } from '../../components/Stack';
 import { ClipPlayer } from '../../components/media/ClipPlayer';
 import { CompareButton } from '../../components/media/CompareButton';
+import { useAccount } from '../../state/account';
 import { useClipPlayerProps } from '../../state/media/useClipPlayerProps';
 import type { MediaEntry } from '../../state/records/localEntry';
 
@@ -16,22 +20,31 @@ export function DraftClip({
   updateDraft,
   entry,
 }: DraftProps & { entry: MediaEntry }): ReactNode {
-  const { t } = useTranslation('editor');
+  const { t } = useTranslation(['editor', 'errors']);
+  const { kind, mediaId } = entry;
   const playerProps = useClipPlayerProps(entry);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const item = useStore(useAccount().syncQueue, (state) => state.itemsById[draft.recordId]);
+  const refusalCode = item?.refusedMediaId === mediaId ? item.failureCode : undefined;
+
   return (
     <>
-      <ClipPlayer {...playerProps} />
-      {entry.kind === 'video' && draft.skillId !== null && (
-        <CompareButton skillId={draft.skillId} mediaId={entry.mediaId} />
-      )}
-      <Button
-        isCompact
-        variant="plain"
-        icon="trash-outline"
-        label={t(`removeClip.${entry.kind}`)}
-        onPress={() => setIsDialogOpen(true)}
-      />
+      {kind === 'video' && <ClipPlayer {...playerProps} />}
+      <Row gap="sm">
+        <Stack grow>
+          {kind === 'audio' && <ClipPlayer {...playerProps} />}
+          {kind === 'video' && draft.skillId !== null && (
+            <CompareButton skillId={draft.skillId} mediaId={mediaId} />
+          )}
+        </Stack>
+        <IconButton
+          variant="secondary"
+          icon="trash-outline"
+          label={t(`removeClip.${kind}`)}
+          onPress={() => setIsDialogOpen(true)}
+        />
+      </Row>
+      <FieldError message={refusalCode && t(`errors:${refusalCode}`)} />
       <ConfirmationDialog
         isOpen={isDialogOpen}
         title={t('removeClipTitle')}

@@ -24,6 +24,8 @@ export interface SyncItem {
   syncState: 'pending' | 'failed';
   attemptCount: number;
   failureCode?: FailureCode;
+  /** The clip that the learner must remove before the record can be sent. */
+  refusedMediaId?: string;
 }
 
 /** The clips that must be uploaded before the operation of `item` is sent. */

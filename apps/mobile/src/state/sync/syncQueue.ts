@@ -6,12 +6,13 @@ import { createMutex } from '../../lib/mutex';
 
 import type { SyncItem, SyncOperation } from './syncItem';
 
-type SyncStatus = Pick<SyncItem, 'syncState' | 'attemptCount' | 'failureCode'>;
+type SyncStatus = Pick<SyncItem, 'syncState' | 'attemptCount' | 'failureCode' | 'refusedMediaId'>;
 
 export const INITIAL_STATUS: SyncStatus = {
   syncState: 'pending',
   attemptCount: 0,
   failureCode: undefined,
+  refusedMediaId: undefined,
 };
 
 interface SyncQueueState {

@@ -5,7 +5,7 @@ import { getFailureCode } from '../../api/errors';
 import { classifyFailure, getBackoffMs, MAX_ATTEMPT_COUNT, PAUSE_DURATION_MS } from './retryPolicy';
 import { listOperationClips, type SyncItem, type SyncOperation } from './syncItem';
 import { INITIAL_STATUS, type SyncQueue } from './syncQueue';
-import type { ReportProgress } from './uploadClips';
+import { ClipUploadError, type ReportProgress } from './uploadClips';
 
 interface SyncWorkerOptions {
   queue: SyncQueue;
@@ -57,7 +57,9 @@ export function startSyncWorker(options: SyncWorkerOptions): SyncWorker {
   }
 
   async function handleFailure(item: SyncItem, error: unknown): Promise<void> {
-    const kind = await classifyFailure(error, isServerReachable);
+    const { cause, mediaId } =
+      error instanceof ClipUploadError ? error : { cause: error, mediaId: undefined };
+    const kind = await classifyFailure(cause, isServerReachable);
     if (kind === 'pause') {
       pauseEndMs = Date.now() + PAUSE_DURATION_MS;
       return;
@@ -68,7 +70,8 @@ export function startSyncWorker(options: SyncWorkerOptions): SyncWorker {
     await queue.getState().updateStatus(item, {
       syncState: hasFailed ? 'failed' : 'pending',
       attemptCount,
-      failureCode: getFailureCode(error),
+      failureCode: getFailureCode(cause),
+      refusedMediaId: kind === 'permanent' ? mediaId : undefined,
     });
   }
 

@@ -16,28 +16,43 @@ export interface UploadContext {
   reportProgress: ReportProgress;
 }
 
+/** Names the clip whose upload failed with `cause`. */
+export class ClipUploadError extends Error {
+  readonly mediaId: string;
+
+  constructor(mediaId: string, cause: unknown) {
+    super(`The upload of media ${mediaId} failed`, { cause });
+    this.mediaId = mediaId;
+  }
+}
+
+async function uploadClip(
+  { mediaId, kind, durationSec, localFile: { sizeBytes } }: LocalClip,
+  { api, clipFiles }: UploadContext,
+  onProgress: (offset: number) => Promise<void>,
+): Promise<void> {
+  function readChunk(offset: number, length: number): Promise<ArrayBuffer> {
+    const file = findClipFile(clipFiles.getState().filesByName, mediaId);
+    if (!file) throw new MissingClipError(`Media ${mediaId} has no local file`);
+    return clipFiles.getState().readChunk(file.name, offset, length);
+  }
+
+  const { uploadUrl } = await createMedia({ id: mediaId, kind, sizeBytes, durationSec }, api);
+  await resumeUpload({ url: uploadUrl, sizeBytes, readChunk, onProgress }, api);
+}
+
 /** Uploads `clips` one at a time. The server holds all upload state, so this can be repeated. */
 export async function uploadClips(clips: LocalClip[], context: UploadContext): Promise<void> {
-  const { api, clipFiles, reportProgress } = context;
   const totalBytes = sumSizes(clips.map((clip) => clip.localFile));
   let completedBytes = 0;
-
-  for (const { mediaId, kind, durationSec, localFile } of clips) {
-    const { sizeBytes } = localFile;
-    const { uploadUrl } = await createMedia({ id: mediaId, kind, sizeBytes, durationSec }, api);
-    await resumeUpload(
-      {
-        url: uploadUrl,
-        sizeBytes,
-        readChunk(offset, length) {
-          const file = findClipFile(clipFiles.getState().filesByName, mediaId);
-          if (!file) throw new MissingClipError(`Media ${mediaId} has no local file`);
-          return clipFiles.getState().readChunk(file.name, offset, length);
-        },
-        onProgress: (offset) => reportProgress((completedBytes + offset) / totalBytes),
-      },
-      api,
-    );
-    completedBytes += sizeBytes;
+  for (const clip of clips) {
+    try {
+      await uploadClip(clip, context, (offset) =>
+        context.reportProgress((completedBytes + offset) / totalBytes),
+      );
+    } catch (cause) {
+      throw new ClipUploadError(clip.mediaId, cause);
+    }
+    completedBytes += clip.localFile.sizeBytes;
   }
 }

@@ -170,6 +170,17 @@ it('does not retry a clip that the server refuses', async () => {
   expect(getQueuedItems().a).toMatchObject({ syncState: 'failed', failureCode: 'media_too_long' });
 });
 
+it('names the refused one of two clips', async () => {
+  uploads.replyToChunk = (request) =>
+    request.url.includes('second')
+      ? buildErrorReply(415, 'unsupported_media')
+      : uploads.storeChunk(request);
+
+  await saveRecord('a', [await recordVideo('first'), await recordVideo('second')]);
+
+  expect(getQueuedItems().a.refusedMediaId).toBe('second');
+});
+
 it('fails with the reason when the file of a clip is missing', async () => {
   await saveRecord('a', [buildMediaEntry({ localFile: { sizeBytes: 100 } })]);
 

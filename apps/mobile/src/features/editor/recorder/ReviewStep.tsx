@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Stack';
+import { Text } from '../../../components/Text';
 import { ClipPlayer } from '../../../components/media/ClipPlayer';
 import { useClipPlayerProps } from '../../../state/media/useClipPlayerProps';
 import type { Clip } from '../../../state/records/localEntry';
@@ -31,6 +32,7 @@ export function ReviewStep({ clip, onRetake, ...step }: ReviewStepProps): ReactN
       }
     >
       <Card>
+        <Text variant="cardTitle">{t(`${clip.kind}.reviewPrompt`)}</Text>
         <ClipPlayer {...playerProps} />
       </Card>
     </RecorderPage>

@@ -6,6 +6,7 @@ export const recorderStrings = {
     deniedTitle: 'The camera is turned off',
     deniedMessage:
       'To film, turn on Camera for Kotsu in Settings. Your coach can help. You can still type.',
+    reviewPrompt: 'Watch it back',
     keep: 'Use video',
   },
   audio: {
@@ -15,6 +16,7 @@ export const recorderStrings = {
     deniedTitle: 'The microphone is turned off',
     deniedMessage:
       'To record, turn on Microphone for Kotsu in Settings. Your coach can help. You can still type.',
+    reviewPrompt: 'Listen back',
     keep: 'Use audio',
   },
   requestPermission: 'Continue',
