@@ -44,13 +44,13 @@ def copy_packets(source: InputContainer, output_path: Path, kind: MediaKind) -> 
             if video_stream.cctx.codec.canonical_name == "hevc":
                 # iOS does not play the muxer's default tag, hev1.
                 video_stream.cctx.codec_tag = "hvc1"
-        for packet in source.demux(streams):
+        for packet in source.demux(*streams):
             if packet.pts is None:
                 continue
             end_sec = (packet.pts + (packet.duration or 0)) * float(packet.time_base)
             duration_sec = max(duration_sec, end_sec)
             require_allowed_duration(kind, duration_sec)
-            packet.stream = copies[packet.stream.index]
+            packet.stream = copies[packet.stream_index]
             output.mux(packet)
     if duration_sec == 0:
         raise ApiError(ErrorCode.UNSUPPORTED_MEDIA, "The file contains no packets")

@@ -1,9 +1,9 @@
 import { CameraView } from 'expo-camera';
+import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { CameraProps } from './capture';
-import { useKeepAwake } from 'expo-keep-awake';
 
 const VIDEO_BITS_PER_SEC = 2_000_000;
 
