@@ -4,6 +4,7 @@ japaneseReading: さかあがり
 taskGroup: backward-hip-circles
 position: 3
 stage: elementary-5-6
+preparatorySkillIds: [bar-assisted-pullover, bar-tuck-chin-hang]
 explanation: >-
   Hold the bar with bent arms and step one foot just past it. Swing your other leg up and back
   over your head, as if you were kicking a ball behind you. Your arms have one job: they keep you
@@ -23,8 +24,10 @@ feelCues: [Kick over my head, Tummy glued to the bar, 'Step, kick, pull']
 commonMistakes:
   - symptom: Your arms go straight and your hips drop away from the bar.
     correction: Squeeze your elbows to your sides and keep looking at your tummy.
+    remedialSkillId: bar-tuck-chin-hang
   - symptom: Your legs fly forward and come straight back down.
     correction: Step closer under the bar and aim your kick at the ceiling behind you.
+    remedialSkillId: bar-assisted-pullover
 safetyNote: Wrap your thumbs round the bar, use a mat, and hold on until your feet are down.
 requiresInstructor: true
 quiz:

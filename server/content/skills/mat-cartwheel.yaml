@@ -23,6 +23,7 @@ feelCues: ['Hand, hand, foot, foot', Big like a star, Push the floor away]
 commonMistakes:
   - symptom: Your legs swing round the side instead of over the top.
     correction: Kick your back leg straight up behind you and watch the mat between your hands.
+    remedialSkillId: mat-assisted-handstand
   - symptom: You land in a crouch with your hands still on the mat.
     correction: Land your first foot nearer your hands, and push hard with the second hand.
 safetyNote: Check that nobody is near your legs before you start, and keep your elbows straight.

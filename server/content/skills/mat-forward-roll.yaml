@@ -4,6 +4,7 @@ japaneseReading: ぜんてん
 taskGroup: forward-rolls
 position: 1
 stage: elementary-3-4
+preparatorySkillIds: [mat-rock-and-roll]
 explanation: >-
   Squat down and put both hands flat on the mat. Push with your feet so that your hips rise
   higher than your head. Your arms hold your weight while you look at your tummy, so the back of
@@ -25,6 +26,7 @@ commonMistakes:
     correction: Lift your hips higher and look back between your knees before you tip.
   - symptom: You finish sitting down and need your hands to get up.
     correction: Snap your heels close to your bottom and reach for something in front of you.
+    remedialSkillId: mat-rock-and-roll
 safetyNote: Take your weight on your hands, never on the top of your head. Stop if your neck hurts.
 requiresInstructor: false
 quiz:

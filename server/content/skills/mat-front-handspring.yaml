@@ -25,6 +25,7 @@ commonMistakes:
     correction: Keep watching your hands and press your hips up until your feet land.
   - symptom: Your shoulders slide past your hands and you do not fly.
     correction: Keep your arms by your ears and reach further in front of your foot.
+    remedialSkillId: mat-assisted-handstand
 safetyNote: Only try this with your coach beside you and a soft mat to land on.
 requiresInstructor: true
 quiz:

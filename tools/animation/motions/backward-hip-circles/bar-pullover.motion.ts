@@ -1,7 +1,8 @@
-import { PULLOVER_EXIT } from './pullover';
 import type { Motion } from '../../src/motion';
 import { createBarScene, OVERGRIP } from '../shared/bar';
 import { holdKeyframe } from '../shared/sequences';
+
+import { PULLOVER_EXIT } from './pullover';
 
 export default {
   scene: createBarScene(),

@@ -13,7 +13,7 @@ const HOLDING_CONTACTS: ContactSpec[] = [
 
 export default {
   scene: [{ type: 'mat', start: -0.5, end: 2.5, halfWidth: 0.75 }],
-  views: ['side', 'oblique'],
+  views: ['oblique', 'side'],
   poster: 'straight line',
   sequence: ['lunge', 'hands down', 'straight line', 'step down'],
   keyframes: [

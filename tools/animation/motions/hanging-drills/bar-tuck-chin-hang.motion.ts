@@ -6,19 +6,18 @@ const BAR_HEIGHT_M = 1.22;
 const READY: Pose = { ...OVERGRIP, hip: 14, knee: 26, ankle: -12, shoulder: 5, elbow: 138 };
 const TUCKED: Pose = {
   ...OVERGRIP,
-  pitch: -20,
-  spine: 22,
+  pitch: -26,
+  spine: 30,
   neck: -8,
-  hip: 112,
-  knee: 130,
+  hip: 126,
+  knee: 145,
   shoulder: 8,
   elbow: 142,
 };
 
 export default {
   scene: createBarScene(BAR_HEIGHT_M),
-  views: ['oblique'],
-  azimuths: { oblique: 32 },
+  views: ['side'],
   poster: 'knees up',
   keyframes: [
     ...holdKeyframe(

@@ -3,11 +3,11 @@ import { holdKeyframe } from '../shared/sequences';
 
 const BALL: Pose = {
   spine: 56,
-  neck: 38,
+  neck: 55,
   hip: 112,
   knee: 132,
   ankle: 45,
-  shoulder: 48,
+  shoulder: 40,
   elbow: 85,
   armSpread: 25,
   armTurn: -30,
@@ -19,12 +19,12 @@ const HOLD_SHINS: ContactSpec = { type: 'hold', target: 'shin', face: 'outer', a
 const ON_SHOULDERS: Keyframe = {
   duration: 0.45,
   contacts: ['trunk', HOLD_SHINS],
-  pose: { ...BALL, pitch: -146 },
+  pose: { ...BALL, pitch: -158 },
 };
 const ON_BACK: Keyframe = {
   duration: 0.45,
   contacts: ['trunk', HOLD_SHINS],
-  pose: { ...BALL, pitch: -90 },
+  pose: { ...BALL, pitch: -96 },
 };
 const ON_FEET: Keyframe = { duration: 0.5, contacts: ['seat', 'foot', HOLD_SHINS], pose: SITTING };
 

@@ -1,5 +1,6 @@
-import { holdKeyframe } from './sequences';
 import type { Keyframe, Pose, Scenery } from '../../src/motion';
+
+import { holdKeyframe } from './sequences';
 
 export const LOW_BAR_HEIGHT_M = 1.1;
 export const HIGH_BAR_HEIGHT_M = 2.2;

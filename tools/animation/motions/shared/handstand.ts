@@ -1,6 +1,7 @@
+import type { Keyframe, Pose } from '../../src/motion';
+
 import { FINISH, HAND_SUPPORT, STAND_ARMS_UP, STRETCH } from './poses';
 import { createStandingStart, holdKeyframe } from './sequences';
-import type { Keyframe, Pose } from '../../src/motion';
 
 export const HANDSTAND: Pose = { ...HAND_SUPPORT, pitch: 179, shoulder: 176, neck: -22 };
 

@@ -1,5 +1,6 @@
-import { STRETCH } from './poses';
 import { type Keyframe, mirrorPose, type Pose, type Side } from '../../src/motion';
+
+import { STRETCH } from './poses';
 
 const RUN: Pose = { spine: 4, neck: -8, armSpread: 9, pronation: -80, fingers: 45 };
 const LEFT_STEP_POSES: Pose[] = [

@@ -1,5 +1,6 @@
-import { FINISH, SQUAT, STAND, TUCK } from './poses';
 import type { Keyframe, Pose } from '../../src/motion';
+
+import { FINISH, SQUAT, STAND, TUCK } from './poses';
 
 /** Returns `keyframe` and an unlabelled copy that holds it for `duration` seconds. */
 export function holdKeyframe(keyframe: Keyframe, duration = 0.4): Keyframe[] {

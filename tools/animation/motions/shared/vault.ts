@@ -1,5 +1,6 @@
-import { createRunStep, RUN_PACE } from './running';
 import type { Keyframe, Scenery } from '../../src/motion';
+
+import { createRunStep, RUN_PACE } from './running';
 
 const BOARD_LENGTH_M = 1.2;
 /** Distance from the end of the board back to the take-off point. */

@@ -1,5 +1,7 @@
 import { Vector3 } from 'three';
 
+import { degToRad } from '../math/numbers';
+
 import { Bone } from './Bone';
 import {
   AXIAL_INDEX,
@@ -10,7 +12,6 @@ import {
   SIDES,
 } from './channels';
 import { LENGTHS_M, PROFILES } from './profiles';
-import { degToRad } from '../math/numbers';
 
 /** The share of the three spine angles that each vertebra has accumulated. */
 const BEND_FRACTIONS = [0, 0.06, 0.18, 0.32, 0.46, 0.59, 0.71, 0.82, 0.92, 1, 1];

@@ -2,11 +2,12 @@
 
 import { Vector3 } from 'three';
 
+import { spaceEvenly } from '../math/numbers';
+
 import type { Bone } from './Bone';
+import type { LimbBoneName, Skeleton } from './Skeleton';
 import { AXIAL_INDEX, type Side, SIDES } from './channels';
 import { getLumbarOffset, PROFILES } from './profiles';
-import type { LimbBoneName, Skeleton } from './Skeleton';
-import { spaceEvenly } from '../math/numbers';
 
 const SPHERE_SPACING_M = 0.045;
 /** How far the bar presses into the belly, a thigh or a calf. */

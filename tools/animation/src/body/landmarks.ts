@@ -1,8 +1,8 @@
 import type { Vector3 } from 'three';
 
+import type { Skeleton } from './Skeleton';
 import type { Side } from './channels';
 import { BALL_SPHERE } from './colliders';
-import type { Skeleton } from './Skeleton';
 
 type LimbLandmark = 'shoulder' | 'elbow' | 'wrist' | 'hip' | 'knee' | 'ankle' | 'toe';
 

@@ -1,8 +1,9 @@
 /** Rotation about the z axis through the centre of mass, per unit of body mass. */
 
-import type { ChannelValues } from './channels';
-import { Skeleton } from './Skeleton';
 import { computeSum, FRAME_RATE_HZ } from '../math/numbers';
+
+import { Skeleton } from './Skeleton';
+import type { ChannelValues } from './channels';
 
 export interface Spin {
   /** In m²/s. Forward rotation is positive. */

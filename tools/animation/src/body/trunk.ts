@@ -1,8 +1,9 @@
+import { clamp } from '../math/numbers';
+
 import type { Bone } from './Bone';
+import type { Skeleton } from './Skeleton';
 import { AXIAL_INDEX } from './channels';
 import { getLumbarOffset, PROFILES } from './profiles';
-import type { Skeleton } from './Skeleton';
-import { clamp } from '../math/numbers';
 
 /** Returns the frame of the trunk's section at `distance` above the hips, extrapolated at the ends. */
 export function getTrunkFrame({ spine, values }: Skeleton, distance: number): Bone {

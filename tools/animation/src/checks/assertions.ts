@@ -1,6 +1,6 @@
+import { Skeleton } from '../body/Skeleton';
 import { CHANNELS, type ChannelValues } from '../body/channels';
 import { getLandmarks } from '../body/landmarks';
-import { Skeleton } from '../body/Skeleton';
 import { createRange, findMaximum } from '../math/numbers';
 import type { Assertion } from '../motion';
 import { describeFrame, getLabelFrameIndex } from '../solver/labels';

@@ -1,15 +1,16 @@
 import { Box3 } from 'three';
 
-import { isBraced, type SpotPredicate } from './forces';
-import { type Measurement, MM_PER_M } from './limits';
+import { Skeleton } from '../body/Skeleton';
 import { AXES } from '../body/channels';
 import { COLLIDERS, getColliderCentres } from '../body/colliders';
-import { Skeleton } from '../body/Skeleton';
 import { getPlantedPoint } from '../contacts/planted';
 import { selectFamily } from '../contacts/types';
 import { convertToFrames, createRange } from '../math/numbers';
 import { createGroundField } from '../scene/solids';
 import type { Frame, SolvedFigure } from '../solver/types';
+
+import { isBraced, type SpotPredicate } from './forces';
+import { type Measurement, MM_PER_M } from './limits';
 
 const STILL_WINDOW_FRAMES = convertToFrames(0.25);
 const STILL_TOLERANCE_M = 0.004;

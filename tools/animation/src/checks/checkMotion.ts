@@ -1,3 +1,7 @@
+import { convertToFrames, findMaximum, FRAME_RATE_HZ } from '../math/numbers';
+import { describeFrame } from '../solver/labels';
+import type { SolvedFigure, SolvedMotion } from '../solver/types';
+
 import { checkAssertion } from './assertions';
 import { measureBalance } from './balance';
 import {
@@ -10,9 +14,6 @@ import {
 import { measureGeometry } from './geometry';
 import { measureJointAccelerations, measureJointAngles } from './joints';
 import { LIMITS, type Measurement } from './limits';
-import { convertToFrames, findMaximum, FRAME_RATE_HZ } from '../math/numbers';
-import { describeFrame } from '../solver/labels';
-import type { SolvedFigure, SolvedMotion } from '../solver/types';
 
 /** Violations of one check that are closer in time than this are reported as one. */
 const VIOLATION_GAP_FRAMES = convertToFrames(0.1);

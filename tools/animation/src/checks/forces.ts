@@ -2,7 +2,6 @@
 
 import { Vector3 } from 'three';
 
-import type { Measurement } from './limits';
 import { computeSpins } from '../body/momentum';
 import { isInFamily, isSupportedOnlyBy, selectSupports } from '../contacts/types';
 import {
@@ -14,6 +13,8 @@ import {
 } from '../math/numbers';
 import { isJump } from '../solver/corrections';
 import type { Frame, SolvedFigure } from '../solver/types';
+
+import type { Measurement } from './limits';
 
 const FORCE_STRIDE_FRAMES = 3;
 const TORQUE_WINDOW_FRAMES = convertToFrames(0.4);

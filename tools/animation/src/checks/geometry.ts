@@ -2,10 +2,9 @@
 
 import { Line3, Vector3 } from 'three';
 
-import { type Measurement, MM_PER_M } from './limits';
+import { Skeleton } from '../body/Skeleton';
 import { SIDES } from '../body/channels';
 import { BALL_SPHERE, COLLIDERS, getColliderCentres } from '../body/colliders';
-import { Skeleton } from '../body/Skeleton';
 import { getBarError, getBarHeight } from '../contacts/bar';
 import { findSceneryOverlaps, findSelfOverlaps } from '../contacts/collisions';
 import { measureHold } from '../contacts/hold';
@@ -14,6 +13,8 @@ import { computeRollingSlip, getRegionGap } from '../contacts/rolling';
 import { type Contact, type Environment, selectFamily } from '../contacts/types';
 import { computeSum, FRAME_RATE_HZ } from '../math/numbers';
 import type { SolvedFigure } from '../solver/types';
+
+import { type Measurement, MM_PER_M } from './limits';
 
 /** A bone that changes sides of the bar further away than this has passed around it. */
 const MAX_CROSSING_DISTANCE_M = 0.15;

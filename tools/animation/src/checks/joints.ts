@@ -1,9 +1,10 @@
 /** Checks of joint angles. */
 
-import type { Measurement } from './limits';
 import { type Channel, CHANNELS } from '../body/channels';
 import { createRange, findMaximum } from '../math/numbers';
 import type { SolvedFigure } from '../solver/types';
+
+import type { Measurement } from './limits';
 
 /** The channels that define a technique. The solver may set the others freely. */
 export const TECHNIQUE_CHANNELS = CHANNELS.filter(({ name }) =>

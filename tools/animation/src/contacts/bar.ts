@@ -5,6 +5,14 @@
 
 import { Vector3 } from 'three';
 
+import type { Bone } from '../body/Bone';
+import type { Skeleton } from '../body/Skeleton';
+import { AXIAL_INDEX, LIMB_INDEX, type Side } from '../body/channels';
+import { TISSUE_COMPRESSION_M } from '../body/colliders';
+import { LENGTHS_M, type Profile, PROFILES } from '../body/profiles';
+import { clamp, degToRad } from '../math/numbers';
+import { BAR_RADIUS_M } from '../scene/scenery';
+
 import {
   COLLISION_WEIGHT_PER_M,
   type Constraint,
@@ -12,13 +20,6 @@ import {
   CONTACT_WEIGHT_PER_M,
   type Environment,
 } from './types';
-import type { Bone } from '../body/Bone';
-import { AXIAL_INDEX, LIMB_INDEX, type Side } from '../body/channels';
-import { TISSUE_COMPRESSION_M } from '../body/colliders';
-import { LENGTHS_M, type Profile, PROFILES } from '../body/profiles';
-import type { Skeleton } from '../body/Skeleton';
-import { clamp, degToRad } from '../math/numbers';
-import { BAR_RADIUS_M } from '../scene/scenery';
 
 const FRONT = 1;
 const BACK = -1;

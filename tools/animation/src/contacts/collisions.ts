@@ -1,14 +1,15 @@
 import type { Vector3 } from 'three';
 
-import { COLLISION_WEIGHT_PER_M, type Constraint } from './types';
+import type { Skeleton } from '../body/Skeleton';
 import {
   type Collider,
   COLLIDERS,
   getColliderCentres,
   TISSUE_COMPRESSION_M,
 } from '../body/colliders';
-import type { Skeleton } from '../body/Skeleton';
 import type { Solid } from '../scene/solids';
+
+import { COLLISION_WEIGHT_PER_M, type Constraint } from './types';
 
 /** The solver ignores overlaps up to these depths. */
 const SCENERY_TOLERANCE_M = 0.001;

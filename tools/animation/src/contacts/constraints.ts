@@ -2,12 +2,13 @@
 
 import { Vector3 } from 'three';
 
+import type { Skeleton } from '../body/Skeleton';
+
 import { captureBarAnchor, createBarConstraint, getBarHeight } from './bar';
 import { createHoldConstraint } from './hold';
 import { capturePlantedAnchor, createPlantedConstraint, getPlantedPoint } from './planted';
 import { createRollingConstraint, getRegionCentre } from './rolling';
 import { type Constraint, type Contact, type Environment, isInFamily, selectFamily } from './types';
-import type { Skeleton } from '../body/Skeleton';
 
 const BALANCE_WEIGHT_PER_M = 200;
 /** Distance from the ankle to the centre of pressure of a flat foot. */

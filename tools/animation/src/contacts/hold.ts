@@ -2,14 +2,15 @@
 
 import type { Vector3 } from 'three';
 
-import { splitSide } from './parse';
-import type { Constraint, Contact, Environment, HoldBone } from './types';
 import type { Bone } from '../body/Bone';
+import type { Skeleton } from '../body/Skeleton';
 import { type Side, SIDE_SIGNS } from '../body/channels';
 import { PROFILES, type Section } from '../body/profiles';
-import type { Skeleton } from '../body/Skeleton';
 import { getTrunkFrame } from '../body/trunk';
 import { clamp } from '../math/numbers';
+
+import { splitSide } from './parse';
+import type { Constraint, Contact, Environment, HoldBone } from './types';
 
 const HOLD_WEIGHT_PER_M = 1 / 0.002;
 const PALM_WEIGHT_PER_RAD = 3;

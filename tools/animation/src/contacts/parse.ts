@@ -1,3 +1,5 @@
+import { type Side, SIDES } from '../body/channels';
+
 import {
   type Contact,
   CONTACT_FAMILIES,
@@ -5,7 +7,6 @@ import {
   type ContactType,
   isInFamily,
 } from './types';
-import { type Side, SIDES } from '../body/channels';
 
 const CONTACT_TYPES: readonly string[] = Object.values(CONTACT_FAMILIES).flat();
 

@@ -2,12 +2,13 @@
 
 import { Vector3 } from 'three';
 
-import { type Constraint, type Contact, CONTACT_WEIGHT_PER_M, type ContactType } from './types';
+import type { Skeleton } from '../body/Skeleton';
 import { AXES } from '../body/channels';
 import { BALL_SPHERE, HEEL_SPHERE, type LimbSphere } from '../body/colliders';
-import type { Skeleton } from '../body/Skeleton';
 import { clamp, degToRad, radToDeg } from '../math/numbers';
 import { computeNormal, findTopSolid, type Solid } from '../scene/solids';
+
+import { type Constraint, type Contact, CONTACT_WEIGHT_PER_M, type ContactType } from './types';
 
 const FOOT_PITCH_WEIGHT_PER_RAD = 150;
 const FOOT_ROLL_WEIGHT_PER_RAD = 10;

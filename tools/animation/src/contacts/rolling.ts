@@ -2,9 +2,8 @@
 
 import { Vector3 } from 'three';
 
-import { type Constraint, CONTACT_WEIGHT_PER_M } from './types';
-import { type Collider, COLLIDERS, type Region } from '../body/colliders';
 import type { Skeleton } from '../body/Skeleton';
+import { type Collider, COLLIDERS, type Region } from '../body/colliders';
 import { computeSum } from '../math/numbers';
 import {
   computeNormal,
@@ -13,6 +12,8 @@ import {
   findTopSolid,
   type Solid,
 } from '../scene/solids';
+
+import { type Constraint, CONTACT_WEIGHT_PER_M } from './types';
 
 /** Colliders within this distance of the lowest one share the load, so that it shifts smoothly. */
 const LOAD_SHARING_RANGE_M = 0.004;

@@ -1,5 +1,5 @@
-import type { Side } from '../body/channels';
 import type { Skeleton } from '../body/Skeleton';
+import type { Side } from '../body/channels';
 import type { Solid, SolidType } from '../scene/solids';
 
 export const CONTACT_FAMILIES = {

@@ -1,8 +1,6 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { drawSequence } from './sequence';
-import { writeVideo } from './video';
 import { type ClipMetadata, computeMotionHash } from '../catalog';
 import { FRAME_RATE_HZ } from '../math/numbers';
 import { VIEWS } from '../motion';
@@ -11,6 +9,9 @@ import { renderSmoothStill } from '../render/frame';
 import { measureActionBounds, measureFigureBounds, VIDEO_FIT, VIDEO_SIZE } from '../render/framing';
 import { getLabelFrameIndex, listLabels } from '../solver/labels';
 import type { SolvedMotion } from '../solver/types';
+
+import { drawSequence } from './sequence';
+import { writeVideo } from './video';
 
 const THUMBNAIL_SIZE = { width: 192, height: 192 };
 const THUMBNAIL_FIT: Fit = { marginRatio: 1.12, minViewHeight: 0.9 };

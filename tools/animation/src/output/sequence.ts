@@ -3,8 +3,8 @@
 import { type Canvas, createCanvas } from '@napi-rs/canvas';
 import { type Box2, Vector2 } from 'three';
 
-import { getColliderCentres } from '../body/colliders';
 import { Skeleton } from '../body/Skeleton';
+import { getColliderCentres } from '../body/colliders';
 import { clamp, computeSum, spaceEvenly } from '../math/numbers';
 import { Camera, getViewpoint, type Viewpoint } from '../render/Camera';
 import { renderSmoothStill } from '../render/frame';

@@ -6,9 +6,9 @@ import { promisify } from 'node:util';
 
 import { FRAME_RATE_HZ } from '../math/numbers';
 import type { View } from '../motion';
+import { Raster } from '../render/Raster';
 import { renderFrame } from '../render/frame';
 import { planCameras, VIDEO_SIZE } from '../render/framing';
-import { Raster } from '../render/Raster';
 import type { SolvedMotion } from '../solver/types';
 
 /** A keyframe every quarter of a second keeps seeking and frame stepping quick. */
@@ -32,11 +32,12 @@ function listEncoderArguments(frameCount: number, outputPath: string): string[] 
 }
 
 async function writeFrames(solved: SolvedMotion, view: View, output: Writable): Promise<void> {
+  const writeChunk = promisify<Buffer>(output.write.bind(output));
   const raster = new Raster(VIDEO_SIZE);
   for (const [frameIndex, camera] of planCameras(solved, view).entries()) {
     const pixels = renderFrame(raster, solved, frameIndex, camera);
     // The next frame overwrites `pixels`, so the write must complete first.
-    await promisify(output.write.bind(output))(Buffer.from(pixels.buffer));
+    await writeChunk(Buffer.from(pixels.buffer));
   }
   output.end();
 }

@@ -1,13 +1,14 @@
 import type { Vector3 } from 'three';
 
-import { createEllipsoid, type Ring, type Shape, SHAPES, SUIT_LENGTHS_M } from './lofts';
 import type { Bone } from '../body/Bone';
+import type { Skeleton } from '../body/Skeleton';
 import { LIMB_INDEX, type Side, SIDE_SIGNS, SIDES } from '../body/channels';
 import { LENGTHS_M, type ProfileName, PROFILES, type Section } from '../body/profiles';
-import type { Skeleton } from '../body/Skeleton';
 import { getTrunkFrame } from '../body/trunk';
 import { clamp, createRange, lerp, radToDeg } from '../math/numbers';
 import type { DistanceField } from '../scene/solids';
+
+import { createEllipsoid, type Ring, type Shape, SHAPES, SUIT_LENGTHS_M } from './lofts';
 
 const SKULL = createEllipsoid(0.085, 0.085, 0.074);
 const JAW = createEllipsoid(0.06, 0.08, 0.06);

@@ -8,7 +8,7 @@ export interface Face {
   /** A convex polygon, counter-clockwise from outside. */
   points: Vector3[];
   colour: number;
-  /** A backdrop is drawn first, in list order, and never hides a figure. */
+  /** A backdrop covers the scenery drawn before it, and never hides a figure. */
   isBackdrop?: boolean;
 }
 

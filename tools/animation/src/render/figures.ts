@@ -1,11 +1,12 @@
-import { type BodyPart, buildBodyMesh } from './bodyMesh';
-import type { Camera } from './Camera';
-import type { Ring } from './lofts';
-import { BACKGROUND_INDEX, createPaint, type Paint, type Raster, VERTEX_STRIDE } from './Raster';
-import { SIDE_SIGNS } from '../body/channels';
 import type { Skeleton } from '../body/Skeleton';
+import { SIDE_SIGNS } from '../body/channels';
 import { createRange, lerp, smoothstep } from '../math/numbers';
 import type { DistanceField } from '../scene/solids';
+
+import type { Camera } from './Camera';
+import { BACKGROUND_INDEX, createPaint, type Paint, type Raster, VERTEX_STRIDE } from './Raster';
+import { type BodyPart, buildBodyMesh } from './bodyMesh';
+import type { Ring } from './lofts';
 
 interface Costume {
   suit: number;

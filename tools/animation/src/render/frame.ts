@@ -1,14 +1,15 @@
 import { type Canvas, createCanvas, ImageData } from '@napi-rs/canvas';
 
-import { Camera } from './Camera';
-import type { Face } from './faces';
-import { drawFigures } from './figures';
-import { createPaint, Raster, VERTEX_STRIDE } from './Raster';
-import { buildFloor, buildScenery } from './sceneryMesh';
 import { Skeleton } from '../body/Skeleton';
-import type { Scenery } from '../scene/scenery';
+import { isFloorMat, type Scenery } from '../scene/scenery';
 import { createGroundField } from '../scene/solids';
 import type { SolvedMotion } from '../solver/types';
+
+import { Camera } from './Camera';
+import { createPaint, Raster, VERTEX_STRIDE } from './Raster';
+import type { Face } from './faces';
+import { drawFigures } from './figures';
+import { buildFloor, buildScenery } from './sceneryMesh';
 
 const BACKGROUND_COLOUR = 0x0b0c0d;
 /** The floor is drawn this far to each side of the camera's target. */
@@ -17,6 +18,13 @@ const FLOOR_REACH_M = 7;
 export interface FrameOptions {
   /** Draws only this scenery, on a transparent background without a floor. */
   isolatedScenery?: Scenery[];
+}
+
+/** Floor mats, walls and the bar's posts are backdrops, so their order decides what covers what. */
+function getDrawOrder(item: Scenery): number {
+  if (isFloorMat(item)) return 0;
+  if (item.type === 'wall') return 1;
+  return item.type === 'bar' ? 3 : 2;
 }
 
 function drawFace(raster: Raster, camera: Camera, { points, colour, isBackdrop }: Face): void {
@@ -42,9 +50,8 @@ export function renderFrame(
     ({ frames }) => new Skeleton(frames[frameIndex].values),
   );
   const { targetX } = camera.viewpoint;
-  // Mats come first, because the other backdrops stand on or beside them.
   const scenery = (isolatedScenery ?? motion.scene).toSorted(
-    (left, right) => Number(right.type === 'mat') - Number(left.type === 'mat'),
+    (left, right) => getDrawOrder(left) - getDrawOrder(right),
   );
   const faces = [
     ...(isolatedScenery ? [] : buildFloor(targetX - FLOOR_REACH_M, targetX + FLOOR_REACH_M)),
@@ -52,8 +59,7 @@ export function renderFrame(
   ];
 
   raster.clear(isolatedScenery ? undefined : BACKGROUND_COLOUR);
-  for (const face of faces.filter(({ isBackdrop }) => isBackdrop)) drawFace(raster, camera, face);
-  for (const face of faces.filter(({ isBackdrop }) => !isBackdrop)) drawFace(raster, camera, face);
+  for (const face of faces) drawFace(raster, camera, face);
   drawFigures(
     raster,
     camera,

@@ -2,6 +2,13 @@
 
 import { Box2, Vector2, Vector3 } from 'three';
 
+import { Skeleton } from '../body/Skeleton';
+import { COLLIDERS } from '../body/colliders';
+import { clamp, computeSum, convertToFrames, createRange } from '../math/numbers';
+import type { View } from '../motion';
+import { findBar } from '../scene/scenery';
+import type { SolvedMotion } from '../solver/types';
+
 import {
   Camera,
   type Fit,
@@ -10,12 +17,6 @@ import {
   type ImageSize,
   type Viewpoint,
 } from './Camera';
-import { COLLIDERS } from '../body/colliders';
-import { Skeleton } from '../body/Skeleton';
-import { clamp, computeSum, convertToFrames, createRange } from '../math/numbers';
-import type { View } from '../motion';
-import { findBar } from '../scene/scenery';
-import type { SolvedMotion } from '../solver/types';
 
 export const VIDEO_SIZE: ImageSize = { width: 960, height: 540 };
 export const VIDEO_FIT: Fit = { marginRatio: 1.12, minViewHeight: 1.15 };

@@ -1,16 +1,5 @@
 import { Vector3 } from 'three';
 
-import {
-  type BlockColours,
-  buildBetween,
-  buildBlock,
-  buildCuboid,
-  buildSides,
-  createRectangle,
-  type Face,
-  joinRings,
-  markAsBackdrop,
-} from './faces';
 import { createRange, degToRad, spaceEvenly } from '../math/numbers';
 import {
   type Bar,
@@ -32,6 +21,18 @@ import {
   TYRE_TUBE_RADIUS_M,
   type Wall,
 } from '../scene/scenery';
+
+import {
+  type BlockColours,
+  buildBetween,
+  buildBlock,
+  buildCuboid,
+  buildSides,
+  createRectangle,
+  type Face,
+  joinRings,
+  markAsBackdrop,
+} from './faces';
 
 const FLOOR_COLOUR = 0x18191c;
 const MAT_COLOURS: BlockColours = { top: 0x2b2d32, side: 0x1f2125, end: 0x1b1c20 };

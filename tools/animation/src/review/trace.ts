@@ -2,9 +2,9 @@
 
 import type { Vector3 } from 'three';
 
+import { Skeleton } from '../body/Skeleton';
 import { AXIAL_INDEX, CHANNELS } from '../body/channels';
 import { getLandmarks } from '../body/landmarks';
-import { Skeleton } from '../body/Skeleton';
 import { convertToFrames, FRAME_RATE_HZ, GRAVITY_M_PER_S2 } from '../math/numbers';
 import type { Motion } from '../motion';
 import { describeFrame } from '../solver/labels';

@@ -2,6 +2,10 @@
 
 import { Vector3 } from 'three';
 
+import type { Skeleton } from '../body/Skeleton';
+import { COLLIDERS } from '../body/colliders';
+import { findMaximum } from '../math/numbers';
+
 import {
   BAR_RADIUS_M,
   BOARD_HALF_WIDTH_M,
@@ -17,9 +21,6 @@ import {
   TYRE_RING_RADIUS_M,
   TYRE_TUBE_RADIUS_M,
 } from './scenery';
-import { COLLIDERS } from '../body/colliders';
-import type { Skeleton } from '../body/Skeleton';
-import { findMaximum } from '../math/numbers';
 
 const GRADIENT_STEP_M = 1e-4;
 

@@ -2,11 +2,9 @@
 
 import { Vector3 } from 'three';
 
-import { translateRoot } from './placement';
-import type { Flight, Frame } from './types';
+import { Skeleton } from '../body/Skeleton';
 import { AXES, AXIAL_INDEX } from '../body/channels';
 import { computeSpins } from '../body/momentum';
-import { Skeleton } from '../body/Skeleton';
 import { computeRollingSlip } from '../contacts/rolling';
 import { isSupportedOnlyBy } from '../contacts/types';
 import {
@@ -18,6 +16,9 @@ import {
   radToDeg,
 } from '../math/numbers';
 import type { Solid } from '../scene/solids';
+
+import { translateRoot } from './placement';
+import type { Flight, Frame } from './types';
 
 const SMOOTHING_KERNEL = [1 / 16, 4 / 16, 6 / 16, 4 / 16, 1 / 16];
 const KERNEL_RADIUS = (SMOOTHING_KERNEL.length - 1) / 2;

@@ -1,12 +1,13 @@
 import { Vector3 } from 'three';
 
-import { setRoot } from './placement';
-import type { Flight, Frame, SolvedFigure, SolvedKeyframe } from './types';
 import { AXES, CHANNELS, LIMB_INDEX, type LimbChannel } from '../body/channels';
 import { findSustainedContacts } from '../contacts/continuity';
 import { type Contact, isSupportedOnlyBy, selectSupports } from '../contacts/types';
 import { createRange, FRAME_RATE_HZ, GRAVITY_M_PER_S2 } from '../math/numbers';
 import { evaluateSpline, fitMonotoneSpline, type Spline } from '../math/spline';
+
+import { setRoot } from './placement';
+import type { Flight, Frame, SolvedFigure, SolvedKeyframe } from './types';
 
 const GRAVITY_M_PER_FRAME2 = new Vector3(0, -GRAVITY_M_PER_S2 / FRAME_RATE_HZ ** 2, 0);
 

@@ -1,24 +1,19 @@
 import { Vector3 } from 'three';
 
-import { findAnchoringRegion, placePose, setRoot } from './placement';
-import { projectPose } from './projectPose';
-import type { SolvedFigure, SolvedKeyframe } from './types';
-import { type ChannelValues, encodePose, LIMB_INDEX } from '../body/channels';
 import { Skeleton } from '../body/Skeleton';
-import { createRegionAnchor } from '../contacts/rolling';
+import { type ChannelValues, encodePose, LIMB_INDEX } from '../body/channels';
 import { captureAnchor, createBalanceConstraint } from '../contacts/constraints';
 import { inheritAnchor } from '../contacts/continuity';
 import { parseContacts } from '../contacts/parse';
 import { selectSolid } from '../contacts/planted';
-import {
-  type Contact,
-  type ContactType,
-  type Environment,
-  isInFamily,
-  selectSupports,
-} from '../contacts/types';
+import { createRegionAnchor } from '../contacts/rolling';
+import { type Contact, type ContactType, isInFamily, selectSupports } from '../contacts/types';
 import { convertToFrames } from '../math/numbers';
 import type { Keyframe } from '../motion';
+
+import { findAnchoringRegion, placePose, setRoot } from './placement';
+import { projectPose } from './projectPose';
+import type { SolvedFigure, SolvedKeyframe } from './types';
 
 const MAX_ITERATIONS = 80;
 const ROOT_COMPLIANCE_M = [1, 1, 0.05];

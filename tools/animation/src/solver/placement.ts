@@ -2,16 +2,17 @@
 
 import { Vector3 } from 'three';
 
-import type { SolvedKeyframe } from './types';
+import { Skeleton } from '../body/Skeleton';
 import { AXES, type ChannelValues } from '../body/channels';
 import type { Region } from '../body/colliders';
-import { Skeleton } from '../body/Skeleton';
 import { getBarError, getBarHeight } from '../contacts/bar';
 import { applyAnchor, getPlantedError, getPlantedPoint } from '../contacts/planted';
 import { computeRollingSlip, getRegionCentre, getRegionHeight } from '../contacts/rolling';
 import { type Contact, type Environment, isInFamily, selectFamily } from '../contacts/types';
 import { lerp, spaceEvenly } from '../math/numbers';
 import type { Solid } from '../scene/solids';
+
+import type { SolvedKeyframe } from './types';
 
 const ROLLING_STEP_COUNT = 30;
 

@@ -1,5 +1,5 @@
-import { AXES, type Channel, CHANNELS, type ChannelValues } from '../body/channels';
 import { Skeleton } from '../body/Skeleton';
+import { AXES, type Channel, CHANNELS, type ChannelValues } from '../body/channels';
 import { createCollisionConstraints } from '../contacts/collisions';
 import { createContactConstraints } from '../contacts/constraints';
 import type { Constraint, Contact, Environment } from '../contacts/types';

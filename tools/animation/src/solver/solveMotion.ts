@@ -1,15 +1,16 @@
-import { conserveAngularMomentum, isJump, removeRollingSlip, smoothFrames } from './corrections';
-import { interpolateKeyframes } from './interpolation';
-import { solveKeyframes } from './keyframes';
-import { getLabelFrameIndex } from './labels';
-import { projectPose } from './projectPose';
-import type { Frame, SolvedFigure, SolvedMotion } from './types';
 import { Skeleton } from '../body/Skeleton';
 import type { Environment } from '../contacts/types';
 import { convertToFrames, FRAME_RATE_HZ } from '../math/numbers';
 import type { Keyframe, Motion, Partner } from '../motion';
 import { findBar } from '../scene/scenery';
 import { createPartnerSolid, createSolids, type Solid } from '../scene/solids';
+
+import { conserveAngularMomentum, isJump, removeRollingSlip, smoothFrames } from './corrections';
+import { interpolateKeyframes } from './interpolation';
+import { solveKeyframes } from './keyframes';
+import { getLabelFrameIndex } from './labels';
+import { projectPose } from './projectPose';
+import type { Frame, SolvedFigure, SolvedMotion } from './types';
 
 const MAX_FRAME_ITERATIONS = 16;
 const ROOT_COMPLIANCE_M: Record<Frame['rootMode'], number[]> = {
