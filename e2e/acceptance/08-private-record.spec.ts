@@ -1,7 +1,8 @@
-import { getButton, getHeading, signIn } from '../support/app';
+import { getButton, getHeading, getText, signIn } from '../support/app';
 import { createApiClient, createRecord } from '../support/club';
 import { openFeed, shareRecord, test } from '../support/feed';
 import { expect } from '../support/fixtures';
+import { openLearner } from '../support/instructor';
 
 test("a private record is absent from a peer's search", async ({ page, club }) => {
   await shareRecord(club, 'learner', { skillId: 'mat-cartwheel' });
@@ -31,4 +32,14 @@ test("a record that is made private leaves a peer's open feed", async ({
   await getButton(ownerPage, 'Save record').click();
 
   await expect(getHeading(peerPage, 'Nothing shared yet')).toBeVisible();
+});
+
+test('the instructor can open a private record', async ({ page, club }) => {
+  await createRecord(await createApiClient(club, 'learner'), { visibility: 'private' });
+  await signIn(page, club, 'instructor');
+
+  await openLearner(page, 'Hana Suzuki');
+  await getButton(page, /^Pullover/).click();
+
+  await expect(getText(page, 'Keep my elbows bent.')).toBeVisible();
 });

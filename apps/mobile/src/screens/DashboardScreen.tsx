@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { DashboardLearner, GroupSummary } from '../api/generated/endpoints.schemas';
 import { GroupPicker } from '../components/GroupPicker';
@@ -18,14 +19,19 @@ import { LearnerOverviewPane } from './LearnerOverviewPane';
 import { NoGroupScreen } from './NoGroupScreen';
 import { SettingsButton } from './SettingsButton';
 
+/** In a narrower window, a group name in the large size wraps beside the two buttons. */
+const MIN_WIDTH_FOR_LARGE_TITLE = 360;
+
 function DashboardHeader(props: { group: GroupSummary; learnerCount?: number }): ReactNode {
   const { group, learnerCount: count } = props;
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
   const { groups, selectGroup } = useSelectedGroup();
+  const { width } = useWindowDimensions();
   return (
     <>
       <TitleHeader
+        variant={width < MIN_WIDTH_FOR_LARGE_TITLE ? 'compactTitle' : 'screenTitle'}
         title={group.name}
         overline={count === undefined ? t('learners') : t('learnerCount', { count })}
         actions={

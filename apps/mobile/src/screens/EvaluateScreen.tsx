@@ -8,6 +8,7 @@ import { ScreenFrame } from '../components/ScreenFrame';
 import { useToast } from '../components/ToastProvider';
 import { getSkillState } from '../features/learnerOverview/SkillSection';
 import { useLearnerOverview } from '../features/learnerOverview/queries';
+import { useLayout } from '../lib/useLayout';
 
 import { EvaluationPane } from './EvaluationPane';
 
@@ -22,6 +23,7 @@ export function EvaluateScreen({ route }: EvaluateScreenProps): ReactNode {
   const { t } = useTranslation('evaluations');
   const navigation = useNavigation();
   const showToast = useToast();
+  const { isWide } = useLayout();
   const { data: overview } = useLearnerOverview(record.userId);
 
   function handleSaved(): void {
@@ -40,6 +42,7 @@ export function EvaluateScreen({ route }: EvaluateScreenProps): ReactNode {
         isSkillAchieved={
           overview !== undefined && getSkillState(overview, record.skillId) === 'achieved'
         }
+        isSideBySide={isWide}
         saveLabel={t('save')}
         onSaved={handleSaved}
       />

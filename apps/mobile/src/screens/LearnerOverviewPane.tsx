@@ -6,6 +6,7 @@ import type { DashboardLearner } from '../api/generated/endpoints.schemas';
 import { CompactHeader } from '../components/CompactHeader';
 import { QueryBoundary } from '../components/QueryBoundary';
 import { ScrollPane } from '../components/ScrollScreen';
+import { Stack } from '../components/Stack';
 import { ConditionSection } from '../features/learnerOverview/ConditionSection';
 import { EmptySection } from '../features/learnerOverview/EmptySection';
 import { GoalSection } from '../features/learnerOverview/GoalSection';
@@ -59,7 +60,11 @@ function SectionPane({ learner, section }: SectionPaneProps): ReactNode {
     <ScrollPane refetch={query.refetch}>
       {section === 'condition' && <PainNotice learner={learner} />}
       <QueryBoundary query={query} skeleton={['heading', 'card', 'card']}>
-        {(overview) => <Section overview={overview} />}
+        {(overview) => (
+          <Stack role="tabpanel" tabIndex={0}>
+            <Section overview={overview} />
+          </Stack>
+        )}
       </QueryBoundary>
     </ScrollPane>
   );

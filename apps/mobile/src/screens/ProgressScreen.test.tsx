@@ -31,7 +31,7 @@ it('shows another task group', async () => {
 
 it('marks a skill for everyone who has not achieved it', async () => {
   mockServer.onPost('/achievements').reply(204);
-  await pressButton('Select everyone: Pullover');
+  await pressButton('Pullover');
 
   await pressButton('Mark 2 achieved');
 

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 import { MAX_ADVICE_LENGTH } from '../../api/limits';
-import { Checkbox } from '../../components/Checkbox';
 import { RatingScale } from '../../components/RatingScale';
 import { TextField } from '../../components/TextField';
 
@@ -26,10 +25,9 @@ export function RatingField({ editor }: { editor: EvaluationEditor }): ReactNode
 interface AdviceFieldsProps {
   editor: EvaluationEditor;
   skill: SkillResponse | undefined;
-  isSkillAchieved: boolean;
 }
 
-export function AdviceFields({ editor, skill, isSkillAchieved }: AdviceFieldsProps): ReactNode {
+export function AdviceFields({ editor, skill }: AdviceFieldsProps): ReactNode {
   const { draft, updateDraft } = editor;
   const { t } = useTranslation('evaluations');
   const changeAdvice = (advice: string): void => updateDraft({ advice });
@@ -44,13 +42,6 @@ export function AdviceFields({ editor, skill, isSkillAchieved }: AdviceFieldsPro
         value={draft.advice}
         onChangeText={changeAdvice}
       />
-      {skill && !isSkillAchieved && (
-        <Checkbox
-          label={t('markAchieved', { skillName: skill.name })}
-          isChecked={draft.shouldMarkAchieved}
-          onChange={(shouldMarkAchieved) => updateDraft({ shouldMarkAchieved })}
-        />
-      )}
     </>
   );
 }

@@ -13,7 +13,7 @@ export const evaluationsStrings = {
   markAchieved: 'Mark {{skillName}} achieved',
   attachMoment: 'Point at this moment',
   removeMoment: 'Points at {{time}} s',
-  removeMomentLabel: 'Stop pointing at {{time}} s',
+  removeMomentLabel: 'Remove: Points at {{time}} s',
   openMoment: 'See it at {{time}} s',
   momentTitle: 'Look here',
   validation: {

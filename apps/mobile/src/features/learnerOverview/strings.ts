@@ -21,7 +21,7 @@ export const learnerOverviewStrings = {
   painNotice: '{{day}}: pain {{pain}} out of 5',
   trendHeading_one: 'Latest check · {{to}}',
   trendHeading_other: 'Last {{count}} checks · {{from}} – {{to}}',
-  scaleLegend: '1 {{min}} – 5 {{max}}',
+  scaleLegend: '1 = {{min}}, 5 = {{max}}',
   chartValue: '{{date}}: {{value}}',
   notes: 'Notes',
   note: '“{{note}}”',

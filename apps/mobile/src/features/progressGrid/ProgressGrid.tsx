@@ -17,7 +17,7 @@ import { SelectionBar } from './SelectionBar';
 import { SkillHeader } from './SkillHeader';
 import { createCellSelection } from './selection';
 
-export interface ProgressGridProps {
+interface ProgressGridProps {
   learners: LearnerProgress[];
   skills: SkillResponse[];
   refetch: () => Promise<unknown>;

@@ -30,7 +30,7 @@ export function SkillHeader({ skill, learners, selection }: SkillHeaderProps): R
   const achievedCount = learnerCount - selectableCells.length;
   return (
     <Touchable
-      aria-label={t('selectColumn', { skillName: skill.name })}
+      accessibilityHint={t('selectColumn')}
       onPress={() => selection.getState().toggleCells(selectableCells)}
       style={styles.header}
     >

@@ -5,7 +5,7 @@ export const progressGridStrings = {
   skillCount_one: '{{count}} skill',
   skillCount_other: '{{count}} skills',
   hint: 'Tap boxes, or a skill for everyone',
-  selectColumn: 'Select everyone: {{skillName}}',
+  selectColumn: 'Selects everyone who has not achieved it',
   achievedCount: '{{achievedCount}}/{{learnerCount}}',
   cell: '{{name}}, {{skillName}}: {{state}}',
   clear: 'Clear',

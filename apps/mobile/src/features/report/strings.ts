@@ -1,7 +1,7 @@
 export const reportStrings = {
   title: 'Term report',
-  period: 'Period',
-  preset: { month: 'Past month', term: 'Past 4 months', year: 'Past year' },
+  period: 'Cover the past',
+  preset: { month: 'Month', term: '4 months', year: 'Year' },
   fromDate: 'From',
   toDate: 'To',
   contents: 'One Excel file, three sheets',
