@@ -8,7 +8,11 @@ test('skill library and search', async ({ page, demoClub }) => {
   await captureScreen(page, 'library');
   await getButton(page, /^Filter by grade/).click();
   await captureScreen(page, 'library-stage-filter');
-  await page.getByRole('radio', { name: 'Grades 1–2' }).click();
+  await page.getByRole('radio', { name: 'Grades 3–4' }).click();
+  await openTab(page, 'Bar');
+  await getButton(page, /\d drills?/)
+    .first()
+    .click();
   await captureScreen(page, 'library-filtered');
   await getButton(page, 'Search skills').click();
   await page.getByRole('searchbox').fill('roll');
@@ -29,7 +33,7 @@ test('skill detail', async ({ page, demoClub }) => {
   await captureScreen(page, 'player-full-screen');
   await getButton(page, 'Leave full screen').click();
 
-  await getButton(page, /^Take the quiz/).scrollIntoViewIfNeeded();
+  await page.getByRole('checkbox', { name: 'I can do this' }).last().scrollIntoViewIfNeeded();
   await captureScreen(page, 'skill-detail-guide');
 });
 

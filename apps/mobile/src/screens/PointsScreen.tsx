@@ -6,19 +6,22 @@ import { ChipTabs } from '../components/ChipTabs';
 import { CountUpNumber } from '../components/CountUpNumber';
 import { PagedList } from '../components/PagedList';
 import { QueryBoundary } from '../components/QueryBoundary';
-import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollPane } from '../components/ScrollScreen';
+import { SectionHeading } from '../components/SectionHeading';
+import { SplitScreen } from '../components/SplitScreen';
 import { StackHeader } from '../components/StackHeader';
 import { StatusMessage } from '../components/StatusMessage';
 import { useHomeSummary } from '../features/home/queries';
 import { PointEventRow, PointRuleList } from '../features/points/PointRows';
 import { usePointEvents, usePointRules } from '../features/points/queries';
-import { sizes } from '../theme/tokens';
+import { useLayout } from '../lib/useLayout';
 
 const SECTIONS = ['history', 'rules'] as const;
 
+/** The history and the rules: side by side on a tablet, and two tabs on a phone. */
 export function PointsScreen(): ReactNode {
   const { t } = useTranslation(['points', 'home']);
+  const { isWide } = useLayout();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('history');
   const points = useHomeSummary().data?.points;
   const events = usePointEvents();
@@ -32,42 +35,48 @@ export function PointsScreen(): ReactNode {
           <CountUpNumber value={points} accessibilityLabel={t('home:points', { count: points })} />
         </Card>
       )}
-      <ChipTabs
-        options={SECTIONS}
-        value={section}
-        getOptionLabel={(option) => t(`section.${option}`)}
-        onSelect={setSection}
-      />
+      {!isWide && (
+        <ChipTabs
+          options={SECTIONS}
+          value={section}
+          getOptionLabel={(option) => t(`section.${option}`)}
+          onSelect={setSection}
+        />
+      )}
     </>
+  );
+  const historyPane = (
+    <PagedList
+      query={events}
+      rows={events.data ?? []}
+      keyExtractor={(event) => event.id}
+      renderRow={(event) => <PointEventRow event={event} />}
+      header={header}
+      emptyState={
+        <StatusMessage
+          illustration="roll"
+          title={t('emptyTitle')}
+          message={t('emptyMessage')}
+          action={
+            isWide ? undefined : { label: t('showRules'), onPress: () => setSection('rules') }
+          }
+        />
+      }
+      skeleton={['row', 'row', 'row', 'row']}
+    />
+  );
+  const rulesPane = (
+    <ScrollPane>
+      {isWide ? <SectionHeading title={t('section.rules')} /> : header}
+      <QueryBoundary query={rules} skeleton={['largeCard']}>
+        {(items) => <PointRuleList rules={items} />}
+      </QueryBoundary>
+    </ScrollPane>
   );
 
   return (
-    <ScreenFrame maxWidth={sizes.readingWidth}>
-      {section === 'history' ? (
-        <PagedList
-          query={events}
-          rows={events.data ?? []}
-          keyExtractor={(event) => event.id}
-          renderRow={(event) => <PointEventRow event={event} />}
-          header={header}
-          emptyState={
-            <StatusMessage
-              illustration="roll"
-              title={t('emptyTitle')}
-              message={t('emptyMessage')}
-              action={{ label: t('showRules'), onPress: () => setSection('rules') }}
-            />
-          }
-          skeleton={['row', 'row', 'row', 'row']}
-        />
-      ) : (
-        <ScrollPane>
-          {header}
-          <QueryBoundary query={rules} skeleton={['largeCard']}>
-            {(items) => <PointRuleList rules={items} />}
-          </QueryBoundary>
-        </ScrollPane>
-      )}
-    </ScreenFrame>
+    <SplitScreen detail={isWide && rulesPane}>
+      {isWide || section === 'history' ? historyPane : rulesPane}
+    </SplitScreen>
   );
 }

@@ -54,7 +54,7 @@ describe('with drills', () => {
   });
 
   it('applies the stage filter to every apparatus', async () => {
-    await pressButton('Filter by grade: All grades');
+    await pressButton('Filter by grade');
     await pressControl('radio', 'Grades 1–2');
     expect(screen.queryByRole('button', { name: 'Forward roll' })).toBeNull();
 

@@ -6,37 +6,35 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { TitleHeader } from '../components/TitleHeader';
-import { StageFilterProvider } from '../features/skills/StageFilter';
-import { useProfile } from '../state/profile';
+import { StageFilterButton, StageFilterProvider } from '../features/skills/StageFilter';
 import { spacing } from '../theme/tokens';
-
-import { SettingsButton } from './SettingsButton';
 
 /** `children` is the navigator with the Mat, Vault and Bar tabs. */
 export function SkillLibraryScreen({ children }: { children: ReactNode }): ReactNode {
   const { t } = useTranslation(['skills', 'common']);
   const navigation = useNavigation();
-  const { role } = useProfile();
   return (
-    <ScreenFrame>
-      <View style={styles.header}>
-        <TitleHeader
-          overline={t('overline')}
-          title={t('title')}
-          actions={
-            <>
-              <IconButton
-                icon="search"
-                label={t('common:searchSkills')}
-                onPress={() => navigation.navigate('SkillSearch')}
-              />
-              {role !== 'learner' && <SettingsButton />}
-            </>
-          }
-        />
-      </View>
-      <StageFilterProvider>{children}</StageFilterProvider>
-    </ScreenFrame>
+    <StageFilterProvider>
+      <ScreenFrame>
+        <View style={styles.header}>
+          <TitleHeader
+            overline={t('overline')}
+            title={t('title')}
+            actions={
+              <>
+                <StageFilterButton />
+                <IconButton
+                  icon="search"
+                  label={t('common:searchSkills')}
+                  onPress={() => navigation.navigate('SkillSearch')}
+                />
+              </>
+            }
+          />
+        </View>
+        {children}
+      </ScreenFrame>
+    </StageFilterProvider>
   );
 }
 

@@ -16,6 +16,10 @@ import { type VideoProps, VideoViewport } from './VideoViewport';
 import type { Playback } from './playbackStore';
 import { useMarkerIndex, usePlayback } from './usePlayback';
 
+const LANDSCAPE_ASPECT_RATIO = 16 / 9;
+/** A portrait video gets a taller frame, which still leaves its controls on the screen. */
+const PORTRAIT_ASPECT_RATIO = 1;
+
 export interface VideoMarker {
   timeSec: number;
   text: string;
@@ -35,11 +39,19 @@ export function VideoPlayerCard(props: VideoPlayerCardProps): ReactNode {
   const defaultPlayback = usePlayback();
   const { playback = defaultPlayback, markers, extraControls, ...videoProps } = props;
   const [isFullScreen, setIsFullScreen] = useState(false);
+  const [isPortrait, setIsPortrait] = useState(false);
+  const aspectRatio = isPortrait ? PORTRAIT_ASPECT_RATIO : LANDSCAPE_ASPECT_RATIO;
   const markerTimesSec = useMemo(() => markers?.map(({ timeSec }) => timeSec) ?? [], [markers]);
   const markerIndex = useMarkerIndex(playback, markerTimesSec);
   const currentMarker = markers?.[markerIndex];
 
-  const viewport = <VideoViewport {...videoProps} playback={playback} />;
+  const viewport = (
+    <VideoViewport
+      {...videoProps}
+      playback={playback}
+      onPosterLoad={(posterRatio) => setIsPortrait(posterRatio < 1)}
+    />
+  );
   const controls = (
     <>
       <Scrubber
@@ -62,7 +74,7 @@ export function VideoPlayerCard(props: VideoPlayerCardProps): ReactNode {
 
   return (
     <Card gap="none" style={styles.card}>
-      <View style={styles.frame}>{!isFullScreen && viewport}</View>
+      <View style={{ aspectRatio }}>{!isFullScreen && viewport}</View>
       {!isFullScreen && controls}
       {isFullScreen && (
         <FullScreenModal
@@ -87,7 +99,6 @@ export function VideoPlayerCard(props: VideoPlayerCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: radii.card - radii.row },
-  frame: { aspectRatio: 16 / 9 },
   fullScreenControls: { width: '100%', maxWidth: 720, alignSelf: 'center' },
   caption: {
     position: 'absolute',

@@ -19,8 +19,13 @@ export interface VideoProps {
   isMirrored?: boolean;
 }
 
+interface VideoViewportProps extends VideoProps {
+  playback: Playback;
+  onPosterLoad?: (aspectRatio: number) => void;
+}
+
 /** Fills its parent with the picture of a video, and owns the native player. */
-export function VideoViewport(props: VideoProps & { playback: Playback }): ReactNode {
+export function VideoViewport(props: VideoViewportProps): ReactNode {
   const { uri, posterUri, accessibilityLabel, isMirrored, playback } = props;
   const { t } = useTranslation(['player', 'common']);
   const player = useVideoPlayer(uri);
@@ -45,6 +50,7 @@ export function VideoViewport(props: VideoProps & { playback: Playback }): React
             source={posterUri}
             accessibilityLabel=""
             contentFit="contain"
+            onLoad={({ source }) => props.onPosterLoad?.(source.width / source.height)}
             style={StyleSheet.absoluteFill}
           />
         )}

@@ -80,8 +80,11 @@ export function createPlayback({ isLooping = true, isMuted = false } = {}): Play
         startPlayer();
       },
       pause() {
+        const wasPlaying = get().isPlaying;
         set({ isPlaying: false });
         loadedPlayer?.pause();
+        // The last `timeUpdate` can be one frame old.
+        if (wasPlaying && loadedPlayer) set({ timeSec: loadedPlayer.currentTime });
       },
       seekTo(timeSec) {
         get().pause();

@@ -57,7 +57,7 @@ export function LearnerVideoPane(props: ComparePaneProps & { mediaId: string }):
 }
 
 const styles = StyleSheet.create({
-  pane: { minHeight: 170, padding: radii.card - radii.row, paddingBottom: 0 },
+  pane: { minHeight: 160, padding: radii.card - radii.row, paddingBottom: 0 },
   label: { position: 'absolute', top: spacing.lg, left: spacing.lg },
   fallback: { minHeight: 280 },
 });

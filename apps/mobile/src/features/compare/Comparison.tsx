@@ -21,6 +21,9 @@ import { spacing } from '../../theme/tokens';
 import { ComparePane, LearnerVideoPane } from './ComparePane';
 import { createLinkedPlayback } from './linkedPlayback';
 
+/** Relative to the window width. Taller panes side by side would only add empty space. */
+const MAX_PANE_HEIGHT_RATIO = 0.6;
+
 interface Reference {
   /** Undefined for the model video. */
   mediaId?: string;
@@ -90,7 +93,13 @@ export function Comparison({ skill, mediaId }: ComparisonProps): ReactNode {
           ))}
         </ScrollView>
       )}
-      <Stack gap="sm" style={[styles.panes, isSideBySide && styles.sideBySidePanes]}>
+      <Stack
+        gap="sm"
+        style={[
+          styles.panes,
+          isSideBySide && { flexDirection: 'row', maxHeight: width * MAX_PANE_HEIGHT_RATIO },
+        ]}
+      >
         {reference.mediaId === undefined ? (
           <ComparePane {...referenceProps} uri={modelUri} isMirrored={modelView.isMirrored} />
         ) : (
@@ -104,12 +113,12 @@ export function Comparison({ skill, mediaId }: ComparisonProps): ReactNode {
         />
       </Stack>
       <Stack gap="sm" style={styles.controls}>
-        <Text variant="label" tone="secondary" align="center">
-          {t('hint')}
-        </Text>
         <TransportControls transport={linkedPlayback}>
           {reference.mediaId === undefined && modelView.controls}
         </TransportControls>
+        <Text variant="label" tone="secondary" align="center">
+          {t('hint')}
+        </Text>
       </Stack>
     </ScrollScreen>
   );
@@ -119,6 +128,5 @@ const styles = StyleSheet.create({
   references: { flexGrow: 0, marginHorizontal: -spacing.xl },
   referencesContent: { gap: spacing.sm, paddingHorizontal: spacing.xl },
   panes: { flexGrow: 1 },
-  sideBySidePanes: { flexDirection: 'row', maxHeight: 640 },
   controls: { width: '100%', maxWidth: 560, alignSelf: 'center' },
 });

@@ -84,3 +84,13 @@ it('stays paused when the videos have no frame in common', () => {
 
   expect(players).toMatchObject([{ playing: false }, { playing: false }]);
 });
+
+it('steps the attempt while the reference has not loaded', () => {
+  const controls = createLinkedPlayback().getState();
+  const player = new FakeVideoPlayer('attempt.mp4');
+  controls.attempt.getState().attachPlayer(player);
+
+  controls.stepFrames(30);
+
+  expect(player.currentTime).toBe(1);
+});

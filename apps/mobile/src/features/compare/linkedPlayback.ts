@@ -31,9 +31,10 @@ export function createLinkedPlayback(): LinkedPlayback {
   return createStore<LinkedPlaybackState>((set, get) => {
     function seekBoth(attemptTimeSec: number): void {
       set({ isPlaying: false });
+      // A video that has not loaded does not limit the other.
       const endSec = Math.min(
-        attempt.getState().durationSec,
-        reference.getState().durationSec - offsetSec,
+        attempt.getState().durationSec || Infinity,
+        (reference.getState().durationSec || Infinity) - offsetSec,
       );
       const timeSec = clamp(attemptTimeSec, Math.max(0, -offsetSec), endSec);
       attempt.getState().seekTo(timeSec);

@@ -53,7 +53,7 @@ export function ConditionSheet({ ref, isOffer, onClose }: ConditionSheetProps): 
       ref={ref}
       overline={t('overline')}
       title={t('title')}
-      maxHeight={700}
+      maxHeight={670}
       onClose={onClose}
       footer={
         <>

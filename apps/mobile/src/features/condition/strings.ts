@@ -14,7 +14,7 @@ export const conditionStrings = {
   continue: 'Continue',
   save: 'Save',
   rowTitle: 'How are you today?',
-  rowHint: 'Tell your coach how your body feels',
+  rowHint: 'Tell your coach how you feel',
   summary: 'Fatigue {{fatigue}} · Pain {{pain}} · Motivation {{motivation}}',
   pending: 'Pending',
   sendFailed: 'Your answers have not reached your coach yet.',

@@ -56,7 +56,6 @@ export function GoalCard({ goal, onOpenSkill, onEdit }: GoalCardProps): ReactNod
             <Button
               {...getButtonProps(t('action.done'))}
               grow
-              variant="inverse"
               icon="checkmark"
               onPress={() => setState.mutate('done')}
             />

@@ -1,5 +1,5 @@
 export const goalsStrings = {
-  overline: 'Only you and your coaches see these',
+  overline: 'For you and your coaches',
   title: 'Goals',
   state: { open: 'Current', done: 'Done', dropped: 'Dropped' },
   emptyTitle: { open: 'No goals right now', done: 'No goals done yet', dropped: 'Nothing dropped' },

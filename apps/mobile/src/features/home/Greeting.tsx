@@ -1,11 +1,14 @@
 import moment from 'moment';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useProfile } from '../../state/profile';
+
+const MIN_WIDTH_FOR_AVATAR = 360;
 
 function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
   if (hour < 12) return 'morning';
@@ -15,9 +18,10 @@ function getDayPeriod(hour: number): 'morning' | 'afternoon' | 'evening' {
 export function Greeting({ actions }: { actions: ReactNode }): ReactNode {
   const { t } = useTranslation('home');
   const { displayName } = useProfile();
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Row>
-      <Avatar name={displayName} />
+      {width / fontScale >= MIN_WIDTH_FOR_AVATAR && <Avatar name={displayName} />}
       <Stack grow gap="none">
         <Text variant="caption" tone="secondary">
           {t(`greeting.${getDayPeriod(moment().hour())}`)}

@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { QuizResponse } from '../../api/generated/endpoints.schemas';
 import { Button } from '../../components/Button';
@@ -8,7 +9,7 @@ import { ErrorNotice } from '../../components/ErrorNotice';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import { ProgressMeter } from '../../components/ProgressMeter';
 import { ScrollPane } from '../../components/ScrollScreen';
-import { Row } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
 
 import { QuestionCard } from './QuestionCard';
 import { QuizReview } from './QuizReview';
@@ -106,7 +107,9 @@ export function QuizAttempt(props: QuizAttemptProps): ReactNode {
           onAnswer={selectAnswer}
         />
       )}
-      {illustration}
+      <Stack justify="center" style={styles.illustration}>
+        {illustration}
+      </Stack>
       <LeaveConfirmation
         hasUnsavedInput={answerIndexes.length > 0}
         title={t('leaveTitle')}
@@ -116,3 +119,7 @@ export function QuizAttempt(props: QuizAttemptProps): ReactNode {
     </ScrollPane>
   );
 }
+
+const styles = StyleSheet.create({
+  illustration: { flexGrow: 1 },
+});

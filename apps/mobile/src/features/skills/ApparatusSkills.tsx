@@ -7,7 +7,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 import { groupBy } from '../../lib/collections';
 
 import { ApparatusSummary } from './ApparatusSummary';
-import { StageFilter, useStageFilter } from './StageFilter';
+import { StageFilterChip, useStageFilter } from './StageFilter';
 import { DrillGroup, SkillGroup } from './TaskGroups';
 import { useAchievementCount } from './achievementCount';
 
@@ -47,11 +47,11 @@ export function ApparatusSkills(props: ApparatusSkillsProps): ReactNode {
         <>
           <ApparatusSummary apparatus={apparatus} achievement={achievement} />
           {downloadControl}
-          <StageFilter />
         </>
       }
       end={
         <>
+          <StageFilterChip />
           {renderGroups('drill')}
           {renderGroups('skill')}
           {listedSkills.length === 0 && (

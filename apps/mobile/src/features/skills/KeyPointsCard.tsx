@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 import { Card } from '../../components/Card';
 import { NumberMarker } from '../../components/NumberMarker';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { Playback } from '../../components/player/playbackStore';
@@ -33,10 +34,15 @@ export function KeyPointsCard({ skill, playback }: KeyPointsCardProps): ReactNod
           style={styles.keyPoint}
         >
           <NumberMarker variant={index === currentIndex ? 'primary' : 'dark'} value={index + 1} />
-          {/* A change of weight would rewrap the text, and move the page while the video plays. */}
-          <Text grow tone={currentIndex === -1 || index === currentIndex ? 'primary' : 'secondary'}>
-            {text}
-          </Text>
+          <Stack grow justify="center">
+            {/* Reserves the height of the bold text, so the page stays still during playback. */}
+            <Text aria-hidden variant="bodyStrong" style={styles.placeholder}>
+              {text}
+            </Text>
+            <Text variant={index === currentIndex ? 'bodyStrong' : 'body'} style={styles.text}>
+              {text}
+            </Text>
+          </Stack>
         </Touchable>
       ))}
     </Card>
@@ -45,6 +51,8 @@ export function KeyPointsCard({ skill, playback }: KeyPointsCardProps): ReactNod
 
 const styles = StyleSheet.create({
   card: { paddingBottom: spacing.md },
+  placeholder: { opacity: 0 },
+  text: { position: 'absolute', width: '100%' },
   keyPoint: {
     flexDirection: 'row',
     alignItems: 'center',

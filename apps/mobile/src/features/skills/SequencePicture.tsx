@@ -20,5 +20,5 @@ export function SequencePicture({ skill }: { skill: SkillResponse }): ReactNode 
 }
 
 const styles = StyleSheet.create({
-  image: { width: '100%', maxWidth: 440, aspectRatio: 2.7, alignSelf: 'center' },
+  image: { width: '100%', maxWidth: 384, aspectRatio: 2.7, alignSelf: 'center' },
 });

@@ -5,6 +5,8 @@ import { Stage } from '../../api/generated/endpoints.schemas';
 import { BottomSheet, type BottomSheetHandle } from '../../components/BottomSheet';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
+import { IconButton } from '../../components/IconButton';
+import { Row } from '../../components/Stack';
 import { useRequiredContext } from '../../lib/useRequiredContext';
 
 type StageOption = Stage | 'all';
@@ -24,7 +26,26 @@ export function useStageFilter(): StageState {
   return useRequiredContext(StageFilterContext, 'StageFilterContext');
 }
 
-export function StageFilter(): ReactNode {
+/** Names the selected stage, and clears it when pressed. */
+export function StageFilterChip(): ReactNode {
+  const { t } = useTranslation();
+  const [stage, setStage] = useStageFilter();
+  if (stage === 'all') return null;
+  const label = t(`stage.${stage}`);
+  return (
+    <Row>
+      <Chip
+        isSelected
+        trailingIcon="close"
+        label={label}
+        accessibilityLabel={t('clearField', { label })}
+        onPress={() => setStage('all')}
+      />
+    </Row>
+  );
+}
+
+export function StageFilterButton(): ReactNode {
   const { t } = useTranslation(['skills', 'common']);
   const [stage, setStage] = useStageFilter();
   const sheetRef = useRef<BottomSheetHandle>(null);
@@ -40,12 +61,9 @@ export function StageFilter(): ReactNode {
 
   return (
     <>
-      <Chip
+      <IconButton
         icon="options-outline"
-        trailingIcon="chevron-down"
-        label={getOptionLabel(stage)}
-        accessibilityLabel={t('stageFilter', { stage: getOptionLabel(stage) })}
-        isSelected={stage !== 'all'}
+        label={t('stageFilter')}
         onPress={() => sheetRef.current?.open()}
       />
       <BottomSheet ref={sheetRef} title={t('stageTitle')} maxHeight={340}>

@@ -10,7 +10,7 @@ export const skillsStrings = {
   drillCount_one: '{{count}} drill',
   drillCount_other: '{{count}} drills',
   allStages: 'All grades',
-  stageFilter: 'Filter by grade: {{stage}}',
+  stageFilter: 'Filter by grade',
   stageTitle: 'Which grade?',
   stageLabel: 'Show what is first taught in',
   emptyStageTitle: 'Nothing here for those grades',
