@@ -9,7 +9,7 @@ function readBase64(file: File): Promise<string> {
   });
 }
 
-/** Picks with a file input, shares as a browser download, and prints from a new tab. */
+/** Picks with a file input, shares as a browser download, and opens a printout in a new tab. */
 export const fakeDocumentServices: DocumentServices = {
   pickFile: () =>
     new Promise<PickedFile | undefined>((resolve) => {
@@ -32,7 +32,6 @@ export const fakeDocumentServices: DocumentServices = {
   },
 
   async printHtml(html) {
-    const tab = window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
-    tab?.addEventListener('load', () => tab.print());
+    window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
   },
 };

@@ -19,7 +19,7 @@ import { type PagedQueryState, type QueryState, replaceQueryData } from '../../l
 import { CURSOR_PAGING_OPTIONS, usePagedItems } from '../../lib/usePagedItems';
 import { useAccount } from '../../state/account';
 
-const BATCH_TIMEOUT_MS = 60_000;
+const BATCH_TIMEOUT_MS = 120_000;
 
 /** For requests that hash up to 500 passwords. A timeout would lose their sign-in cards. */
 export function extendTimeout(api: ApiClient): ApiClient {

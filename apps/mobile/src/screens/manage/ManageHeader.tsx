@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
+import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TitleHeader } from '../../components/TitleHeader';
+import { Touchable } from '../../components/Touchable';
 import { useProfile } from '../../state/profile';
 import { SettingsButton } from '../SettingsButton';
 
@@ -31,15 +33,17 @@ export function ManageHeader({ createLabel, onCreate }: ManageHeaderProps): Reac
           </>
         }
       />
-      <Card variant="primary" gap="sm" overline={t('importOverline')}>
-        <Text variant="bodyStrong">{t('importMessage')}</Text>
-        <Button
-          variant="dark"
-          icon="document-attach-outline"
-          label={t('roster:title')}
-          onPress={() => navigation.navigate('ImportRoster')}
-        />
-      </Card>
+      <Touchable aria-label={t('roster:title')} onPress={() => navigation.navigate('ImportRoster')}>
+        <Card variant="primary">
+          <Row>
+            <Stack grow gap="none">
+              <Text variant="cardTitle">{t('roster:title')}</Text>
+              <Text variant="label">{t('importHint')}</Text>
+            </Stack>
+            <Icon name="arrow-forward-circle" size={48} />
+          </Row>
+        </Card>
+      </Touchable>
     </>
   );
 }

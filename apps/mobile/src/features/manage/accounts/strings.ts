@@ -43,11 +43,11 @@ export const accountsStrings = {
   resetHint: 'Makes a new sign-in card',
   ownAccountNotice: 'This is your account. Change your password in Settings.',
   export: 'Export data',
-  exportHint: 'Records, clips and advice as a ZIP file',
+  exportHint: 'Records, clips and advice',
   exportPending: 'Preparing the file…',
   exportUnavailable: 'To export this learner’s data, you must be a coach of one of their groups.',
   disable: 'Disable account',
-  disableHint: 'Stops sign-in and keeps everything',
+  disableHint: 'Stops sign-in, keeps the data',
   disableTitle: 'Disable {{name}}?',
   disableMessage:
     'They are signed out everywhere and cannot sign in until you enable the account. Nothing is deleted.',

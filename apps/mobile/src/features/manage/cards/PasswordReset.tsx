@@ -19,10 +19,11 @@ export function PasswordReset({ users, onShowCards, children }: PasswordResetPro
   const { t } = useTranslation('cards');
   const count = users.length;
   const userIds = users.map((user) => user.id);
-  if (count === 0) return null;
+  const [firstUser] = users;
+  if (!firstUser) return null;
   return (
     <ConfirmedRequest
-      title={t('resetTitle', { count, name: users[0]?.displayName })}
+      title={t('resetTitle', { count, name: firstUser.displayName })}
       message={t('resetMessage', { count })}
       confirmLabel={t('resetConfirm')}
       sendRequest={(api) => resetPasswords({ userIds }, extendTimeout(api))}

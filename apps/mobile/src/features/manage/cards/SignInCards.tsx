@@ -8,31 +8,33 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { LeaveConfirmation } from '../../../components/LeaveConfirmation';
-import { ListRow } from '../../../components/ListRow';
 import { ScrollScreen } from '../../../components/ScrollScreen';
 import { SectionHeading } from '../../../components/SectionHeading';
-import { Row } from '../../../components/Stack';
+import { Row, Stack } from '../../../components/Stack';
 import { StackHeader } from '../../../components/StackHeader';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../device/DeviceServices';
-import { sizes } from '../../../theme/tokens';
+import { colors, radii, sizes, spacing } from '../../../theme/tokens';
 import { CountHeadline } from '../CountHeadline';
 import { IncrementalList } from '../IncrementalList';
 
 import { buildCardsHtml } from './cardsHtml';
 
+/** Unlike `ListRow`, it truncates nothing, because the values are copied by hand. */
 function CardRow({ user, password }: SignInCard): ReactElement {
   const { t } = useTranslation('settings');
   return (
-    <ListRow
-      title={user.displayName}
-      subtitle={t('loginId', { loginId: user.loginId })}
-      trailing={
-        <Text selectable variant="bodyStrong" style={styles.password}>
-          {password}
+    <Row wrap gap="sm" justify="space-between" style={styles.row}>
+      <Stack gap="none" style={styles.identity}>
+        <Text variant="bodyStrong">{user.displayName}</Text>
+        <Text variant="label" tone="secondary">
+          {t('loginId', { loginId: user.loginId })}
         </Text>
-      }
-    />
+      </Stack>
+      <Text selectable variant="bodyStrong" style={styles.password}>
+        {password}
+      </Text>
+    </Row>
   );
 }
 
@@ -91,5 +93,12 @@ export function SignInCards({ batch, overline, onDone }: SignInCardsProps): Reac
 }
 
 const styles = StyleSheet.create({
-  password: { maxWidth: '60%', letterSpacing: 1 },
+  row: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.row,
+    backgroundColor: colors.container,
+  },
+  identity: { maxWidth: '100%' },
+  password: { maxWidth: '100%', marginLeft: 'auto', letterSpacing: 1 },
 });

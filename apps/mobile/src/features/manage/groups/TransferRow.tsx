@@ -7,11 +7,18 @@ import type { ApiClient } from '../../../api/sendRequest';
 import type { BottomSheetHandle } from '../../../components/BottomSheet';
 import { Checkbox } from '../../../components/Checkbox';
 import { NavigationRow } from '../../../components/NavigationRow';
+import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useToast } from '../../../components/ToastProvider';
+import { useCurrentGroups } from '../queries';
 
 import { GroupNameSheet } from './GroupNameSheet';
 import { GroupSuggestions } from './GroupSuggestions';
+
+/** The server compares group names without case, width or spaces. */
+function normalizeName(name: string): string {
+  return name.normalize('NFKC').toLowerCase().replace(/\s/g, '');
+}
 
 export function TransferRow({ group }: { group: GroupDetail }): ReactNode {
   const { t } = useTranslation('groups');
@@ -19,7 +26,11 @@ export function TransferRow({ group }: { group: GroupDetail }): ReactNode {
   const sheetRef = useRef<BottomSheetHandle>(null);
   const [targetName, setTargetName] = useState('');
   const [shouldArchiveSource, setShouldArchiveSource] = useState(true);
-  const isOwnName = targetName.trim().toLowerCase() === group.name.toLowerCase();
+  const existingTarget = useCurrentGroups().data?.find(
+    ({ name }) => normalizeName(name) === normalizeName(targetName),
+  );
+  const isOwnName = existingTarget?.id === group.id;
+  const mergedCount = isOwnName ? 0 : (existingTarget?.learnerCount ?? 0);
 
   // The refetched group has no learners, which can unmount this row before `onSaved` would run.
   async function sendTransfer(api: ApiClient): Promise<void> {
@@ -51,6 +62,13 @@ export function TransferRow({ group }: { group: GroupDetail }): ReactNode {
           excludedGroupId={group.id}
           onSelect={setTargetName}
         />
+        {mergedCount > 0 && (
+          <Notice
+            tone="warning"
+            icon="warning"
+            message={t('mergeNotice', { count: mergedCount })}
+          />
+        )}
         <Text variant="label" tone="secondary">
           {t('transferHelp')}
         </Text>

@@ -10,7 +10,7 @@ export const groupsStrings = {
   createFirst: 'Create a group',
 
   name: 'Group name',
-  nameHint: 'For example Class 5A',
+  nameHint: 'For example Class 6A',
   nameMissing: 'Type a name for the group.',
   newTitle: 'New group',
   instructGroup: 'I coach this group',
@@ -42,14 +42,16 @@ export const groupsStrings = {
   replaceUnusedHint_one: '{{count}} learner has not set a password',
   replaceUnusedHint_other: '{{count}} learners have not set a password',
   resetAll: 'Reset all passwords',
-  resetAllHint: 'New sign-in cards for every learner',
+  resetAllHint: 'New cards for every learner',
 
   transfer: 'Move class',
-  transferHint: 'Every learner goes to next year’s group',
+  transferHint: 'To next year’s group',
   transferTarget: 'Move to',
   transferHelp:
     'Choose a group, or type a name to create one with the same coaches. Learners keep their records and points. What they shared here is not shown in the new group.',
   transferToSelf: 'The learners are already in that group.',
+  mergeNotice_one: 'That group already has {{count}} learner. The two classes will be merged.',
+  mergeNotice_other: 'That group already has {{count}} learners. The two classes will be merged.',
   archiveAfterTransfer: 'Archive {{group}} afterwards',
   transferConfirm_one: 'Move {{count}} learner',
   transferConfirm_other: 'Move {{count}} learners',
