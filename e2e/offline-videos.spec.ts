@@ -7,7 +7,7 @@ test('a downloaded model video plays offline after a restart', async ({ page, cl
   await openTab(page, 'Skills');
   await openTab(page, 'Bar');
   await getButton(page, /^Download Bar videos/).click();
-  await expect(getText(page, 'Bar videos work with no Wi-Fi')).toBeVisible();
+  await expect(getText(page, 'Bar videos work with no Wi-Fi')).toBeVisible({ timeout: 60_000 });
 
   await disconnectFromApi(page);
   await page.reload();

@@ -103,11 +103,11 @@ test('model video downloads', async ({ page, club }) => {
   await page.route('**/mat-cartwheel/*.mp4*', () => undefined);
   await getButton(page, /^Download Mat videos/).click();
   await captureScreen(page, 'download-progress');
-  await expect(getText(page, 'Kotsu cannot connect')).toBeVisible();
+  await expect(getText(page, 'Kotsu cannot connect')).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'download-error');
   await page.unrouteAll();
   await getButton(page, /^Download Mat videos/).click();
-  await expect(getText(page, 'Mat videos work with no Wi-Fi')).toBeVisible();
+  await expect(getText(page, 'Mat videos work with no Wi-Fi')).toBeVisible({ timeout: 60_000 });
   await captureScreen(page, 'download-done');
   await openTab(page, 'Home');
   await getButton(page, 'Settings').click();

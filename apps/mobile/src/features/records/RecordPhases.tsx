@@ -22,19 +22,12 @@ function RecordClip({ entry, skillId }: { entry: MediaEntry; skillId: string }):
   );
 }
 
-interface RecordPhasesProps {
-  record: LocalRecord;
-  /** Replaces the player of each video entry. */
-  renderVideo?: (entry: MediaEntry) => ReactNode;
-}
-
 /** One card for each phase of `record` that has an entry. */
-export function RecordPhases({ record, renderVideo }: RecordPhasesProps): ReactNode {
+export function RecordPhases({ record }: { record: LocalRecord }): ReactNode {
   const { t } = useTranslation();
 
   function renderEntry(entry: LocalEntry): ReactNode {
     if (entry.kind === 'text') return <Text>{entry.text.trim()}</Text>;
-    if (entry.kind === 'video' && renderVideo) return renderVideo(entry);
     return <RecordClip entry={entry} skillId={record.skillId} />;
   }
 

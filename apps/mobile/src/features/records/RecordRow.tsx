@@ -2,11 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MediaKind, type SkillResponse } from '../../api/generated/endpoints.schemas';
+import { Badge } from '../../components/Badge';
 import { ListRow } from '../../components/ListRow';
 import { RatingValue } from '../../components/RatingValue';
 import { Thumbnail } from '../../components/Thumbnail';
 import { joinCaption } from '../../lib/text';
 import { usePosterUri } from '../../state/media/usePosterUri';
+import { useProfile } from '../../state/profile';
 import { findLastText, findVideoEntry, type LocalRecord } from '../../state/records/localRecord';
 
 import { SyncBadge } from './SyncBadge';
@@ -33,6 +35,7 @@ export function RecordRow({
     .filter((kind) => record.entries.some((entry) => entry.kind === kind))
     .map((kind) => t(`media:kind.${kind}`));
   const { syncState, selfRating } = record;
+  const isAwaitingEvaluation = useProfile().role !== 'learner' && !record.serverCopy?.isEvaluated;
   const excerpt =
     findLastText(record, 'after') ??
     findLastText(record, 'before') ??
@@ -46,7 +49,13 @@ export function RecordRow({
         excerpt,
       )}
       leading={<Thumbnail source={posterUri ?? skill?.clip.thumbnailUrl} />}
-      badge={<SyncBadge record={record} />}
+      badge={
+        isAwaitingEvaluation ? (
+          <Badge tone="info" label={t('awaitingEvaluation')} />
+        ) : (
+          <SyncBadge record={record} />
+        )
+      }
       trailing={
         syncState === 'synced' && selfRating !== null && <RatingValue rating={selfRating} />
       }
