@@ -7,3 +7,5 @@
   event: { type: notification.created }
 - delaySec: 3
   event: { type: points.changed }
+- delaySec: 3
+  event: { type: evaluation.created }

@@ -6,6 +6,7 @@ import type { PagedQueryState } from '../lib/queryState';
 import { useIsOnline } from '../lib/useIsOnline';
 import { spacing } from '../theme/tokens';
 
+import { ListCell } from './ListCell';
 import { PullToRefresh } from './PullToRefresh';
 import { QueryFallback } from './QueryBoundary';
 import { useBottomPadding } from './ScreenFrame';
@@ -42,6 +43,7 @@ export function PagedList<Row>(props: PagedListProps<Row>): ReactNode {
     <FlashList
       {...listProps}
       data={rows}
+      CellRendererComponent={ListCell}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       ListHeaderComponent={<Stack style={styles.header}>{header}</Stack>}
       ListEmptyComponent={
