@@ -31,9 +31,14 @@ async def match_existing_users(
     return [(row, users_by_login_id.get(normalize_identifier(row.login_id))) for row in rows]
 
 
+def is_same_name(first: str, second: str) -> bool:
+    """Also ignore the form of an apostrophe, which phone keyboards and word processors change."""
+    return normalize_name(first).replace("’", "'") == normalize_name(second).replace("’", "'")
+
+
 def compare_with_user(row: RosterRow, user: User) -> None:
     row.existing_name = user.display_name
-    if row.display_name and normalize_name(row.display_name) != normalize_name(user.display_name):
+    if row.display_name and not is_same_name(row.display_name, user.display_name):
         row.errors.append(RowError.NAME_MISMATCH)
     elif row.role not in (None, user.role):
         row.errors.append(RowError.ROLE_MISMATCH)

@@ -16,7 +16,8 @@ from kotsu.accounts.schemas import MAX_BATCH_SIZE
 from kotsu.errors import ApiError, ErrorCode
 from kotsu.rosters.layout import MAX_COLUMN_COUNT, TableRow, find_layout
 
-ENCODINGS = ["utf_8", "utf_16", "cp932", "cp1252"]
+# charset-normalizer gives valid UTF-8 precedence only after it has also tried ASCII.
+ENCODINGS = ["ascii", "utf_8", "utf_16", "cp932", "cp1252"]
 DELIMITERS = "\t,;|，、"
 # Spaces of every width, and the invisible characters that come with pasted text.
 PADDING_CHARACTERS = " \t\r\n\u00a0\u3000\u200b\u200e\u200f\ufeff\x1a"

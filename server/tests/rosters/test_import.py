@@ -81,6 +81,12 @@ async def test_conflict_with_an_existing_account_is_a_row_error(
     assert await list_row_errors(admin, f"ID,Name,Role\n{line}") == [[expected_error]]
 
 
+async def test_form_of_an_apostrophe_is_no_name_mismatch(admin):
+    await post_roster(admin, "import", "s001,Sean O'Neill")
+
+    assert await list_row_errors(admin, "s001,Sean O’Neill") == [[]]
+
+
 async def test_duplicate_ids_are_reported_and_nothing_is_created(admin):
     roster = "ID,Name\ns001,Aoi\nS001,Kai\nＳ００１,Mei"
 

@@ -20,6 +20,12 @@ def test_japanese_name_and_leading_zeros_survive_every_encoding(encoding, header
     assert parse_ids_and_names(data) == class_list
 
 
+def test_accented_utf_8_is_not_read_as_cp932():
+    data = "ID,Name\n1,Zoë Müller\n2,Björn Söö".encode()
+
+    assert parse_ids_and_names(data)[0] == ("1", "Zoë Müller")
+
+
 def test_western_windows_encoding_is_read():
     data = "Login ID,Name\r\ns1,Zoë Müller\r\ns2,José García\r\n".encode("cp1252")
 
