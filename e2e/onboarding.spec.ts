@@ -15,7 +15,7 @@ test('a new school imports a class, and a learner signs in with a card and saves
 }) => {
   await completeFirstSignIn(page, createOrganisation());
   await openTab(page, 'Manage');
-  await getButton(page, 'Import roster').click();
+  await getButton(page, /^Import roster/).click();
   await chooseRosterFile(page, CLASS_ROSTER);
   await getButton(page, 'Check roster').click();
   await getButton(page, 'Import 35 people').click();

@@ -95,7 +95,7 @@ test('new organisation', async ({ page }) => {
 
 test('roster import', async ({ page, club }) => {
   await openManageTab(page, club);
-  await getButton(page, 'Import roster').click();
+  await getButton(page, /^Import roster/).click();
   await captureScreen(page, 'roster');
   await getField(page, 'Or paste rows').fill('ID,Name\nhana,Hanako Mori\ns1,Yui Abe\nS1,');
   await getButton(page, 'Check roster').click();
@@ -121,7 +121,7 @@ test('roster import', async ({ page, club }) => {
 
 test('roster without new accounts', async ({ page, club }) => {
   await openManageTab(page, club);
-  await getButton(page, 'Import roster').click();
+  await getButton(page, /^Import roster/).click();
   await getField(page, 'Or paste rows').fill('ID,Name,House\nhana,Hana Suzuki,Red');
   await getButton(page, 'Check roster').click();
   await expect(getHeading(page, '0 new accounts')).toBeVisible();

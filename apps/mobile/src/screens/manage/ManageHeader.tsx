@@ -33,7 +33,7 @@ export function ManageHeader({ createLabel, onCreate }: ManageHeaderProps): Reac
           </>
         }
       />
-      <Touchable aria-label={t('roster:title')} onPress={() => navigation.navigate('ImportRoster')}>
+      <Touchable onPress={() => navigation.navigate('ImportRoster')}>
         <Card variant="primary">
           <Row>
             <Stack grow gap="none">
