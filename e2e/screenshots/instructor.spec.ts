@@ -68,6 +68,7 @@ test('end of the queue, evaluated record and hidden record', async ({ page, club
   await captureScreen(page, 'record-hidden');
   await getButton(page, 'Correct evaluation').click();
   await getField(page, 'Advice').fill('Keep your chin in. '.repeat(53));
+  await getButton(page, 'Save evaluation').click();
   await captureScreen(page, 'evaluate-text-too-long');
 });
 

@@ -6,11 +6,11 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { Row, Stack } from '../components/Stack';
-import { useDashboard } from '../features/dashboard/useDashboard';
 import { ClipPreloader } from '../features/reviewQueue/ClipPreloader';
 import { QueueEnd } from '../features/reviewQueue/QueueEnd';
 import { QueueHeader } from '../features/reviewQueue/QueueHeader';
 import { QueueList } from '../features/reviewQueue/QueueList';
+import { useQueueLearners } from '../features/reviewQueue/useQueueLearners';
 import { useReviewQueue } from '../features/reviewQueue/useReviewQueue';
 import { useLayout } from '../lib/useLayout';
 
@@ -20,7 +20,7 @@ export function ReviewQueueScreen({ route }: StaticScreenProps<{ groupId: string
   const { groupId } = route.params;
   const { t } = useTranslation('reviewQueue');
   const { isWide, isExtraWide } = useLayout();
-  const { data: learners } = useDashboard(groupId);
+  const { data: learners } = useQueueLearners(groupId);
   const queue = useReviewQueue(groupId);
   const { currentItem, nextItem } = queue;
   const hasList = isWide && queue.items.length > 0;

@@ -1,5 +1,6 @@
 import { type ReactNode, startTransition, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { DashboardLearner } from '../../api/generated/endpoints.schemas';
 import { PagedList } from '../../components/PagedList';
@@ -41,6 +42,7 @@ export function LearnerList(props: LearnerListProps): ReactNode {
   const { t } = useTranslation('dashboard');
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<SortOrder>('name');
+  const isSearching = useKeyboardState((state) => state.isVisible) || search !== '';
 
   const learners = useMemo(
     () =>
@@ -57,8 +59,8 @@ export function LearnerList(props: LearnerListProps): ReactNode {
     loadNextPage: () => undefined,
   };
 
-  // Hidden during a search, which moves the results above the keyboard.
-  const summary = search === '' && (
+  // Hidden during a search, which moves the field and the results above the keyboard.
+  const summary = !isSearching && (
     <>
       <BacklogCard learners={learners} onStartReview={onStartReview} />
       {flaggedLearners.length > 0 && <SectionHeading title={t('painHeading')} />}

@@ -31,9 +31,11 @@ export function AdviceFields({ editor, skill }: AdviceFieldsProps): ReactNode {
   const { draft, updateDraft } = editor;
   const { t } = useTranslation('evaluations');
   const changeAdvice = (advice: string): void => updateDraft({ advice });
+  const phrases = <PhraseList skill={skill} advice={draft.advice} onChangeAdvice={changeAdvice} />;
+  // A correction starts from the existing text, so its field comes first.
   return (
     <>
-      <PhraseList skill={skill} advice={draft.advice} onChangeAdvice={changeAdvice} />
+      {!editor.isCorrection && phrases}
       <TextField
         multiline
         label={t('advice')}
@@ -42,6 +44,7 @@ export function AdviceFields({ editor, skill }: AdviceFieldsProps): ReactNode {
         value={draft.advice}
         onChangeText={changeAdvice}
       />
+      {editor.isCorrection && phrases}
     </>
   );
 }

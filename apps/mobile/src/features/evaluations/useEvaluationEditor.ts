@@ -18,6 +18,7 @@ import {
 
 export interface EvaluationEditor {
   draft: EvaluationDraft;
+  isCorrection: boolean;
   updateDraft: (changes: Partial<EvaluationDraft>) => void;
   /** Set once the instructor has tried to save an invalid draft. */
   validationError: EvaluationValidationError | undefined;
@@ -53,6 +54,7 @@ export function useEvaluationEditor(
   const isSaving = mutation.isPending || mutation.isSuccess;
   return {
     draft,
+    isCorrection: evaluation !== undefined,
     validationError: hasTriedToSave ? validationError : undefined,
     saveError: mutation.error,
     isSaving,
