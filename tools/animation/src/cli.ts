@@ -41,8 +41,8 @@ function assertChecksPass(solved: SolvedMotion): void {
 
 function printRetiming(solved: SolvedMotion): void {
   const retimed = retimeMotion(solved);
-  console.log(`Suggested durations: ${formatDurationChanges(solved.motion, retimed)}`);
-  const failures = checkMotion(solveMotion(retimed));
+  console.log(`Suggested durations: ${formatDurationChanges(solved.motion, retimed.motion)}`);
+  const failures = checkMotion(retimed);
   console.log(`With those durations: ${failures.join('\n  ') || 'all checks pass'}`);
 }
 

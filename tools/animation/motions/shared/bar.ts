@@ -44,7 +44,10 @@ export const SINGLE_KNEE_HOOK: Pose = {
   armSpread: 10,
 };
 
-/** Two keyframes of a still front support, after `turnCount` forward (or negative, backward) circles. */
+/**
+ * Two keyframes of a still front support, after `turnCount` forward (or negative, backward)
+ * circles.
+ */
 export function createFrontSupport(label: string, duration = 0, turnCount = 0): Keyframe[] {
   const pose = { ...FRONT_SUPPORT, pitch: 32 + 360 * turnCount };
   return holdKeyframe({ label, duration, contacts: ['grip', 'barHips'], balance: true, pose });

@@ -12,7 +12,10 @@ export function createStandingStart(x = 0, pose = STAND): Keyframe[] {
   return holdKeyframe({ duration: 0, contacts: [{ type: 'foot', x }], balance: true, pose }, 0.3);
 }
 
-/** Two keyframes: the figure rises to the label `finish`. `orientation` carries its completed turns. */
+/**
+ * Two keyframes: the figure rises to the label `finish`. `orientation` carries its completed
+ * turns.
+ */
 export function createFinish(orientation: Pose = { pitch: 2 }, duration = 0.7): Keyframe[] {
   const pose = { ...FINISH, ...orientation };
   return holdKeyframe({ label: 'finish', duration, contacts: ['foot'], balance: true, pose });

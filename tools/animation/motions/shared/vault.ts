@@ -15,7 +15,10 @@ export function createVaultScene({ boardEnd = -0.5, height = 0.8, length = 1 } =
   ];
 }
 
-/** Eight keyframes up to the first touch of the board, with the labels `run-up`, `hurdle` and `two-foot contact`. */
+/**
+ * Eight keyframes up to the first touch of the board, with the labels `run-up`, `hurdle` and `two-
+ * foot contact`.
+ */
 export function createVaultApproach(boardEnd = -0.5, pace = RUN_PACE): Keyframe[] {
   const takeoffX = boardEnd - TAKEOFF_INSET_M;
   return [

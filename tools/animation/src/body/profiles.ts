@@ -1,4 +1,6 @@
-/** The shape of a 1.55 m figure, in metres. The colliders and the drawn mesh both derive from it. */
+/**
+ * The shape of a 1.55 m figure, in metres. The colliders and the drawn mesh both derive from it.
+ */
 
 import { clamp } from '../math/numbers';
 import { evaluateSpline, fitMonotoneSpline } from '../math/spline';

@@ -5,7 +5,9 @@ import type { Skeleton } from './Skeleton';
 import { AXIAL_INDEX } from './channels';
 import { getLumbarOffset, PROFILES } from './profiles';
 
-/** Returns the frame of the trunk's section at `distance` above the hips, extrapolated at the ends. */
+/**
+ * Returns the frame of the trunk's section at `distance` above the hips, extrapolated at the ends.
+ */
 export function getTrunkFrame({ spine, values }: Skeleton, distance: number): Bone {
   const { distances, length } = PROFILES.trunk;
   const innerDistance = clamp(distance, 0, length);

@@ -111,7 +111,9 @@ export function createPlantedConstraint(
   };
 }
 
-/** Fixes the coordinates that `contact` left to the pose at their values in the solved `skeleton`. */
+/**
+ * Fixes the coordinates that `contact` left to the pose at their values in the solved `skeleton`.
+ */
 export function capturePlantedAnchor(skeleton: Skeleton, contact: PlantedContact): Contact {
   const { x, y, z } = applyAnchor(getPlantedPoint(skeleton, contact), contact);
   if (contact.solid?.type === 'wall' || contact.y !== undefined) return { ...contact, y, z };

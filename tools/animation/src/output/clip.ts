@@ -63,7 +63,9 @@ async function writeStills(solved: SolvedMotion, outputDirectory: string): Promi
   }
 }
 
-/** Writes every media file of one entry. `clip.json` comes last, so an interrupted run stays stale. */
+/**
+ * Writes every media file of one entry. `clip.json` comes last, so an interrupted run stays stale.
+ */
 export async function writeClip(solved: SolvedMotion, outputDirectory: string): Promise<void> {
   const metadata = buildMetadata(solved);
   await mkdir(outputDirectory, { recursive: true });

@@ -22,7 +22,9 @@ const SECONDARY_OPACITY = 0.6;
 const GROUND_COLOUR = '#26282C';
 const GROUND_TOP_M = 0.05;
 const GROUND_THICKNESS_M = 0.08;
-/** An exposure includes the apparatus within this distance of the gymnast, cropped to this margin. */
+/**
+ * An exposure includes the apparatus within this distance of the gymnast, cropped to this margin.
+ */
 const APPARATUS_RANGE_M = 0.25;
 const APPARATUS_MARGIN_M = 0.65;
 

@@ -32,7 +32,7 @@ function listEncoderArguments(frameCount: number, outputPath: string): string[] 
 }
 
 async function writeFrames(solved: SolvedMotion, view: View, output: Writable): Promise<void> {
-  const writeChunk = promisify<Buffer>(output.write.bind(output));
+  const writeChunk = promisify<Buffer, void>(output.write.bind(output));
   const raster = new Raster(VIDEO_SIZE);
   for (const [frameIndex, camera] of planCameras(solved, view).entries()) {
     const pixels = renderFrame(raster, solved, frameIndex, camera);

@@ -69,7 +69,9 @@ export class Camera {
     return new Camera(viewpoint, size, centre, scale, viewpoint.azimuthDeg !== 0);
   }
 
-  /** Writes the pixel x, the pixel y and the nearness (about 1 per metre) to `output` at `offset`. */
+  /**
+   * Writes the pixel x, the pixel y and the nearness (about 1 per metre) to `output` at `offset`.
+   */
   projectVertex(worldX: number, y: number, z: number, output: Float64Array, offset: number): void {
     const { distance, eyeHeight, targetX } = this.viewpoint;
     const x = worldX - targetX;

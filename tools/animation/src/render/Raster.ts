@@ -54,14 +54,18 @@ export class Raster {
     this.palette = [background === undefined ? 0 : packColour(background)];
   }
 
-  /** Returns the palette index, `minIndex` or higher, of `colour` (0xRRGGBB), adding it if needed. */
+  /**
+   * Returns the palette index, `minIndex` or higher, of `colour` (0xRRGGBB), adding it if needed.
+   */
   registerColour(colour: number, minIndex = 1): number {
     const packed = packColour(colour);
     const index = this.palette.indexOf(packed, minIndex);
     return index >= 0 ? index : this.palette.push(packed) - 1;
   }
 
-  /** Fills the triangle at the offsets `a`, `b`, `c` of `vertices`. Counter-clockwise is the front. */
+  /**
+   * Fills the triangle at the offsets `a`, `b`, `c` of `vertices`. Counter-clockwise is the front.
+   */
   fillTriangle(vertices: Float64Array, a: number, b: number, c: number, paint: Paint): void {
     const abX = vertices[b] - vertices[a];
     const abY = vertices[b + 1] - vertices[a + 1];

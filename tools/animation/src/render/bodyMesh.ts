@@ -87,7 +87,9 @@ function aimBone(parent: Bone, start: Vector3, end: Vector3): Bone {
   return bone.rotateZ(radToDeg(Math.atan2(x, -y)));
 }
 
-/** The toes have no channel: they point with the ankle, and bend just enough to clear the ground. */
+/**
+ * The toes have no channel: they point with the ankle, and bend just enough to clear the ground.
+ */
 function poseToes(skeleton: Skeleton, side: Side, ground: DistanceField): Bone {
   const pointingDeg = clamp(skeleton.values[LIMB_INDEX[side].ankle] - 35, 0, 25);
   const toes = skeleton[side].foot

@@ -100,7 +100,9 @@ function planPan(positions: number[]): number[] {
   return smoothSamples(positions.map((x) => clamp(x, min + slack, max - slack)));
 }
 
-/** Returns the camera of each frame. It is fixed in a scene with a bar, the reference of a swing. */
+/**
+ * Returns the camera of each frame. It is fixed in a scene with a bar, the reference of a swing.
+ */
 export function planCameras(solved: SolvedMotion, view: View): Camera[] {
   const { motion, gymnast } = solved;
   const isFixed = findBar(motion.scene) !== undefined;

@@ -64,7 +64,10 @@ export function buildFloor(start: number, end: number): Face[] {
   }));
 }
 
-/** Builds the sides of `layerCount` layers up to `height`, with a dark gap under each but the first. */
+/**
+ * Builds the sides of `layerCount` layers up to `height`, with a dark gap under each but the
+ * first.
+ */
 function buildLayers(
   getRing: (y: number) => Vector3[],
   height: number,

@@ -33,7 +33,10 @@ function measurePoseChange({ frames }: SolvedFigure, start: number, end: number)
   );
 }
 
-/** Starts from the keyframes and bisects the interval with the largest change until the rows are full. */
+/**
+ * Starts from the keyframes and bisects the interval with the largest change until the rows are
+ * full.
+ */
 function selectFrames(figure: SolvedFigure): number[] {
   const indices = figure.keyframes.map(({ frameIndex }) => frameIndex);
   while (indices.length < MIN_FRAME_COUNT || indices.length % COLUMN_COUNT !== 0) {

@@ -1,4 +1,6 @@
-/** Scenery as motion files declare it. Lengths are in metres; `start` and `end` are x coordinates. */
+/**
+ * Scenery as motion files declare it. Lengths are in metres; `start` and `end` are x coordinates.
+ */
 
 import { clamp, lerp } from '../math/numbers';
 

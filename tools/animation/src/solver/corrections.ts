@@ -71,7 +71,10 @@ export function isJump({ start, end }: Flight): boolean {
   return end - start > convertToFrames(MAX_STRIDE_FLIGHT_SEC);
 }
 
-/** Redistributes pitch over `flight` so that angular momentum is constant. Both ends stay as they are. */
+/**
+ * Redistributes pitch over `flight` so that angular momentum is constant. Both ends stay as they
+ * are.
+ */
 export function conserveAngularMomentum(frames: Frame[], { start, end }: Flight): void {
   const poses = frames.slice(start, end + 1).map(({ values }) => values);
   const spins = computeSpins(poses);

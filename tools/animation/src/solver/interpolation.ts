@@ -50,7 +50,9 @@ function applyFlights(knots: Knot[]): Flight[] {
   });
 }
 
-/** Gives paired limbs one slope at both ends of a symmetric interval, so that they stay together. */
+/**
+ * Gives paired limbs one slope at both ends of a symmetric interval, so that they stay together.
+ */
 function shareSymmetricSlopes(knots: Knot[], splines: Spline[]): void {
   for (const name of Object.keys(LIMB_INDEX.L) as LimbChannel[]) {
     const left = LIMB_INDEX.L[name];

@@ -1,6 +1,5 @@
 /** Short movements that exercise the contacts on the bar. */
 
-import { createMotion, createStillMotion } from './support';
 import {
   createBarScene,
   createFrontSupport,
@@ -11,6 +10,8 @@ import {
   UNDERGRIP,
 } from '../../motions/shared/bar';
 import type { Motion } from '../../src/motion';
+
+import { createMotion, createStillMotion } from './support';
 
 export const BAR_EXAMPLES: Record<string, Motion> = {
   'knee hang': createStillMotion(createBarScene(1.55), ['barKnee'], {

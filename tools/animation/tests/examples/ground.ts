@@ -1,9 +1,10 @@
 /** Short movements that exercise the contacts and scenery on the ground. */
 
-import { createMotion, createStillMotion, MAT } from './support';
 import { HANDSTAND } from '../../motions/shared/handstand';
 import { STAND, STRETCH, TUCK } from '../../motions/shared/poses';
 import type { Motion, Pose } from '../../src/motion';
+
+import { createMotion, createStillMotion, MAT } from './support';
 
 const LYING: Pose = { ...STRETCH, yaw: 90, pitch: -90 };
 const LONG_SIT: Pose = { pitch: -20, spine: 20, hip: 66, shoulder: 90, ankle: 30 };

@@ -1,6 +1,9 @@
 import { holdKeyframe } from '../../motions/shared/sequences';
 import type { ContactSpec, Keyframe, Motion, Pose, Scenery } from '../../src/motion';
 
+/** Longer than the window of the swing torque check. */
+const STILL_DURATION_SEC = 0.5;
+
 export const MAT: Scenery = { type: 'mat', start: -2, end: 2, halfWidth: 1.2 };
 
 export function createMotion(scene: Scenery[], keyframes: Keyframe[]): Motion {
@@ -15,6 +18,6 @@ export function createStillMotion(
 ): Motion {
   return createMotion(
     scene,
-    holdKeyframe({ label: 'start', duration: 0, contacts, pose, balance }),
+    holdKeyframe({ label: 'start', duration: 0, contacts, pose, balance }, STILL_DURATION_SEC),
   );
 }

@@ -1,0 +1,3 @@
+import { testMotionsOf } from './library';
+
+testMotionsOf('mat');
