@@ -1,0 +1,80 @@
+import type { Motion } from '../../src/motion';
+import { createFrontSupport } from '../shared/bar';
+import { LANDING, TOUCHDOWN } from '../shared/poses';
+import { createFinish } from '../shared/sequences';
+import { CAST, LEGS_FORWARD } from '../support-drills/cast';
+import { measureAnkleGap } from '../support-drills/measures';
+
+const BAR_HEIGHT_M = 1.2;
+
+export default {
+  scene: [
+    { type: 'bar', height: BAR_HEIGHT_M },
+    { type: 'mat', start: -2, end: 1, halfWidth: 0.8 },
+  ],
+  views: ['side', 'oblique'],
+  azimuths: { oblique: -40 },
+  poster: 'turn',
+  sequence: ['legs forward', 'cast', 'push away', 'turn', 'land'],
+  keyframes: [
+    ...createFrontSupport('front support'),
+    LEGS_FORWARD,
+    {
+      label: 'cast',
+      duration: 0.47,
+      contacts: ['grip'],
+      pose: { ...CAST, pitch: 70, shoulder: 56 },
+    },
+    {
+      label: 'push away',
+      duration: 0.18,
+      contacts: ['grip'],
+      pose: { ...CAST, pitch: 65, twist: 16, spineTwist: -14, shoulder: 74, wrist: 35, spine: 13 },
+    },
+    {
+      label: 'turn',
+      duration: 0.18,
+      contacts: [],
+      pose: {
+        pitch: 36,
+        twist: 95,
+        spine: 4,
+        hip: 6,
+        ankle: 50,
+        shoulder: 135,
+        armSpread: 12,
+        elbow: 12,
+      },
+    },
+    {
+      duration: 0.18,
+      contacts: [{ type: 'ball', x: -0.98 }],
+      pose: { ...TOUCHDOWN, pitch: 2, twist: 176, hip: 22 },
+    },
+    {
+      label: 'land',
+      duration: 0.22,
+      contacts: ['foot'],
+      balance: true,
+      pose: { ...LANDING, pitch: -30, twist: 180 },
+    },
+    ...createFinish({ pitch: -2, twist: 180 }, 0.8),
+  ],
+  assertions: [
+    {
+      description: 'The hands release with the hips high',
+      at: 'push away',
+      measure: ({ hip }) => hip.y,
+      min: BAR_HEIGHT_M + 0.25,
+    },
+    { description: 'Arms push straight', at: ['cast', 'push away'], measure: 'elbow', max: 5 },
+    { description: 'The body is straight in the turn', at: 'turn', measure: 'hip', max: 15 },
+    {
+      description: 'Legs stay together',
+      at: ['cast', 'land'],
+      measure: measureAnkleGap,
+      max: 0.18,
+    },
+    { description: 'Knees absorb the landing', at: 'land', measure: 'knee', min: 60 },
+  ],
+} satisfies Motion;
