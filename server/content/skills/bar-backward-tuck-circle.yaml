@@ -23,6 +23,7 @@ feelCues: ['Swing, hug, roll', Knees chase my nose, Bar locked in]
 commonMistakes:
   - symptom: The bar slides out of your hips as you tip back.
     correction: Get a firm hold of your thighs first, with both elbows hooked over the bar.
+    remedialSkillId: bar-tucked-hip-hang-swing
   - symptom: You get stuck with your head down.
     correction: Start with a bigger leg swing, and pull your heels in as your shoulders drop.
     remedialSkillId: bar-assisted-pullover

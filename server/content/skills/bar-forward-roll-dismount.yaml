@@ -26,6 +26,7 @@ commonMistakes:
     remedialSkillId: bar-tuck-chin-hang
   - symptom: You stop at the top because tipping over feels scary.
     correction: Get used to hanging folded over the bar, then roll with your coach's hand on your back.
+    remedialSkillId: bar-hip-hang
 safetyNote: Choose a bar no higher than your chest, with a mat below. Your fingers stay closed until you are standing.
 requiresInstructor: true
 quiz:

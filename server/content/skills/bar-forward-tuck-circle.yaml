@@ -11,7 +11,7 @@ explanation: >-
   in as it comes up. A long shape gathers speed and a small shape spins quickly, which carries you
   over the top.
 keyPoints:
-  - text: Hold behind your thighs with your elbows on the bar.
+  - text: Hug the backs of your thighs and lock the bar in with your elbows.
     keyframe: hold thighs
   - text: Straighten your knees as your head swings down.
     keyframe: legs long
@@ -23,8 +23,10 @@ feelCues: ['Long legs, quick heels', Elbows stuck to the bar, Round like a wheel
 commonMistakes:
   - symptom: Your elbows lift off and you wobble or slip.
     correction: Hug your thighs closer, until both elbows press on the bar.
+    remedialSkillId: bar-hip-hang
   - symptom: You rock to and fro but never get over the top.
     correction: Build a bigger swing, and bend your knees sharply just after your head passes the bottom.
+    remedialSkillId: bar-tucked-hip-hang-swing
 safetyNote: Your hands leave the bar, so your coach stands beside you. Use a bar pad and never let go of your thighs while you spin.
 requiresInstructor: true
 quiz:

@@ -28,6 +28,7 @@ commonMistakes:
     remedialSkillId: bar-back-hip-circle
   - symptom: You land leaning back and sit down.
     correction: Hold on until your arms are beside your ears, then push the bar away firmly.
+    remedialSkillId: bar-long-hang-swing
 safetyNote: Letting go early can drop you on your back. Use a long, soft landing mat, with your coach ready to support your shoulders.
 requiresInstructor: true
 quiz:
