@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactNode, useDeferredValue, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { PagedList } from '../components/PagedList';
@@ -21,10 +21,10 @@ export function SkillSearchScreen(): ReactNode {
   const curriculum = useSkills();
   const getProgressState = useSkillProgress();
   const [searchText, setSearchText] = useState('');
-  const deferredText = useDeferredValue(searchText);
+  // Not deferred: FlashList updates its layouts during render, so it throws in a concurrent one.
   const results = useMemo(
-    () => curriculum.data && searchSkills(curriculum.data, deferredText),
-    [curriculum.data, deferredText],
+    () => curriculum.data && searchSkills(curriculum.data, searchText),
+    [curriculum.data, searchText],
   );
 
   return (
