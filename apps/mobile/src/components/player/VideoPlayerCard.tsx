@@ -2,7 +2,7 @@ import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radii, spacing } from '../../theme/tokens';
+import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { Card } from '../Card';
 import { IconButton } from '../IconButton';
 import { NumberMarker } from '../NumberMarker';
@@ -19,6 +19,7 @@ import { useMarkerIndex, usePlayback } from './usePlayback';
 const LANDSCAPE_ASPECT_RATIO = 16 / 9;
 /** A portrait video gets a taller frame, which still leaves its controls on the screen. */
 const PORTRAIT_ASPECT_RATIO = 1;
+const SIX_BUTTON_WIDTH = 6 * sizes.touchTarget + 5 * spacing.sm;
 
 export interface VideoMarker {
   timeSec: number;
@@ -39,6 +40,7 @@ export function VideoPlayerCard(props: VideoPlayerCardProps): ReactNode {
   const defaultPlayback = usePlayback();
   const { playback = defaultPlayback, markers, extraControls, ...videoProps } = props;
   const [isFullScreen, setIsFullScreen] = useState(false);
+  const [isNarrow, setIsNarrow] = useState(false);
   const [isPortrait, setIsPortrait] = useState(false);
   const aspectRatio = isPortrait ? PORTRAIT_ASPECT_RATIO : LANDSCAPE_ASPECT_RATIO;
   const markerTimesSec = useMemo(() => markers?.map(({ timeSec }) => timeSec) ?? [], [markers]);
@@ -52,21 +54,33 @@ export function VideoPlayerCard(props: VideoPlayerCardProps): ReactNode {
       onPosterLoad={(posterRatio) => setIsPortrait(posterRatio < 1)}
     />
   );
+  const fullScreenButton = (
+    <IconButton
+      variant="secondary"
+      icon={isFullScreen ? 'contract-outline' : 'expand-outline'}
+      label={t(isFullScreen ? 'exitFullScreen' : 'enterFullScreen')}
+      onPress={() => setIsFullScreen(!isFullScreen)}
+    />
+  );
   const controls = (
     <>
-      <Scrubber
-        playback={playback}
-        accessibilityLabel={t('position')}
-        markerTimesSec={markerTimesSec}
-        onSeek={playback.getState().seekTo}
-      />
+      <Row
+        gap="xs"
+        style={isNarrow && styles.narrowScrubberRow}
+        onLayout={(event) => setIsNarrow(event.nativeEvent.layout.width < SIX_BUTTON_WIDTH)}
+      >
+        <Stack grow>
+          <Scrubber
+            playback={playback}
+            accessibilityLabel={t('position')}
+            markerTimesSec={markerTimesSec}
+            onSeek={playback.getState().seekTo}
+          />
+        </Stack>
+        {isNarrow && fullScreenButton}
+      </Row>
       <TransportControls transport={playback}>
-        <IconButton
-          variant="secondary"
-          icon={isFullScreen ? 'contract-outline' : 'expand-outline'}
-          label={t(isFullScreen ? 'exitFullScreen' : 'enterFullScreen')}
-          onPress={() => setIsFullScreen(!isFullScreen)}
-        />
+        {!isNarrow && fullScreenButton}
         {extraControls}
       </TransportControls>
     </>
@@ -99,6 +113,7 @@ export function VideoPlayerCard(props: VideoPlayerCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: radii.card - radii.row },
+  narrowScrubberRow: { paddingVertical: spacing.xs },
   fullScreenControls: { width: '100%', maxWidth: 720, alignSelf: 'center' },
   caption: {
     position: 'absolute',
