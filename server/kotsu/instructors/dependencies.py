@@ -4,13 +4,19 @@ from typing import Annotated
 from uuid import UUID
 
 from fastapi import Depends
+from sqlalchemy import bindparam, select
 
 from kotsu.auth.dependencies import CurrentUser
 from kotsu.auth.principal import Principal
 from kotsu.dependencies import DatabaseSession
 from kotsu.errors import ApiError, ErrorCode
-from kotsu.groups.service import require_membership, select_instructed_learner_ids
+from kotsu.groups.models import Membership
+from kotsu.groups.service import select_instructed_learner_ids
 from kotsu.users.models import Role
+
+INSTRUCTOR_MEMBERSHIP_STATEMENT = select(Membership.user_id).filter_by(
+    user_id=bindparam("user_id"), group_id=bindparam("group_id"), is_instructor=True
+)
 
 
 async def get_current_instructor(user: CurrentUser) -> Principal:
@@ -25,7 +31,9 @@ CurrentInstructor = Annotated[Principal, Depends(get_current_instructor)]
 async def authorize_group_id(
     session: DatabaseSession, user: CurrentInstructor, group_id: UUID
 ) -> UUID:
-    await require_membership(session, user.id, group_id)
+    parameters = {"user_id": user.id, "group_id": group_id}
+    if not await session.scalar(INSTRUCTOR_MEMBERSHIP_STATEMENT, parameters):
+        raise ApiError(ErrorCode.NOT_FOUND, f"Group {group_id} not found")
     return group_id
 
 
