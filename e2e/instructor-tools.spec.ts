@@ -53,6 +53,15 @@ test('the selected group, its dashboard and its grid survive an offline restart'
   await expect(firstCell).toBeVisible();
 });
 
+test('the dashboard opens the management of its group', async ({ page, club }) => {
+  await signIn(page, club, 'instructor');
+
+  await getButton(page, 'Manage group').click();
+
+  await expect(getButton(page, 'Back')).toBeVisible();
+  await expect(getHeading(page, 'Class 5A')).toBeVisible();
+});
+
 test('the term report is shared as an .xlsx file', async ({ page, club }) => {
   await signIn(page, club, 'instructor');
   await openTab(page, 'Progress');

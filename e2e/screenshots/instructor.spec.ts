@@ -26,6 +26,7 @@ test('dashboard and learner overview', async ({ page, demoClub }) => {
   await captureScreen(page, 'learner-pain');
   await getButton(page, 'Back').click();
   await page.getByRole('searchbox').fill('nobody');
+  await expect(getHeading(page, 'No learner matches')).toBeVisible();
   await captureScreen(page, 'dashboard-no-match');
   await openLearner(page, 'Hana Suzuki');
   for (const name of SECTION_NAMES) {
@@ -84,7 +85,7 @@ test('advice on a video', async ({ page, demoClub }) => {
     '0',
   );
   await page.getByRole('slider', { name: 'Video position' }).click();
-  await getButton(page, 'Point at this moment').click();
+  await getButton(page, 'Point here').click();
   await captureScreen(page, 'evaluate-video');
   await selectPhraseAndRating(page);
   await getButton(page, 'Save evaluation').click();

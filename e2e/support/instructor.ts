@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { getButton } from './app';
 
@@ -15,5 +15,7 @@ export async function selectPhraseAndRating(page: Page): Promise<void> {
 /** Opens a learner's overview from the dashboard. */
 export async function openLearner(page: Page, name: string): Promise<void> {
   await page.getByRole('searchbox', { name: 'Search learners' }).fill(name);
-  await getButton(page, new RegExp(`^${name}.*points`)).click();
+  const rows = getButton(page, /· \d+ points/);
+  await expect(rows).toHaveText([new RegExp(name)]);
+  await rows.click();
 }

@@ -40,7 +40,7 @@ it('finds a learner by login ID', async () => {
 
   await fillField('Search learners', '007');
 
-  expect(screen.getByRole('button', { name: /Hana|Ren/ })).toHaveTextContent(/Ren/);
+  expect(await screen.findByRole('button', { name: /Hana|Ren/ })).toHaveTextContent(/Ren/);
 });
 
 it('updates when a record arrives', async () => {

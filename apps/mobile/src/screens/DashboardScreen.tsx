@@ -6,8 +6,7 @@ import { useWindowDimensions } from 'react-native';
 import type { DashboardLearner, GroupSummary } from '../api/generated/endpoints.schemas';
 import { GroupPicker } from '../components/GroupPicker';
 import { IconButton } from '../components/IconButton';
-import { ScreenFrame } from '../components/ScreenFrame';
-import { Row, Stack } from '../components/Stack';
+import { SplitScreen } from '../components/SplitScreen';
 import { TitleHeader } from '../components/TitleHeader';
 import { LearnerList } from '../features/dashboard/LearnerList';
 import { useDashboard } from '../features/dashboard/useDashboard';
@@ -52,7 +51,7 @@ function DashboardHeader(props: { group: GroupSummary; learnerCount?: number }):
 
 function GroupDashboard({ group }: { group: GroupSummary }): ReactNode {
   const navigation = useNavigation();
-  const { isWide, isExtraWide } = useLayout();
+  const { isWide } = useLayout();
   const dashboard = useDashboard(group.id);
   const [selectedId, setSelectedId] = useState<string>();
   const [section, setSection] = useState<OverviewSection>('records');
@@ -71,29 +70,26 @@ function GroupDashboard({ group }: { group: GroupSummary }): ReactNode {
   }
 
   return (
-    <ScreenFrame>
-      <Row grow gap="none" align="stretch">
-        <Stack grow>
-          <LearnerList
-            dashboard={dashboard}
-            header={<DashboardHeader group={group} learnerCount={dashboard.data?.length} />}
-            selectedId={detailLearner?.id}
-            onOpenLearner={openLearner}
-            onStartReview={() => navigation.navigate('ReviewQueue', { groupId: group.id })}
+    <SplitScreen
+      detail={
+        detailLearner && (
+          <LearnerOverviewPane
+            isEmbedded
+            learner={detailLearner}
+            section={section}
+            onSelectSection={setSection}
           />
-        </Stack>
-        {detailLearner && (
-          <Stack gap="none" style={{ flex: isExtraWide ? 1.5 : 1 }}>
-            <LearnerOverviewPane
-              isEmbedded
-              learner={detailLearner}
-              section={section}
-              onSelectSection={setSection}
-            />
-          </Stack>
-        )}
-      </Row>
-    </ScreenFrame>
+        )
+      }
+    >
+      <LearnerList
+        dashboard={dashboard}
+        header={<DashboardHeader group={group} learnerCount={dashboard.data?.length} />}
+        selectedId={detailLearner?.id}
+        onOpenLearner={openLearner}
+        onStartReview={() => navigation.navigate('ReviewQueue', { groupId: group.id })}
+      />
+    </SplitScreen>
   );
 }
 

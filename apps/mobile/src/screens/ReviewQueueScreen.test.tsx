@@ -89,7 +89,7 @@ it('points the advice at the current frame', async () => {
   await openQueue(buildQueuePage([buildRecord({ entries: [buildMediaEntry()] })]));
   await pressButton('Next frame');
 
-  await pressButton('Point at this moment');
+  await pressButton('Point here');
 
   const { body } = await evaluateWithPhrase();
   expect(body).toMatchObject({ mediaId: 'media-1', videoTimeSec: 1 / 30 });

@@ -112,6 +112,8 @@ export function buildRecord(overrides = {}) {
     selfRating: null,
     visibility: 'private',
     groupIds: [],
+    isHidden: false,
+    isEvaluated: false,
     entries: [buildTextEntry('before', 'Kick high.')],
     createdAt: now,
     updatedAt: now,

@@ -1,10 +1,10 @@
-import { type ReactNode, startTransition, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import type { DashboardLearner } from '../../api/generated/endpoints.schemas';
+import { DebouncedSearchField } from '../../components/DebouncedSearchField';
 import { PagedList } from '../../components/PagedList';
-import { SearchField } from '../../components/SearchField';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Row, Stack } from '../../components/Stack';
 import { StatusMessage } from '../../components/StatusMessage';
@@ -15,19 +15,6 @@ import { BacklogCard } from './BacklogCard';
 import { LearnerRow, PainRow } from './LearnerRows';
 import { SortButton } from './SortButton';
 import { listFlaggedLearners, sortLearners, type SortOrder } from './learnerOrder';
-
-/** Holds the text itself, so that a keystroke does not wait for the list to render. */
-function LearnerSearch({ onSearch }: { onSearch: (search: string) => void }): ReactNode {
-  const { t } = useTranslation('dashboard');
-  const [text, setText] = useState('');
-
-  function changeText(changedText: string): void {
-    setText(changedText);
-    startTransition(() => onSearch(changedText.trim()));
-  }
-
-  return <SearchField label={t('search')} value={text} onChangeText={changeText} />;
-}
 
 interface LearnerListProps {
   dashboard: QueryState<DashboardLearner[]>;
@@ -76,7 +63,7 @@ export function LearnerList(props: LearnerListProps): ReactNode {
       />
       <Row gap="sm">
         <Stack grow>
-          <LearnerSearch onSearch={setSearch} />
+          <DebouncedSearchField label={t('search')} onSearch={setSearch} />
         </Stack>
         <SortButton value={order} onSelect={setOrder} />
       </Row>

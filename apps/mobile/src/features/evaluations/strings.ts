@@ -11,7 +11,7 @@ export const evaluationsStrings = {
   advice: 'Advice',
   advicePlaceholder: 'Or write your own',
   markAchieved: 'Mark {{skillName}} achieved',
-  attachMoment: 'Point at this moment',
+  attachMoment: 'Point here',
   removeMoment: 'Points at {{time}} s',
   removeMomentLabel: 'Remove: Points at {{time}} s',
   openMoment: 'See it at {{time}} s',

@@ -7,6 +7,7 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
+import { spacing } from '../../theme/tokens';
 
 import type { CellSelection } from './selection';
 
@@ -48,5 +49,5 @@ export function SkillHeader({ skill, learners, selection }: SkillHeaderProps): R
 }
 
 const styles = StyleSheet.create({
-  header: { flexGrow: 1, justifyContent: 'space-between' },
+  header: { flexGrow: 1, justifyContent: 'space-between', paddingBottom: spacing.xs },
 });
