@@ -7,17 +7,16 @@ from collections.abc import Sequence
 from uuid import UUID
 
 from redis.asyncio import Redis
-from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.accounts.queries import build_user_responses
 from kotsu.accounts.schemas import SignInCard, SignInCardBatch
 from kotsu.auth.models import DeviceSession
 from kotsu.auth.passwords import hash_password
+from kotsu.auth.service import revoke_devices
 from kotsu.auth.throttle import clear_login_attempts
 from kotsu.mail.notices import ADMIN_RESET_NOTICE, send_admin_notices
 from kotsu.organisations.models import Organisation
-from kotsu.realtime.publisher import close_sockets
 from kotsu.users.models import User
 
 # Omits the look-alikes 0 o, 1 i l, 2 z, 5 s, 6 b, 9 g q and u v, and r because "rn" resembles "m".
@@ -63,12 +62,7 @@ async def reset_passwords(
     for user, password_hash in zip(users, await hash_passwords(passwords), strict=True):
         user.password_hash = password_hash
         user.must_change_password = True
-    revoked_ids = await session.scalars(
-        delete(DeviceSession)
-        .where(DeviceSession.user_id.in_([user.id for user in users]))
-        .returning(DeviceSession.id)
-    )
-    close_sockets(session, revoked_ids)
+    await revoke_devices(session, DeviceSession.user_id.in_([user.id for user in users]))
     await send_admin_notices(session, ADMIN_RESET_NOTICE, users)
 
     batch = await build_card_batch(session, org_id, users, passwords)

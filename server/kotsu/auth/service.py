@@ -57,16 +57,18 @@ async def create_device_session(session: AsyncSession, user: User, settings: Set
     return issue_tokens(device_session, settings)
 
 
+async def revoke_devices(session: AsyncSession, *conditions: ColumnElement[bool]) -> None:
+    """Revoke the tokens and close the sockets of the device sessions that match `conditions`."""
+    revoked_ids = await session.scalars(
+        delete(DeviceSession).where(*conditions).returning(DeviceSession.id)
+    )
+    close_sockets(session, revoked_ids)
+
+
 async def revoke_user_devices(
     session: AsyncSession, user_id: UUID, *conditions: ColumnElement[bool]
 ) -> None:
-    """Revoke the tokens and close the sockets of all the user's devices that match `conditions`."""
-    revoked_ids = await session.scalars(
-        delete(DeviceSession)
-        .where(DeviceSession.user_id == user_id, *conditions)
-        .returning(DeviceSession.id)
-    )
-    close_sockets(session, revoked_ids)
+    await revoke_devices(session, DeviceSession.user_id == user_id, *conditions)
 
 
 async def refresh_tokens(
