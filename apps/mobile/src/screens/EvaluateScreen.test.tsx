@@ -68,6 +68,12 @@ describe('as the instructor', () => {
     expect(body).toMatchObject({ rating: 5, advice: 'Chin in.', videoTimeSec: 2.5 });
   });
 
+  it('starts a correction at the moment of the advice', async () => {
+    await pressButton('Correct evaluation');
+
+    await waitFor(() => expect(videoPlayers.at(-1).currentTime).toBe(2.5));
+  });
+
   it('hides a shared record', async () => {
     await pressButton('Hide from group');
 

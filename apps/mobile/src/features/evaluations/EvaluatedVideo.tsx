@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
@@ -22,11 +22,15 @@ export function EvaluatedVideo({ entry, editor, skillId }: EvaluatedVideoProps):
   const { t } = useTranslation('evaluations');
   const playback = usePlayback();
   const { moment } = editor.draft;
-  const time = moment?.mediaId === entry.mediaId ? moment.videoTimeSec.toFixed(1) : undefined;
+  const momentTimeSec = moment?.mediaId === entry.mediaId ? moment.videoTimeSec : undefined;
+  const time = momentTimeSec?.toFixed(1);
+
+  useEffect(() => {
+    if (momentTimeSec !== undefined) playback.getState().seekTo(momentTimeSec);
+  }, [playback, momentTimeSec]);
 
   function attachMoment(): void {
-    const { timeSec, seekTo } = playback.getState();
-    seekTo(timeSec);
+    const { timeSec } = playback.getState();
     editor.updateDraft({ moment: { mediaId: entry.mediaId, videoTimeSec: timeSec } });
   }
 
