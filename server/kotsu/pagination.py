@@ -1,19 +1,22 @@
 """Keyset pagination over rows ordered by a timestamp and an id, newest first."""
 
 import base64
-from collections.abc import Sequence
-from datetime import datetime
-from typing import Any
+from datetime import UTC, datetime
 from uuid import UUID
 
 from pydantic import Field, TypeAdapter
-from sqlalchemy import RowMapping, Select, SQLColumnExpression, tuple_
+from sqlalchemy import DateTime, Integer, SQLColumnExpression, Uuid, bindparam, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.errors import ApiError, ErrorCode
+from kotsu.rows import AnySelect, RowDict, fetch_rows
 from kotsu.schemas import ApiModel, Instant
 
 CURSOR_ADAPTER: TypeAdapter[tuple[datetime, UUID]] = TypeAdapter(tuple[Instant, UUID])
+# Sorts after every row, so that the first page uses the same statement as the others.
+FIRST_PAGE_CURSOR = (datetime(9999, 1, 1, tzinfo=UTC), UUID(int=0))
+
+SortKey = tuple[SQLColumnExpression[datetime], SQLColumnExpression[UUID]]
 
 
 class PageQuery(ApiModel):
@@ -32,23 +35,43 @@ def decode_cursor(cursor: str) -> tuple[datetime, UUID]:
         raise ApiError(ErrorCode.VALIDATION_FAILED, f"cursor {cursor!r} is malformed") from error
 
 
-async def fetch_page(
-    session: AsyncSession,
-    statement: Select[*tuple[Any, ...]],
-    sort_key: tuple[SQLColumnExpression[datetime], SQLColumnExpression[UUID]],
-    page: PageQuery,
-) -> tuple[Sequence[RowMapping], str | None]:
-    """Return one page of `statement` in descending `sort_key` order, and the next cursor."""
+def build_page_statement(statement: AnySelect, sort_key: SortKey) -> AnySelect:
+    """Add the descending `sort_key` order, and parameters for the cursor and the limit."""
     timestamp_column, id_column = sort_key
-    if page.cursor is not None:
-        statement = statement.where(tuple_(*sort_key) < decode_cursor(page.cursor))
-    statement = (
-        statement.add_columns(timestamp_column.label("cursor_time"), id_column.label("cursor_id"))
-        .order_by(timestamp_column.desc(), id_column.desc())
-        .limit(page.limit + 1)
+    cursor = tuple_(
+        bindparam("before_time", type_=DateTime(timezone=True)), bindparam("before_id", type_=Uuid)
     )
-    rows = (await session.execute(statement)).mappings().all()
+    return (
+        statement.add_columns(timestamp_column.label("cursor_time"), id_column.label("cursor_id"))
+        .where(tuple_(*sort_key) < cursor)
+        .order_by(timestamp_column.desc(), id_column.desc())
+        .limit(bindparam("row_limit", type_=Integer))
+    )
+
+
+async def execute_page_statement(
+    session: AsyncSession, page_statement: AnySelect, page: PageQuery, **parameters: object
+) -> tuple[list[RowDict], str | None]:
+    """Return one page of a statement from `build_page_statement`, and the next cursor."""
+    before_time, before_id = (
+        FIRST_PAGE_CURSOR if page.cursor is None else decode_cursor(page.cursor)
+    )
+    rows = await fetch_rows(
+        session,
+        page_statement,
+        before_time=before_time,
+        before_id=before_id,
+        row_limit=page.limit + 1,
+        **parameters,
+    )
     if len(rows) <= page.limit:
         return rows, None
     last_row = rows[page.limit - 1]
     return rows[: page.limit], encode_cursor(last_row["cursor_time"], last_row["cursor_id"])
+
+
+async def fetch_page(
+    session: AsyncSession, statement: AnySelect, sort_key: SortKey, page: PageQuery
+) -> tuple[list[RowDict], str | None]:
+    """Build and execute a page statement. A frequent route builds its statement once instead."""
+    return await execute_page_statement(session, build_page_statement(statement, sort_key), page)

@@ -10,7 +10,7 @@ from kotsu.comments.models import Comment, CommentKind
 from kotsu.feed.schemas import FeedPage, FeedQuery
 from kotsu.feed.search import build_search_conditions
 from kotsu.groups.service import require_membership
-from kotsu.pagination import fetch_page
+from kotsu.pagination import build_page_statement, execute_page_statement
 from kotsu.records.models import EntryKind, FeelRecord, Phase, RecordEntry, RecordShare
 from kotsu.users.models import User
 
@@ -60,7 +60,10 @@ FEED_STATEMENT = (
     )
     .join_from(RecordShare, FeelRecord, FeelRecord.id == RecordShare.record_id)
     .join(User, User.id == RecordShare.owner_id)
-    .where(~FeelRecord.is_hidden)
+    .where(RecordShare.group_id == bindparam("group_id"), ~FeelRecord.is_hidden)
+)
+FEED_PAGE_STATEMENT = build_page_statement(
+    FEED_STATEMENT, (RecordShare.shared_at, RecordShare.record_id)
 )
 
 
@@ -69,21 +72,22 @@ async def list_feed(
 ) -> FeedPage:
     """Members read every share that is not hidden, so membership is the only check."""
     await require_membership(session, viewer_id, group_id)
-    search_conditions = await build_search_conditions(session, group_id, query.search)
-    statement = FEED_STATEMENT.where(RecordShare.group_id == group_id, *search_conditions)
+    conditions = await build_search_conditions(session, group_id, query.search)
 
     has_newer_items = False
     if query.shared_until:
         if query.cursor is None:
-            newer_items = statement.where(RecordShare.shared_at > query.shared_until)
-            newer_id = await session.scalar(newer_items.with_only_columns(FeelRecord.id).limit(1))
+            newer_ids = FEED_STATEMENT.with_only_columns(FeelRecord.id).where(
+                RecordShare.shared_at > query.shared_until, *conditions
+            )
+            newer_id = await session.scalar(newer_ids.limit(1), {"group_id": group_id})
             has_newer_items = newer_id is not None
-        statement = statement.where(RecordShare.shared_at <= query.shared_until)
+        conditions.append(RecordShare.shared_at <= query.shared_until)
 
-    sort_key = (RecordShare.shared_at, RecordShare.record_id)
-    rows, next_cursor = await fetch_page(
-        session, statement.params(viewer_id=viewer_id), sort_key, query
+    statement = FEED_PAGE_STATEMENT.where(*conditions) if conditions else FEED_PAGE_STATEMENT
+    rows, next_cursor = await execute_page_statement(
+        session, statement, query, viewer_id=viewer_id, group_id=group_id
     )
     return FeedPage.model_validate(
-        {"items": map(dict, rows), "next_cursor": next_cursor, "has_newer_items": has_newer_items}
+        {"items": rows, "next_cursor": next_cursor, "has_newer_items": has_newer_items}
     )

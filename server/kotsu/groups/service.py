@@ -7,6 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kotsu.errors import ApiError, ErrorCode
 from kotsu.groups.models import Group, Membership
 from kotsu.groups.schemas import GroupSummary
+from kotsu.rows import IdParameter
 from kotsu.users.models import Role, User
 
 MEMBERSHIP_STATEMENT = select(Membership.user_id).filter_by(
@@ -14,11 +15,11 @@ MEMBERSHIP_STATEMENT = select(Membership.user_id).filter_by(
 )
 
 
-def select_group_ids(user_id: UUID) -> Select[UUID]:
+def select_group_ids(user_id: IdParameter) -> Select[UUID]:
     return select(Membership.group_id).where(Membership.user_id == user_id)
 
 
-def select_instructed_learner_ids(instructor_id: UUID) -> Select[UUID]:
+def select_instructed_learner_ids(instructor_id: IdParameter) -> Select[UUID]:
     """Select the current learners of every group that `instructor_id` instructs."""
     instructed_group_ids = select_group_ids(instructor_id).where(Membership.is_instructor)
     return select(Membership.user_id).where(

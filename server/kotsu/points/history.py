@@ -1,9 +1,8 @@
 """Reads the points ledger."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import RowMapping, select, union_all
+from sqlalchemy import select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.goals.models import Goal
@@ -11,12 +10,13 @@ from kotsu.pagination import PageQuery, fetch_page
 from kotsu.points.models import PointEvent, PointReason
 from kotsu.points.schemas import PointEventPage
 from kotsu.records.models import FeelRecord
+from kotsu.rows import RowDict
 
 RECORD_AND_GOAL_REASONS = {PointReason.RECORD, PointReason.REFLECTION_BONUS, PointReason.GOAL_DONE}
 
 
 async def fetch_skill_ids_by_source_id(
-    session: AsyncSession, events: Sequence[RowMapping]
+    session: AsyncSession, events: list[RowDict]
 ) -> dict[str, str]:
     row_ids = {
         UUID(event["source_id"]) for event in events if event["reason"] in RECORD_AND_GOAL_REASONS

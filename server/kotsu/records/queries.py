@@ -1,53 +1,57 @@
 """Reads records as responses, with a constant number of queries and no ORM instances."""
 
 from collections import defaultdict
-from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, RowMapping, Select, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.errors import ApiError, ErrorCode
-from kotsu.pagination import fetch_page
+from kotsu.pagination import build_page_statement, execute_page_statement
 from kotsu.records.models import FeelRecord, RecordEntry, RecordShare
 from kotsu.records.schemas import RecordPage, RecordQuery, RecordResponse
 from kotsu.records.visibility import build_readable_condition
+from kotsu.rows import AnySelect, RowDict, fetch_rows
 from kotsu.skills.models import Skill
 from kotsu.users.models import User
 
-
-def select_readable_records(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
-    return (
-        select(FeelRecord.__table__, User.org_id, User.display_name.label("owner_name"))
-        .join_from(FeelRecord, User, User.id == FeelRecord.user_id)
-        .where(build_readable_condition(viewer_id))
-    )
+# Built once, because building a statement costs more than executing it.
+READABLE_RECORDS_STATEMENT = (
+    select(FeelRecord.__table__, User.org_id, User.display_name.label("owner_name"))
+    .join_from(FeelRecord, User, User.id == FeelRecord.user_id)
+    .where(build_readable_condition(bindparam("viewer_id")))
+)
+RECORD_STATEMENT = READABLE_RECORDS_STATEMENT.where(FeelRecord.id == bindparam("record_id"))
+RECORD_PAGE_STATEMENT = build_page_statement(
+    READABLE_RECORDS_STATEMENT.where(FeelRecord.user_id == bindparam("owner_id")),
+    (FeelRecord.practiced_at, FeelRecord.id),
+)
+ENTRIES_STATEMENT = (
+    select(RecordEntry.__table__)
+    .where(RecordEntry.record_id.in_(bindparam("record_ids")))
+    .order_by(RecordEntry.order_index)
+)
+SHARES_STATEMENT = select(RecordShare.record_id, RecordShare.group_id).where(
+    RecordShare.record_id.in_(bindparam("record_ids"))
+)
 
 
 async def fetch_rows_by_record_id(
-    session: AsyncSession, statement: Select[*tuple[Any, ...]]
-) -> defaultdict[UUID, list[RowMapping]]:
+    session: AsyncSession, statement: AnySelect, **parameters: object
+) -> defaultdict[UUID, list[RowDict]]:
     rows_by_record_id = defaultdict(list)
-    for row in (await session.execute(statement)).mappings():
+    for row in await fetch_rows(session, statement, **parameters):
         rows_by_record_id[row["record_id"]].append(row)
     return rows_by_record_id
 
 
 async def build_record_responses(
-    session: AsyncSession, rows: Sequence[RowMapping]
+    session: AsyncSession, rows: list[RowDict]
 ) -> list[RecordResponse]:
-    """Complete rows of `select_readable_records` with their entries and shares."""
+    """Complete rows of `READABLE_RECORDS_STATEMENT` with their entries and shares."""
     record_ids = [row["id"] for row in rows]
-    entries = await fetch_rows_by_record_id(
-        session,
-        select(RecordEntry.__table__)
-        .where(RecordEntry.record_id.in_(record_ids))
-        .order_by(RecordEntry.order_index),
-    )
-    shares = await fetch_rows_by_record_id(
-        session, select(RecordShare.__table__).where(RecordShare.record_id.in_(record_ids))
-    )
+    entries = await fetch_rows_by_record_id(session, ENTRIES_STATEMENT, record_ids=record_ids)
+    shares = await fetch_rows_by_record_id(session, SHARES_STATEMENT, record_ids=record_ids)
     return [
         RecordResponse.model_validate(
             {
@@ -79,18 +83,16 @@ def build_filter_conditions(query: RecordQuery) -> list[ColumnElement[bool]]:
 async def list_records(
     session: AsyncSession, viewer_id: UUID, owner_id: UUID, query: RecordQuery
 ) -> RecordPage:
-    statement = select_readable_records(viewer_id).where(
-        FeelRecord.user_id == owner_id, *build_filter_conditions(query)
-    )
-    rows, next_cursor = await fetch_page(
-        session, statement, (FeelRecord.practiced_at, FeelRecord.id), query
+    conditions = build_filter_conditions(query)
+    statement = RECORD_PAGE_STATEMENT.where(*conditions) if conditions else RECORD_PAGE_STATEMENT
+    rows, next_cursor = await execute_page_statement(
+        session, statement, query, viewer_id=viewer_id, owner_id=owner_id
     )
     return RecordPage(items=await build_record_responses(session, rows), next_cursor=next_cursor)
 
 
 async def get_record(session: AsyncSession, viewer_id: UUID, record_id: UUID) -> RecordResponse:
-    statement = select_readable_records(viewer_id).where(FeelRecord.id == record_id)
-    rows = (await session.execute(statement)).mappings().all()
+    rows = await fetch_rows(session, RECORD_STATEMENT, viewer_id=viewer_id, record_id=record_id)
     if not rows:
         raise ApiError(ErrorCode.NOT_FOUND, f"Record {record_id} not found")
     [record] = await build_record_responses(session, rows)

@@ -9,9 +9,10 @@ from kotsu.errors import ApiError, ErrorCode
 from kotsu.groups.models import Membership
 from kotsu.groups.service import select_group_ids, select_instructed_learner_ids, select_member_ids
 from kotsu.records.models import FeelRecord, RecordShare
+from kotsu.rows import IdParameter
 
 
-def build_owner_or_instructor_condition(viewer_id: UUID) -> ColumnElement[bool]:
+def build_owner_or_instructor_condition(viewer_id: IdParameter) -> ColumnElement[bool]:
     """True for a `FeelRecord` that `viewer_id` owns or instructs the owner of."""
     return or_(
         FeelRecord.user_id == viewer_id,
@@ -19,7 +20,7 @@ def build_owner_or_instructor_condition(viewer_id: UUID) -> ColumnElement[bool]:
     )
 
 
-def build_readable_condition(viewer_id: UUID) -> ColumnElement[bool]:
+def build_readable_condition(viewer_id: IdParameter) -> ColumnElement[bool]:
     """True for a `FeelRecord` that `viewer_id` owns, instructs the owner of, or was shared with."""
     is_shared_with_viewer = ~FeelRecord.is_hidden & (
         exists()

@@ -2,7 +2,7 @@
 
 from typing import Any
 
-from sqlalchemy import Row, RowMapping, select
+from sqlalchemy import Row, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.evaluations.models import Evaluation
@@ -12,6 +12,7 @@ from kotsu.records.models import FeelRecord, Phase, RecordEntry
 from kotsu.records.queries import fetch_rows_by_record_id
 from kotsu.reports.scope import LEARNER_COLUMNS, ReportScope
 from kotsu.reports.workbook import CellValue, Column, Sheet
+from kotsu.rows import RowDict
 from kotsu.skills.models import Skill
 from kotsu.users.models import User
 
@@ -26,7 +27,7 @@ COLUMNS = [
 ]
 
 
-def format_entries(entries: list[RowMapping], phase: Phase) -> str:
+def format_entries(entries: list[RowDict], phase: Phase) -> str:
     return "\n".join(
         entry["text"] or f"[{entry['kind']}, {entry['duration_sec']} s]"
         for entry in entries
@@ -34,12 +35,12 @@ def format_entries(entries: list[RowMapping], phase: Phase) -> str:
     )
 
 
-def format_advice(evaluation: RowMapping) -> str:
+def format_advice(evaluation: RowDict) -> str:
     return f"{evaluation['instructor_name'] or 'Coach'}: {evaluation['advice']}"
 
 
 def build_row(
-    record: Row[*tuple[Any, ...]], entries: list[RowMapping], evaluations: list[RowMapping]
+    record: Row[*tuple[Any, ...]], entries: list[RowDict], evaluations: list[RowDict]
 ) -> list[CellValue]:
     return [
         record.login_id,

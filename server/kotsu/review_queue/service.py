@@ -8,8 +8,9 @@ from kotsu.instructors.access import select_learner_ids
 from kotsu.pagination import fetch_page
 from kotsu.progress.models import ProgressState, SkillProgress
 from kotsu.records.models import FeelRecord
-from kotsu.records.queries import build_record_responses, select_readable_records
+from kotsu.records.queries import READABLE_RECORDS_STATEMENT, build_record_responses
 from kotsu.review_queue.schemas import ReviewItem, ReviewQueuePage, ReviewQueueQuery
+from kotsu.rows import fetch_rows
 
 LATEST_RECORD_ID_OF_MEMBER = (
     select(FeelRecord.id)
@@ -42,12 +43,11 @@ def build_queue_conditions(group_id: UUID, query: ReviewQueueQuery) -> list[Colu
 async def fetch_review_items(
     session: AsyncSession, instructor_id: UUID, record_ids: list[UUID]
 ) -> list[ReviewItem]:
-    result = await session.execute(
-        select_readable_records(instructor_id)
-        .add_columns(IS_SKILL_ACHIEVED.label("is_skill_achieved"))
-        .where(FeelRecord.id.in_(record_ids))
-    )
-    rows = sorted(result.mappings(), key=lambda row: record_ids.index(row["id"]))
+    statement = READABLE_RECORDS_STATEMENT.add_columns(
+        IS_SKILL_ACHIEVED.label("is_skill_achieved")
+    ).where(FeelRecord.id.in_(record_ids))
+    rows = await fetch_rows(session, statement, viewer_id=instructor_id)
+    rows.sort(key=lambda row: record_ids.index(row["id"]))
     return [
         ReviewItem(record=record, is_skill_achieved=row["is_skill_achieved"])
         for record, row in zip(await build_record_responses(session, rows), rows, strict=True)
