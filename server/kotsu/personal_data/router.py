@@ -12,17 +12,19 @@ from kotsu.personal_data.archive import stream_archive
 from kotsu.personal_data.collection import collect_learner_data
 from kotsu.users.models import User
 
+ZIP_MEDIA_TYPE = "application/zip"
+
 router = APIRouter(prefix="/admin/users", tags=["accounts"])
 
 
-class ZipResponse(StreamingResponse):
-    media_type = "application/zip"
-
-
-@router.get("/{user_id}/export", response_class=ZipResponse)
+@router.get(
+    "/{user_id}/export",
+    response_class=StreamingResponse,
+    responses={200: {"content": {ZIP_MEDIA_TYPE: {}}}},
+)
 async def export_learner(
     session: DatabaseSession, settings: AppSettings, admin: CurrentAdmin, user_id: UUID
-) -> ZipResponse:
+) -> StreamingResponse:
     """The export contains private records, so the admin must also instruct the learner."""
     is_instructed = User.id.in_(select_instructed_learner_ids(admin.id))
     [learner] = await load_users(session, admin.org_id, [user_id], is_instructed)
@@ -31,7 +33,8 @@ async def export_learner(
         "Content-Disposition": f'attachment; filename="kotsu-{user_id}.zip"',
         "Cache-Control": "no-store",
     }
-    return ZipResponse(stream_archive(data, settings), headers=headers)
+    chunks = stream_archive(data, settings)
+    return StreamingResponse(chunks, headers=headers, media_type=ZIP_MEDIA_TYPE)
 
 
 @router.delete("/{user_id}", status_code=204, dependencies=ORGANISATION_LOCK)
