@@ -7,7 +7,7 @@ from itertools import islice
 
 from kotsu.errors import ApiError, ErrorCode
 from kotsu.identifiers import normalize_identifier
-from kotsu.rosters.vocabulary import HEADINGS_BY_COLUMN, Column, normalize_term
+from kotsu.rosters.vocabulary import HEADINGS_BY_COLUMN, Column, has_note, normalize_term
 
 MAX_HEADER_SEARCH_ROW_COUNT = 30
 MAX_COLUMN_COUNT = 100
@@ -42,21 +42,33 @@ class Layout:
 HEADERLESS_LAYOUT = Layout(TableRow(0, ["", ""]), {Column.LOGIN_ID: 0, Column.NAME: 1})
 
 
+def find_heading_index(row: TableRow, term: str) -> int:
+    """Of `Name` and `Name (kana)`, the heading without a note applies."""
+    indexes = [index for index, cell in enumerate(row.cells) if normalize_term(cell) == term]
+    plain_indexes = [index for index in indexes if not has_note(row.cells[index])]
+    index, *other_indexes = plain_indexes or indexes
+    if other_indexes:
+        detail = f"Row {row.number} has the heading {row.cells[index]!r} more than once"
+        raise ApiError(ErrorCode.ROSTER_DUPLICATE_COLUMN, detail)
+    return index
+
+
 def parse_header(row: TableRow) -> Layout | None:
     """Return None unless `row` has headings for both the login ID and the name."""
-    terms = [normalize_term(cell) for cell in row.cells]
-    index_by_column = {}
+    terms = {normalize_term(cell) for cell in row.cells if cell}
+    term_by_column = {}
     for column, headings in HEADINGS_BY_COLUMN.items():
-        if heading := next((heading for heading in headings if heading in terms), None):
-            index_by_column[column] = terms.index(heading)
-    has_name = Column.NAME in index_by_column or Column.GIVEN_NAME in index_by_column
-    if Column.LOGIN_ID not in index_by_column or not has_name:
+        if term := next((heading for heading in headings if heading in terms), None):
+            term_by_column[column] = term
+    has_name = Column.NAME in term_by_column or Column.GIVEN_NAME in term_by_column
+    if Column.LOGIN_ID not in term_by_column or not has_name:
         return None
-    for index in index_by_column.values():
-        if terms.count(terms[index]) > 1:
-            detail = f"Row {row.number} has the heading {row.cells[index]!r} more than once"
-            raise ApiError(ErrorCode.ROSTER_DUPLICATE_COLUMN, detail)
-    return Layout(row, index_by_column)
+    if Column.GROUP not in term_by_column:
+        # The year only qualifies a group, so on its own it is reported as ignored.
+        term_by_column.pop(Column.SCHOOL_YEAR, None)
+    return Layout(
+        row, {column: find_heading_index(row, term) for column, term in term_by_column.items()}
+    )
 
 
 def is_id_and_name(row: TableRow) -> bool:

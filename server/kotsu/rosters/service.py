@@ -3,6 +3,7 @@
 import asyncio
 from uuid import UUID
 
+from sqlalchemy import func
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.accounts.queries import select_users
@@ -18,27 +19,43 @@ from kotsu.rosters.schemas import RosterPreview, RosterRequest, RosterRow, RowEr
 from kotsu.users.models import Role, User
 
 
+def strip_leading_zeros(login_id: str) -> str:
+    return normalize_identifier(login_id).lstrip("0")
+
+
+def build_match_key(person: RosterRow | User) -> tuple[str, str]:
+    """Also ignore the form of an apostrophe, which phone keyboards and word processors change."""
+    name = normalize_name(person.display_name).replace("’", "'")
+    return strip_leading_zeros(person.login_id), name
+
+
 async def match_existing_users(
     session: AsyncSession, org_id: UUID, rows: list[RosterRow]
 ) -> list[tuple[RosterRow, User | None]]:
-    login_ids = [
-        normalize_identifier(row.login_id)
+    """Match by login ID, or else by name if the IDs differ only in their leading zeros."""
+    unpadded_ids = [
+        strip_leading_zeros(row.login_id)
         for row in rows
         if RowError.INVALID_LOGIN_ID not in row.errors
     ]
-    users = await session.scalars(select_users(org_id, User.normalized_login_id.in_(login_ids)))
+    has_similar_id = func.ltrim(User.normalized_login_id, "0").in_(unpadded_ids)
+    users = (await session.scalars(select_users(org_id, has_similar_id))).all()
     users_by_login_id = {user.normalized_login_id: user for user in users}
-    return [(row, users_by_login_id.get(normalize_identifier(row.login_id))) for row in rows]
+    users_by_key = {build_match_key(user): user for user in users}
 
+    def find_user(row: RosterRow) -> User | None:
+        exact_match = users_by_login_id.get(normalize_identifier(row.login_id))
+        return exact_match or users_by_key.get(build_match_key(row))
 
-def is_same_name(first: str, second: str) -> bool:
-    """Also ignore the form of an apostrophe, which phone keyboards and word processors change."""
-    return normalize_name(first).replace("’", "'") == normalize_name(second).replace("’", "'")
+    return [(row, find_user(row)) for row in rows]
 
 
 def compare_with_user(row: RosterRow, user: User) -> None:
     row.existing_name = user.display_name
-    if row.display_name and not is_same_name(row.display_name, user.display_name):
+    if normalize_identifier(row.login_id) != user.normalized_login_id:
+        # A spreadsheet drops leading zeros when it opens and saves a CSV file.
+        row.errors.append(RowError.CONVERTED_VALUE)
+    elif row.display_name and build_match_key(row) != build_match_key(user):
         row.errors.append(RowError.NAME_MISMATCH)
     elif row.role not in (None, user.role):
         row.errors.append(RowError.ROLE_MISMATCH)

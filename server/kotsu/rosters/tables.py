@@ -9,18 +9,17 @@ from dataclasses import dataclass
 from itertools import islice
 from zipfile import ZipFile
 
-import charset_normalizer
 import openpyxl
 
 from kotsu.accounts.schemas import MAX_BATCH_SIZE
 from kotsu.errors import ApiError, ErrorCode
+from kotsu.rosters.decoding import decode_text
 from kotsu.rosters.layout import MAX_COLUMN_COUNT, TableRow, find_layout
+from kotsu.rosters.number_formats import format_cell
 
-# charset-normalizer gives valid UTF-8 precedence only after it has also tried ASCII.
-ENCODINGS = ["ascii", "utf_8", "utf_16", "cp932", "cp1252"]
 DELIMITERS = "\t,;|，、"
 # Spaces of every width, and the invisible characters that come with pasted text.
-PADDING_CHARACTERS = " \t\r\n\u00a0\u3000\u200b\u200e\u200f\ufeff\x1a"
+PADDING_CHARACTERS = " \t\r\n\u00a0\u3000\u200b\u200e\u200f\u202a\u202c\u202d\ufeff\x1a"
 # A line break or tab inside a cell, or a no-break space copied from a web page.
 IRREGULAR_SPACE_PATTERN = re.compile(r"[\t\r\n\u00a0]+")
 ZIP_SIGNATURE = b"PK\x03\x04"
@@ -83,15 +82,6 @@ def read_text(text: str) -> Table:
         raise ApiError(ErrorCode.ROSTER_INVALID_QUOTES, f"Invalid CSV: {error}") from error
 
 
-def format_cell(value: object, number_format: str | None) -> str:
-    """Return the text that the spreadsheet shows, such as `001` for 1 with the format `000`."""
-    if isinstance(value, float) and value.is_integer():
-        value = int(value)
-    if isinstance(value, int) and number_format and re.fullmatch("0+", number_format):
-        return str(value).zfill(len(number_format))
-    return str(value)
-
-
 def read_workbook(data: bytes) -> list[Table]:
     with ZipFile(io.BytesIO(data)) as archive:
         unpacked_size = sum(member.file_size for member in archive.infolist())
@@ -128,8 +118,4 @@ def read_file(data: bytes) -> list[Table]:
             # openpyxl has no common base class for the errors of a damaged workbook.
             detail = f"The file is not a valid XLSX workbook: {type(error).__name__}"
             raise ApiError(ErrorCode.ROSTER_UNREADABLE, detail) from error
-    decoded = charset_normalizer.from_bytes(data, cp_isolation=ENCODINGS).best()
-    if decoded is None or "\0" in str(decoded):
-        detail = f"The file is neither an XLSX workbook nor text in {', '.join(ENCODINGS)}"
-        raise ApiError(ErrorCode.ROSTER_UNREADABLE, detail)
-    return [read_text(str(decoded))]
+    return [read_text(decode_text(data))]

@@ -59,5 +59,9 @@ TERMS_BY_ROLE = {
 ROLE_BY_TERM = {term: role for role, terms in TERMS_BY_ROLE.items() for term in terms}
 
 
+def has_note(heading: str) -> bool:
+    return "(" in normalize_identifier(heading)
+
+
 def normalize_term(text: str) -> str:
     return IGNORED_TEXT_PATTERN.sub("", normalize_identifier(text))

@@ -81,6 +81,22 @@ async def test_conflict_with_an_existing_account_is_a_row_error(
     assert await list_row_errors(admin, f"ID,Name,Role\n{line}") == [[expected_error]]
 
 
+@pytest.mark.parametrize(
+    ("imported_line", "line", "expected_errors"),
+    [
+        ("001,Aoi", "1,Aoi", ["convertedValue"]),
+        ("1,Aoi", "001,Aoi", ["convertedValue"]),
+        ("001,Aoi", "1,Kai", []),
+    ],
+)
+async def test_id_that_differs_in_leading_zeros_duplicates_no_account(
+    admin, imported_line, line, expected_errors
+):
+    await post_roster(admin, "import", imported_line)
+
+    assert await list_row_errors(admin, line) == [expected_errors]
+
+
 async def test_form_of_an_apostrophe_is_no_name_mismatch(admin):
     await post_roster(admin, "import", "s001,Sean O'Neill")
 

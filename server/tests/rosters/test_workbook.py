@@ -2,6 +2,8 @@ import io
 from datetime import date
 from zipfile import ZIP_DEFLATED, ZipFile
 
+import pytest
+
 from kotsu.rosters.parser import parse_roster
 from tests.support.rosters import (
     build_workbook,
@@ -19,6 +21,30 @@ def test_numeric_id_is_read_as_the_spreadsheet_shows_it():
     workbook["Roster"]["A2"].number_format = "000"
 
     assert parse_ids_and_names(encode_workbook(workbook)) == [("001", "Hana"), ("20", "Ren")]
+
+
+@pytest.mark.parametrize(
+    ("number_format", "expected_id"),
+    [
+        ('"S"000', "S007"),
+        (r"\S000", "S007"),
+        ('"2027"-00"a"', "2027-07a"),
+        ("000_ ", "007"),
+        (r"000_);[Red]\(000\)", "007"),
+        ("#,##0.00", "7"),
+    ],
+)
+def test_numeric_id_keeps_the_text_of_its_number_format(number_format, expected_id):
+    workbook = build_workbook(Roster=[HEADER, [7, "Hana"]])
+    workbook["Roster"]["A2"].number_format = number_format
+
+    assert parse_ids_and_names(encode_workbook(workbook)) == [(expected_id, "Hana")]
+
+
+def test_numbered_notes_beside_a_roster_are_not_read_as_learners():
+    workbook = build_workbook(Notes=[[1, "Fill in every name"]], Roster=[HEADER, ["s1", "Hana"]])
+
+    assert parse_ids_and_names(encode_workbook(workbook)) == [("s1", "Hana")]
 
 
 def test_class_converted_to_a_date_is_a_row_error():
