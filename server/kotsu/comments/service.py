@@ -16,23 +16,28 @@ from kotsu.points.ledger import award_points, reverse_awards
 from kotsu.points.models import PointReason
 from kotsu.realtime.schemas import EventType
 from kotsu.records.events import publish_to_readers
-from kotsu.records.models import FeelRecord
 from kotsu.records.visibility import (
     get_readable_owner_id,
     select_reader_ids,
     select_shared_group_ids,
 )
 from kotsu.users.models import Role
-from kotsu.users.service import lock_user
+from kotsu.users.service import lock_users
+
+
+async def lock_author_and_owner(
+    session: AsyncSession, viewer_id: UUID, record_id: UUID, author_id: UUID
+) -> None:
+    """The owner's lock serialises a comment with hiding, unsharing and deleting the record."""
+    owner_id = await get_readable_owner_id(session, viewer_id, record_id)
+    await lock_users(session, [author_id, owner_id])
 
 
 async def authorize_comment(session: AsyncSession, comment: Comment) -> UUID:
-    """Return the record's owner. Raise if the author may not post `comment`."""
+    """Lock the author and the record's owner, and return the owner. Raise to refuse `comment`."""
     record_id = comment.record_id
-    # FOR KEY SHARE makes a concurrent deletion of the record wait for this transaction.
-    await session.execute(
-        select(FeelRecord.id).filter_by(id=record_id).with_for_update(read=True, key_share=True)
-    )
+    await lock_author_and_owner(session, comment.author_id, record_id, comment.author_id)
+    # Checked again, because the visibility can change while the locks are awaited.
     owner_id = await get_readable_owner_id(session, comment.author_id, record_id)
     if comment.author_id == owner_id:
         if comment.kind is CommentKind.CHEER:
@@ -88,7 +93,6 @@ async def create_comment(
     session: AsyncSession, comment: Comment, author_role: Role, time_zone: ZoneInfo
 ) -> tuple[UUID, bool]:
     """Store `comment` unless it is a duplicate. Return the stored id and whether it is new."""
-    await lock_user(session, comment.author_id)
     owner_id = await authorize_comment(session, comment)
     if duplicate_id := await find_duplicate_id(session, comment):
         return duplicate_id, False
@@ -109,7 +113,7 @@ async def delete_comment(session: AsyncSession, user_id: UUID, comment_id: UUID)
     comment = await get_comment(session, user_id, comment_id)
     if not comment.can_delete:
         raise ApiError(ErrorCode.FORBIDDEN, f"User {user_id} may not delete comment {comment_id}")
-    await lock_user(session, comment.author_id)
+    await lock_author_and_owner(session, user_id, comment.record_id, comment.author_id)
     await session.execute(delete(Comment).where(Comment.id == comment_id))
     await reverse_awards(session, comment.author_id, PointReason.COMMENT, str(comment_id))
     await publish_to_readers(session, EventType.COMMENT_DELETED, comment.record_id, comment_id)

@@ -12,6 +12,7 @@ from kotsu.groups.service import select_instructed_learner_ids
 from kotsu.records.models import FeelRecord
 from kotsu.records.visibility import get_readable_owner_id
 from kotsu.users.models import User
+from kotsu.users.service import lock_users
 
 
 def select_learner_ids(group_id: UUID | BindParameter[UUID]) -> Select[UUID]:
@@ -21,17 +22,9 @@ def select_learner_ids(group_id: UUID | BindParameter[UUID]) -> Select[UUID]:
 async def lock_instructed_learners(
     session: AsyncSession, instructor_id: UUID, learner_ids: Collection[UUID]
 ) -> None:
-    """Take the lock of `lock_user` for each learner, in id order to prevent a deadlock.
-
-    Raise `not_found` unless `instructor_id` instructs all of `learner_ids`.
-    """
-    locked_ids = await session.scalars(
-        select(User.id)
-        .where(User.id.in_(learner_ids), User.id.in_(select_instructed_learner_ids(instructor_id)))
-        .order_by(User.id)
-        .with_for_update(key_share=True)
-    )
-    if missing_ids := set(learner_ids) - set(locked_ids):
+    """Lock `learner_ids`. Raise `not_found` unless `instructor_id` instructs all of them."""
+    is_instructed = User.id.in_(select_instructed_learner_ids(instructor_id))
+    if missing_ids := set(learner_ids) - await lock_users(session, learner_ids, is_instructed):
         raise ApiError(ErrorCode.NOT_FOUND, f"Learner {min(missing_ids)} not found")
 
 

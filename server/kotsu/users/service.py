@@ -1,6 +1,7 @@
+from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.groups.service import list_user_groups
@@ -33,12 +34,21 @@ async def create_user(
     return user
 
 
-async def lock_user(session: AsyncSession, user_id: UUID) -> None:
-    """Serialise the transactions that change the records or points of `user_id`.
+async def lock_users(
+    session: AsyncSession, user_ids: Collection[UUID], *conditions: ColumnElement[bool]
+) -> set[UUID]:
+    """Lock those of `user_ids` that match `conditions`, and return them.
 
-    `key_share` selects FOR NO KEY UPDATE, which does not block rows that reference the user.
+    The id order prevents a deadlock. `key_share` selects FOR NO KEY UPDATE, which does not block
+    rows that reference a user.
     """
-    await session.execute(select(User.id).where(User.id == user_id).with_for_update(key_share=True))
+    statement = select(User.id).where(User.id.in_(user_ids), *conditions).order_by(User.id)
+    return set(await session.scalars(statement.with_for_update(key_share=True)))
+
+
+async def lock_user(session: AsyncSession, user_id: UUID) -> None:
+    """Serialise the transactions that change the records, points or password of `user_id`."""
+    await lock_users(session, [user_id])
 
 
 async def get_profile(session: AsyncSession, user_id: UUID) -> Profile:
