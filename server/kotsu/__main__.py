@@ -8,7 +8,6 @@ from typing import Annotated, TypeVar
 import typer
 from asyncpg import PostgresError
 from pydantic import ValidationError
-from redis import RedisError
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -56,8 +55,6 @@ def run_operation(operation: Operation[ResultT]) -> ResultT:
     except (OSError, PostgresError, DBAPIError) as error:
         cause = str(error).partition("\n")[0]
         message = f"{cause}\nCheck DATABASE_URL, and that `alembic upgrade head` has run."
-    except RedisError as error:
-        message = f"{error}\nCheck REDIS_URL."
     typer.echo(message, err=True)
     raise typer.Exit(1)
 
@@ -97,11 +94,8 @@ def reset_admin(
     club_code: ClubCode, login_id: Annotated[str, typer.Option(help="The admin's login ID.")]
 ) -> None:
     """Enable a locked-out admin, sign out their devices and print a new one-time password."""
-
-    async def reset_account(session: AsyncSession, resources: Resources) -> SignInCardBatch:
-        return await operations.reset_admin(session, resources.redis, club_code, login_id)
-
-    print_card(run_operation(reset_account))
+    batch = run_operation(lambda session, _: operations.reset_admin(session, club_code, login_id))
+    print_card(batch)
 
 
 @cli.command()

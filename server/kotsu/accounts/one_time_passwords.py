@@ -6,7 +6,6 @@ import secrets
 from collections.abc import Sequence
 from uuid import UUID
 
-from redis.asyncio import Redis
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.accounts.queries import build_user_responses
@@ -17,6 +16,8 @@ from kotsu.auth.service import revoke_devices
 from kotsu.auth.throttle import clear_login_attempts
 from kotsu.mail.notices import ADMIN_RESET_NOTICE, send_admin_notices
 from kotsu.organisations.models import Organisation
+from kotsu.resources import Resources
+from kotsu.transactions import run_after_commit
 from kotsu.users.models import User
 
 # Omits the look-alikes 0 o, 1 i l, 2 z, 5 s, 6 b, 9 g q and u v, and r because "rn" resembles "m".
@@ -55,7 +56,7 @@ async def build_card_batch(
 
 
 async def reset_passwords(
-    session: AsyncSession, redis: Redis, org_id: UUID, users: Sequence[User]
+    session: AsyncSession, org_id: UUID, users: Sequence[User]
 ) -> SignInCardBatch:
     """Give `users` new one-time passwords, revoke their devices and end any login lockout."""
     passwords = [generate_password() for _ in users]
@@ -66,6 +67,10 @@ async def reset_passwords(
     await send_admin_notices(session, ADMIN_RESET_NOTICE, users)
 
     batch = await build_card_batch(session, org_id, users, passwords)
-    for user in users:
-        await clear_login_attempts(redis, batch.club_code, user.login_id)
+
+    async def end_lockouts(resources: Resources) -> None:
+        for user in users:
+            await clear_login_attempts(resources.redis, batch.club_code, user.login_id)
+
+    run_after_commit(session, end_lockouts)
     return batch

@@ -14,7 +14,7 @@ from kotsu.accounts.schemas import (
     UserQuery,
     UserResponse,
 )
-from kotsu.dependencies import DatabaseSession, RedisClient
+from kotsu.dependencies import DatabaseSession
 from kotsu.errors import ApiError, ErrorCode
 from kotsu.groups.service import select_instructed_learner_ids
 from kotsu.instructors.dependencies import CurrentInstructor
@@ -57,10 +57,7 @@ async def update_user(
 
 @router.post("/password-resets", dependencies=ORGANISATION_LOCK)
 async def reset_passwords(
-    session: DatabaseSession,
-    redis: RedisClient,
-    staff: CurrentInstructor,
-    body: PasswordResetRequest,
+    session: DatabaseSession, staff: CurrentInstructor, body: PasswordResetRequest
 ) -> SignInCardBatch:
     """An admin may reset any other account, and an instructor the learners that they instruct."""
     if staff.id in body.user_ids:
@@ -68,4 +65,4 @@ async def reset_passwords(
     is_instructed = User.id.in_(select_instructed_learner_ids(staff.id))
     conditions = [] if staff.role is Role.ADMIN else [is_instructed]
     users = await queries.load_users(session, staff.org_id, body.user_ids, *conditions)
-    return await one_time_passwords.reset_passwords(session, redis, staff.org_id, users)
+    return await one_time_passwords.reset_passwords(session, staff.org_id, users)

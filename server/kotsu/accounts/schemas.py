@@ -73,7 +73,10 @@ class NewUser(ApiModel):
 
 
 class UpdateUserRequest(ApiModel):
-    """A field that is omitted or null keeps its value."""
+    """A field that is omitted or null keeps its value.
+
+    A change of `role` from or to learner keeps only the groups in `groupIds`.
+    """
 
     login_id: LoginId | None = None
     display_name: DisplayName | None = None

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.accounts.one_time_passwords import build_card_batch, generate_password, hash_passwords
@@ -11,8 +12,7 @@ from kotsu.accounts.schemas import NewUser, SignInCardBatch, UpdateUserRequest
 from kotsu.auth.service import revoke_user_devices
 from kotsu.errors import ApiError, ErrorCode
 from kotsu.group_management.memberships import add_memberships, remove_memberships
-from kotsu.groups.models import Membership
-from kotsu.groups.service import select_group_ids
+from kotsu.groups.models import ArchivedMembership, Membership
 from kotsu.identifiers import normalize_identifier
 from kotsu.mail.notices import ADMIN_ADDED_NOTICE, Notice, send_admin_notices
 from kotsu.users.models import Role, User
@@ -69,14 +69,16 @@ async def replace_groups(session: AsyncSession, user: User, group_ids: Sequence[
 
 
 async def change_role(session: AsyncSession, user: User, role: Role) -> None:
-    """Also revoke the user's devices, which then drop the cached data of the previous role."""
+    """Also revoke the user's devices, which then drop the cached data of the previous role.
+
+    A change from or to learner ends every membership, archived ones included. A promoted learner
+    would otherwise instruct their peers, and read their private records.
+    """
     await require_remaining_admin(session, user)
-    changes_membership_kind = Role.LEARNER in (user.role, role)
-    user.role = role
-    if changes_membership_kind:
-        group_ids = (await session.scalars(select_group_ids(user.id))).all()
+    previous_role, user.role = user.role, role
+    if Role.LEARNER in (previous_role, role):
         await remove_memberships(session, Membership.user_id == user.id)
-        await replace_groups(session, user, group_ids)
+        await session.execute(delete(ArchivedMembership).filter_by(user_id=user.id))
     await revoke_user_devices(session, user.id)
     await send_admin_notices(session, ADMIN_ADDED_NOTICE, [user])
 
@@ -91,8 +93,9 @@ async def update_user(session: AsyncSession, user: User, request: UpdateUserRequ
         await change_role(session, user, request.role)
     if request.group_ids is not None:
         await replace_groups(session, user, request.group_ids)
+    # Set before the revocation, whose flush then waits for a concurrent login to commit.
+    if request.active is not None:
+        user.active = request.active
     if request.active is False:
         await require_remaining_admin(session, user)
         await revoke_user_devices(session, user.id)
-    if request.active is not None:
-        user.active = request.active

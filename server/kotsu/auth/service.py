@@ -16,6 +16,7 @@ from kotsu.organisations.models import Organisation
 from kotsu.realtime.publisher import close_sockets, flush_broadcast
 from kotsu.settings import Settings
 from kotsu.users.models import User
+from kotsu.users.service import lock_user
 
 
 def issue_tokens(device_session: DeviceSession, settings: Settings) -> TokenPair:
@@ -34,6 +35,7 @@ def issue_tokens(device_session: DeviceSession, settings: Settings) -> TokenPair
 
 
 async def verify_credentials(session: AsyncSession, credentials: LoginRequest) -> User:
+    """Share-lock the user, so that a concurrent reset or disabling revokes this login too."""
     user = await session.scalar(
         select(User)
         .join(Organisation)
@@ -41,6 +43,7 @@ async def verify_credentials(session: AsyncSession, credentials: LoginRequest) -
             Organisation.club_code == normalize_identifier(credentials.club_code),
             User.normalized_login_id == normalize_identifier(credentials.login_id),
         )
+        .with_for_update(read=True, of=User)
     )
     is_correct = await verify_password(credentials.password, user.password_hash if user else None)
     if user is None or not is_correct:
@@ -113,6 +116,10 @@ async def change_password(
     session: AsyncSession, principal: Principal, request: ChangePasswordRequest
 ) -> None:
     """Set a new password and revoke the tokens of every other device."""
+    await lock_user(session, principal.id)
+    # A reset that held the lock has revoked this device, and must not be overwritten.
+    if await session.get(DeviceSession, principal.device_session_id) is None:
+        raise ApiError(ErrorCode.INVALID_TOKEN, "The token is revoked")
     user = await session.get_one(User, principal.id)
     await verify_current_password(user, request.current_password)
     if await verify_password(request.new_password, user.password_hash):

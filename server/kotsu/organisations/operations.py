@@ -1,7 +1,6 @@
 """What an operator does to an organisation from the command line."""
 
 from pydantic import BaseModel, EmailStr, TypeAdapter
-from redis.asyncio import Redis
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.accounts.one_time_passwords import reset_passwords
@@ -45,9 +44,7 @@ async def load_organisation(session: AsyncSession, club_code: str) -> Organisati
     return organisation
 
 
-async def reset_admin(
-    session: AsyncSession, redis: Redis, club_code: str, login_id: str
-) -> SignInCardBatch:
+async def reset_admin(session: AsyncSession, club_code: str, login_id: str) -> SignInCardBatch:
     """Enable the admin account `login_id` and give it a new one-time password."""
     organisation = await load_organisation(session, club_code)
     admins = await session.scalars(select_users(organisation.id, User.role == Role.ADMIN))
@@ -57,7 +54,7 @@ async def reset_admin(
         detail = f"No admin has the login ID {login_id!r}; admins: {', '.join(admins_by_login_id)}"
         raise ApiError(ErrorCode.NOT_FOUND, detail)
     admin.active = True
-    return await reset_passwords(session, redis, organisation.id, [admin])
+    return await reset_passwords(session, organisation.id, [admin])
 
 
 async def set_contact_email(session: AsyncSession, club_code: str, contact_email: str) -> None:

@@ -1,3 +1,7 @@
+from unittest.mock import AsyncMock
+
+from redis import RedisError
+
 from tests.support.admin import get_passwords, post_password_reset
 from tests.support.api import get_error, log_in
 
@@ -28,6 +32,12 @@ async def test_reset_ends_a_lockout(admin, learner):
     [password] = get_passwords(await post_password_reset(admin, learner))
 
     assert (await log_in(learner.client, password=password)).status_code == 200
+
+
+async def test_reset_succeeds_while_redis_is_down(admin, learner, redis):
+    redis.execute_command = AsyncMock(side_effect=RedisError)
+
+    assert (await post_password_reset(admin, learner)).status_code == 200
 
 
 async def test_each_learner_gets_a_different_password(instructor, learner, peer):
