@@ -37,8 +37,8 @@ async def save_condition_log(
         session.add(log)
     log.fatigue, log.fatigue_note = request.fatigue, request.fatigue_note
     log.motivation, log.motivation_note = request.motivation, request.motivation_note
-    if request.pain >= log.pain:
-        log.pain, log.pain_note = request.pain, request.pain_note or log.pain_note
+    if request.pain > log.pain or (request.pain == log.pain and request.pain_note):
+        log.pain, log.pain_note = request.pain, request.pain_note
     await session.flush()
     await publish_to_instructors(session, EventType.LEARNER_UPDATED, learner_id)
     return ConditionLogResponse.model_validate(log)

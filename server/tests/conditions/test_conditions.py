@@ -36,6 +36,7 @@ async def test_second_log_of_a_date_updates_the_first(learner):
         (4, None, (4, "Wrist")),
         (4, "Left wrist", (4, "Left wrist")),
         (5, "Ankle", (5, "Ankle")),
+        (5, None, (5, None)),
     ],
 )
 async def test_update_keeps_the_higher_pain_and_its_note(learner, pain, note, expected):
