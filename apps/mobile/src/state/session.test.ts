@@ -110,3 +110,31 @@ it("discards a response that arrives after its account's sign-out", async () => 
   expect(account.queryClient.getQueryData(['records'])).toBeUndefined();
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('records'))).toEqual([]);
 });
+
+it("keeps the next account's credentials when a refresh is answered after a sign-out", async () => {
+  const [request, response] = [createDeferred(), createDeferred()];
+  mockServer.onPost('/auth/refresh').reply(() => {
+    request.resolve();
+    return response.promise;
+  });
+  const refresh = (await signIn('hana')).renewAccessToken(TOKENS.accessToken);
+  await request.promise;
+  await store.getState().signOut();
+  await signIn('ren');
+
+  response.resolve([200, TOKENS]);
+  await Promise.allSettled([refresh]);
+  await restartApp();
+
+  expect(store.getState().session.account.userId).toBe('user-ren');
+});
+
+it('shows a draft to its owner only', async () => {
+  const draft = { recordId: 'record-1', entries: [] };
+  await (await signIn('hana')).drafts.getState().saveDraft(draft);
+  await store.getState().signOut();
+
+  expect((await signIn('ren')).drafts.getState().draftsByRecordId).toEqual({});
+  await store.getState().signOut();
+  expect((await signIn('hana')).drafts.getState().draftsByRecordId).toEqual({ 'record-1': draft });
+});

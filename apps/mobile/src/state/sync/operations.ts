@@ -55,6 +55,14 @@ async function sendSave(
   }
 }
 
+async function sendDelete(recordId: string, { api, queryClient }: SyncContext): Promise<void> {
+  // Only 204 confirms the deletion. A captive portal answers 200.
+  await deleteRecord(recordId, (config) =>
+    api({ ...config, validateStatus: (status) => status === 204 }),
+  );
+  await cacheDeletedRecord(queryClient, recordId);
+}
+
 /** Sends the operation of `item` and applies the result to the query cache. */
 export async function sendOperation(item: SyncItem, context: SyncContext): Promise<void> {
   switch (item.operation.type) {
@@ -64,7 +72,6 @@ export async function sendOperation(item: SyncItem, context: SyncContext): Promi
     case 'saveConditionLog':
       return sendConditionLog(item.operation, context);
     case 'deleteRecord':
-      await deleteRecord(item.id, context.api);
-      return cacheDeletedRecord(context.queryClient, item.id);
+      return sendDelete(item.id, context);
   }
 }

@@ -133,9 +133,9 @@ it('marks a record as failed after 5 attempts', async () => {
   expect(getQueuedItems().a.syncState).toBe('failed');
 });
 
-it('sends other records while one keeps failing', async () => {
+it.each([500, 503])('sends other records while one keeps getting %i', async (status) => {
   const otherRecord = buildRecord({ id: 'b' });
-  mockServer.onPut('/records/a').reply(500).onPut('/records/b').reply(201, otherRecord);
+  mockServer.onPut('/records/a').reply(status).onPut('/records/b').reply(201, otherRecord);
 
   await saveRecord(record);
   await saveRecord(otherRecord);
@@ -169,6 +169,7 @@ it.each([
   [403, 'consent_required'],
   [403, 'password_change_required'],
   [429, 'too_many_attempts'],
+  [503, 'service_unavailable'],
 ])('counts no attempt for %i %s', async (status, code) => {
   mockServer.onPut('/records/a').reply(...buildErrorReply(status, code));
 
@@ -188,6 +189,25 @@ it('stays pending while the server is unreachable for 45 minutes, then syncs', a
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
 
   expect(getQueuedItems()).toEqual({});
+});
+
+it('syncs without Retry after a database outage of 45 minutes', async () => {
+  mockServer.onPut('/records/a').reply(...buildErrorReply(503, 'service_unavailable'));
+  await saveRecord(record);
+  await jest.advanceTimersByTimeAsync(45 * MINUTE_MS);
+
+  mockServer.onPut('/records/a').reply(201, record);
+  await jest.advanceTimersByTimeAsync(MINUTE_MS);
+
+  expect(getQueuedItems()).toEqual({});
+});
+
+it('does not take the page of a captive portal for a deletion', async () => {
+  mockServer.onGet('/health').reply(200, '<html>').onDelete('/records/a').reply(200, '<html>');
+
+  await enqueueOperation('a', { type: 'deleteRecord' });
+
+  expect(getQueuedItems().a).toMatchObject({ syncState: 'pending', attemptCount: 0 });
 });
 
 it('does not take the page of a captive portal for a saved record', async () => {

@@ -64,6 +64,10 @@ export function startSyncWorker(options: SyncWorkerOptions): SyncWorker {
       pauseEndMs = Date.now() + PAUSE_DURATION_MS;
       return;
     }
+    if (kind === 'outage') {
+      retryTimesMs.set(item.operation, Date.now() + PAUSE_DURATION_MS);
+      return;
+    }
     const attemptCount = item.attemptCount + 1;
     const hasFailed = kind === 'permanent' || attemptCount >= MAX_ATTEMPT_COUNT;
     if (!hasFailed) retryTimesMs.set(item.operation, Date.now() + getBackoffMs(attemptCount));
