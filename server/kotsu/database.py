@@ -2,14 +2,19 @@
 
 import enum
 from datetime import datetime
-from typing import Annotated
+from typing import Annotated, Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text, make_url
+from sqlalchemy import DateTime, Dialect, Enum, ForeignKey, MetaData, Text, event, make_url
+from sqlalchemy.engine.interfaces import DBAPIConnection
+from sqlalchemy.exc import DisconnectionError
 from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, mapped_column, registry
 
 from kotsu.dates import get_utc_now
+
+# Below the app's request timeout of 15 s, so that the app receives the 503.
+CONNECT_TIMEOUT_SEC = 10
 
 CONSTRAINT_NAMING_CONVENTION = {
     "ix": "ix_%(table_name)s_%(column_0_N_name)s",
@@ -42,12 +47,31 @@ class Base(DeclarativeBase):
     )
 
 
+def open_connection(
+    dialect: Dialect, _record: object, arguments: list[Any], options: dict[str, Any]
+) -> DBAPIConnection:
+    """Raise `ConnectionError` for any failure: DNS, a timeout, or a server in crash recovery."""
+    try:
+        return dialect.connect(*arguments, **options, timeout=CONNECT_TIMEOUT_SEC)
+    except Exception as error:
+        raise ConnectionError(str(error) or type(error).__name__) from error
+
+
+def discard_closed_connection(connection: DBAPIConnection, _record: object, _proxy: object) -> None:
+    """Make the pool replace a closed connection, without the round trip of `pool_pre_ping`."""
+    if connection.driver_connection.is_closed():
+        raise DisconnectionError("PostgreSQL closed the pooled connection")
+
+
 def create_database_engine(database_url: str) -> AsyncEngine:
     """Create an asyncpg engine for a `postgresql://` URL."""
-    return create_async_engine(
+    engine = create_async_engine(
         make_url(database_url).set(drivername="postgresql+asyncpg"),
         pool_size=20,
         max_overflow=0,
         # Statement parameters contain learners' text, which must not reach the logs.
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "do_connect", open_connection)
+    event.listen(engine.sync_engine, "checkout", discard_closed_connection)
+    return engine

@@ -1,15 +1,20 @@
 """Converts every exception to a response with the body `{"code", "detail"}`."""
 
+import errno
 import logging
 
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
 from redis import RedisError
+from sqlalchemy.exc import DBAPIError, OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from kotsu.errors import STATUS_BY_ERROR_CODE, ApiError, ErrorCode
 from kotsu.schemas import ApiModel
+
+FULL_VOLUME_ERROR_NUMBERS = {errno.ENOSPC, errno.EDQUOT, errno.EFBIG}
 
 logger = logging.getLogger(__name__)
 
@@ -46,12 +51,26 @@ def register_error_handlers(app: FastAPI) -> None:
         return JSONResponse(body.model_dump(), error.status_code, error.headers)
 
     @app.exception_handler(ConnectionError)
+    @app.exception_handler(PoolTimeoutError)
     @app.exception_handler(RedisError)
     async def handle_backend_outage(_request: Request, error: Exception) -> JSONResponse:
         logger.error("PostgreSQL or Redis is unavailable: %s", type(error).__name__)
         return build_error_response(
             ErrorCode.SERVICE_UNAVAILABLE, "PostgreSQL or Redis is unavailable"
         )
+
+    @app.exception_handler(DBAPIError)
+    async def handle_database_error(request: Request, error: DBAPIError) -> JSONResponse:
+        if not (error.connection_invalidated or isinstance(error, OperationalError)):
+            raise error
+        return await handle_backend_outage(request, error)
+
+    @app.exception_handler(OSError)
+    async def handle_file_error(_request: Request, error: OSError) -> JSONResponse:
+        if error.errno not in FULL_VOLUME_ERROR_NUMBERS:
+            raise error
+        logger.error("Cannot write to MEDIA_ROOT: %s", error.strerror)
+        return build_error_response(ErrorCode.SERVICE_UNAVAILABLE, "The media volume is full")
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
