@@ -1,5 +1,6 @@
 """The layout of `MEDIA_ROOT`: `<owner id>/<media id>/`, so one directory holds a user's files."""
 
+import os
 from dataclasses import dataclass
 from pathlib import Path
 from uuid import UUID
@@ -28,3 +29,12 @@ def get_media_paths(settings: Settings, owner_id: UUID | str, media_id: UUID | s
         clip=directory / "clip.mp4",
         poster=directory / "poster.jpg",
     )
+
+
+def flush_to_disk(path: Path) -> None:
+    """Block until the file or directory at `path` is durable."""
+    descriptor = os.open(path, os.O_RDONLY)
+    try:
+        os.fsync(descriptor)
+    finally:
+        os.close(descriptor)

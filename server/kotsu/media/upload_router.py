@@ -84,8 +84,11 @@ async def upload_chunk(
     await session.commit()
     try:
         offset = await uploads.write_chunk(asset, paths, offset, request.stream())
+        if offset == asset.size_bytes:
+            await uploads.complete_upload(session, asset, paths)
     except ClientDisconnect as error:
         raise ApiError(ErrorCode.BAD_REQUEST, "The client disconnected during the body") from error
-    if offset == asset.size_bytes:
-        await uploads.complete_upload(session, asset, paths)
+    except FileNotFoundError as error:
+        detail = f"A concurrent request completed or discarded upload {media_id}"
+        raise ApiError(ErrorCode.UPLOAD_OFFSET_MISMATCH, detail) from error
     return build_offset_response(204, asset, offset)

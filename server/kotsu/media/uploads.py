@@ -14,9 +14,9 @@ from kotsu.media.limits import require_allowed_duration, require_allowed_size
 from kotsu.media.models import MediaAsset, MediaKind, UploadState
 from kotsu.media.processing import remux_upload
 from kotsu.media.schemas import CreateMediaRequest
-from kotsu.media.storage import MediaPaths
+from kotsu.media.storage import MediaPaths, flush_to_disk
 from kotsu.media.tasks import extract_poster
-from kotsu.transactions import enqueue_after_commit
+from kotsu.transactions import enqueue_after_commit, run_after_commit
 
 
 async def create_upload(
@@ -59,8 +59,10 @@ async def write_chunk(
 
     Writes are positional, so a timed-out request that overlaps its retry corrupts nothing.
     """
-    paths.directory.mkdir(parents=True, exist_ok=True)
-    paths.upload.touch()
+    # At a later offset, creating a file that a concurrent request deleted would pad it with zeros.
+    if offset == 0:
+        paths.directory.mkdir(parents=True, exist_ok=True)
+        paths.upload.touch()
     async with aiofiles.open(paths.upload, "r+b") as file:
         await file.seek(offset)
         async for data in body:
@@ -74,17 +76,26 @@ async def write_chunk(
 
 
 async def complete_upload(session: AsyncSession, asset: MediaAsset, paths: MediaPaths) -> None:
-    """Check and remux a fully received upload. Of concurrent calls, the first one applies."""
+    """Check and remux a fully received upload. Of concurrent calls, the first one applies.
+
+    The received bytes are kept until the file is refused or committed, so they survive an outage.
+    """
     remuxed_path = paths.directory / f"{uuid4()}.tmp"
     try:
         duration_sec = await asyncio.to_thread(remux_upload, paths.upload, remuxed_path, asset.kind)
+        # The app deletes its copy after the sync, so the clip must survive a power failure.
+        await asyncio.to_thread(flush_to_disk, remuxed_path)
         asset = await lock_own_asset(session, asset.owner_id, asset.id)
         if asset.upload_state is UploadState.UPLOADING:
             remuxed_path.replace(paths.clip)
+            await asyncio.to_thread(flush_to_disk, paths.directory)
             asset.upload_state = UploadState.DONE
             asset.duration_sec = max(1, round(duration_sec))
             if asset.kind is MediaKind.VIDEO:
                 enqueue_after_commit(session, extract_poster, str(asset.owner_id), str(asset.id))
+    except ApiError:
+        paths.upload.unlink(missing_ok=True)
+        raise
     finally:
         remuxed_path.unlink(missing_ok=True)
-        paths.upload.unlink(missing_ok=True)
+    run_after_commit(session, lambda _: asyncio.to_thread(paths.upload.unlink, missing_ok=True))

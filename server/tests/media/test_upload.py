@@ -83,6 +83,17 @@ async def test_stalled_request_that_overlaps_its_retry_leaves_the_file_intact(le
     assert await download_clip(learner, media_id) == expected_clip
 
 
+async def test_last_chunk_that_its_retry_overtakes_is_a_retryable_conflict(learner, media_id):
+    async def generate_body():
+        await patch_chunk(learner, media_id, VIDEO)
+        yield VIDEO
+
+    response = await patch_chunk(learner, media_id, generate_body())
+
+    assert get_error(response) == (409, "upload_offset_mismatch")
+    assert await get_offset(learner, media_id) == len(VIDEO)
+
+
 async def test_completed_upload_reports_its_full_length(learner):
     assert await get_offset(learner, await upload_media(learner, VIDEO)) == len(VIDEO)
 
