@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Request, Response
 
 from kotsu.auth.dependencies import CurrentLearner, CurrentUser
 from kotsu.dependencies import ClientTimeZone, DatabaseSession
+from kotsu.errors import ApiError, ErrorCode
 from kotsu.records import queries, service
 from kotsu.records.schemas import RecordPage, RecordQuery, RecordResponse, SaveRecordRequest
 
@@ -33,9 +34,13 @@ async def save_record(
     time_zone: ClientTimeZone,
     record_id: UUID,
     body: SaveRecordRequest,
+    request: Request,
     response: Response,
 ) -> RecordResponse:
     is_created = await service.save_record(session, user.id, record_id, body, time_zone)
+    # After a timeout the app sends its latest version, which this save could overwrite.
+    if await request.is_disconnected():
+        raise ApiError(ErrorCode.BAD_REQUEST, f"The client abandoned the save of {record_id}")
     response.status_code = 201 if is_created else 200
     return await queries.get_record(session, user.id, record_id)
 
