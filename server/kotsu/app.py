@@ -36,7 +36,16 @@ def create_app(resources: Resources) -> FastAPI:
         title="Kotsu API",
         lifespan=lifespan,
         generate_unique_id_function=get_operation_id,
-        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        responses={
+            # FastAPI answers in plain text when Content-Length exceeds `max_body_size`.
+            413: {
+                "model": ErrorResponse,
+                "description": "Too Large",
+                "content": {"text/plain": {}},
+            },
+            "4XX": {"model": ErrorResponse},
+            "5XX": {"model": ErrorResponse},
+        },
         # The interactive documentation loads scripts from a third-party CDN.
         docs=None,
         max_body_size=MAX_BODY_SIZE_BYTES,

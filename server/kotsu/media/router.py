@@ -25,7 +25,11 @@ def build_file_response(path: Path, content_type: str) -> FileResponse:
     return FileResponse(path, media_type=content_type, headers={"Cache-Control": "no-store"})
 
 
-@router.get("/media/{media_id}", response_class=FileResponse)
+@router.get(
+    "/media/{media_id}",
+    response_class=FileResponse,
+    responses={200: {"content": {"video/mp4": {}, "audio/mp4": {}}}, 206: {}},
+)
 @router.head("/media/{media_id}", include_in_schema=False)
 async def stream_media(settings: AppSettings, asset: RequestedAsset) -> FileResponse:
     """Stream the clip as MP4, with Range support."""
@@ -33,7 +37,11 @@ async def stream_media(settings: AppSettings, asset: RequestedAsset) -> FileResp
     return build_file_response(paths.clip, f"{asset.kind}/mp4")
 
 
-@router.get("/media/{media_id}/poster", response_class=FileResponse)
+@router.get(
+    "/media/{media_id}/poster",
+    response_class=FileResponse,
+    responses={200: {"content": {"image/jpeg": {}}}},
+)
 async def get_poster(settings: AppSettings, asset: RequestedAsset) -> FileResponse:
     """Answer 404 until the worker has extracted the poster."""
     paths = get_media_paths(settings, asset.owner_id, asset.id)
