@@ -1,5 +1,6 @@
 import type { ContactSpec, Motion } from '../../src/motion';
-import { createBarScene, createFrontSupport, LOW_BAR_HEIGHT_M, OVERGRIP } from '../shared/bar';
+import { createBarScene, createFrontSupport, OVERGRIP } from '../shared/bar';
+import { createBarDistanceMeasure } from '../support-drills/measures';
 
 const BAR_IN_HIP_FOLD: ContactSpec[] = ['grip', { type: 'barHips', along: 0.04 }];
 
@@ -90,13 +91,13 @@ export default {
     {
       description: 'The cast lifts the hips off the bar',
       at: 'cast',
-      measure: ({ hip }) => Math.hypot(hip.x, hip.y - LOW_BAR_HEIGHT_M),
+      measure: createBarDistanceMeasure('hip'),
       min: 0.25,
     },
     {
       description: 'The bar stays at the hips',
       at: ['shoulders back', 'turn wrists'],
-      measure: ({ hip }) => Math.hypot(hip.x, hip.y - LOW_BAR_HEIGHT_M),
+      measure: createBarDistanceMeasure('hip'),
       max: 0.125,
     },
     {

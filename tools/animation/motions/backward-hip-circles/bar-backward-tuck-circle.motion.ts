@@ -4,10 +4,12 @@ import {
   createThighHoldAssertions,
   HAND_TRANSFER,
 } from '../forward-hip-circles/tuckCircle';
-import { createBarScene, createFrontSupport, FRONT_SUPPORT, OVERGRIP } from '../shared/bar';
+import { createFrontSupport, createThickMatBarScene, FRONT_SUPPORT, OVERGRIP } from '../shared/bar';
+
+const BAR_HEIGHT_M = 1.23;
 
 export default {
-  scene: createBarScene(),
+  scene: createThickMatBarScene(BAR_HEIGHT_M),
   // The side view hides the bar behind the elbow.
   views: ['oblique', 'side'],
   azimuths: { oblique: 32 },
@@ -61,7 +63,7 @@ export default {
     ...createFrontSupport('finish', 0.55, -1),
   ],
   assertions: [
-    ...createThighHoldAssertions(['hold thighs', 'chest rises']),
+    ...createThighHoldAssertions(['hold thighs', 'chest rises'], BAR_HEIGHT_M),
     {
       description: 'The hands hold the thighs before the shoulders drop',
       at: 'hold thighs',

@@ -5,7 +5,7 @@ import { createFinish } from '../shared/sequences';
 import { CAST, LEGS_FORWARD } from '../support-drills/cast';
 import { measureAnkleGap } from '../support-drills/measures';
 
-const BAR_HEIGHT_M = 1.2;
+const BAR_HEIGHT_M = 1.35;
 
 export default {
   scene: [
@@ -27,16 +27,16 @@ export default {
     },
     {
       label: 'push away',
-      duration: 0.18,
+      duration: 0.22,
       contacts: ['grip'],
-      pose: { ...CAST, pitch: 65, twist: 16, spineTwist: -14, shoulder: 74, wrist: 35, spine: 13 },
+      pose: { ...CAST, pitch: 46, twist: 16, spineTwist: -14, shoulder: 68, wrist: 35 },
     },
     {
       label: 'turn',
-      duration: 0.18,
+      duration: 0.17,
       contacts: [],
       pose: {
-        pitch: 36,
+        pitch: 28,
         twist: 95,
         spine: 4,
         hip: 6,
@@ -47,13 +47,13 @@ export default {
       },
     },
     {
-      duration: 0.18,
-      contacts: [{ type: 'ball', x: -0.98 }],
-      pose: { ...TOUCHDOWN, pitch: 2, twist: 176, hip: 22 },
+      duration: 0.17,
+      contacts: [{ type: 'ball', x: -0.96 }],
+      pose: { ...TOUCHDOWN, pitch: 12, twist: 176, hip: 12 },
     },
     {
       label: 'land',
-      duration: 0.22,
+      duration: 0.25,
       contacts: ['foot'],
       balance: true,
       pose: { ...LANDING, pitch: -30, twist: 180 },

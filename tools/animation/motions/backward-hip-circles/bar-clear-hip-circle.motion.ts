@@ -1,13 +1,13 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createBarScene, createFrontSupport, OVERGRIP } from '../shared/bar';
+import { createFrontSupport, createThickMatBarScene, OVERGRIP } from '../shared/bar';
 import { CAST, CAST_ENTRY } from '../support-drills/cast';
 import { createBarDistanceMeasure } from '../support-drills/measures';
 
-const BAR_HEIGHT_M = 1.4;
+const BAR_HEIGHT_M = 1.53;
 const HOLLOW: Pose = { ...OVERGRIP, spine: 30, neck: 12, hip: 20, shoulder: 48 };
 
 export default {
-  scene: createBarScene(BAR_HEIGHT_M),
+  scene: createThickMatBarScene(BAR_HEIGHT_M),
   views: ['side', 'oblique'],
   poster: 'turn wrists',
   sequence: ['cast', 'shoulders back', 'hollow', 'turn wrists', 'clear support'],

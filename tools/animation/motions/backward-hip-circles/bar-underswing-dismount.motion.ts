@@ -1,17 +1,15 @@
 import type { Motion } from '../../src/motion';
-import { OVERGRIP } from '../shared/bar';
+import { createThickMatBarScene, OVERGRIP } from '../shared/bar';
 import { LANDING, STRETCH, TOUCHDOWN } from '../shared/poses';
 import { createFinish } from '../shared/sequences';
 import { CAST, CAST_ENTRY } from '../support-drills/cast';
 import { createBarDistanceMeasure } from '../support-drills/measures';
 
-const BAR_HEIGHT_M = 1.5;
+const BAR_HEIGHT_M = 1.63;
+const MAT_END_M = 2.6;
 
 export default {
-  scene: [
-    { type: 'bar', height: BAR_HEIGHT_M },
-    { type: 'mat', start: -1, end: 2.4, halfWidth: 0.8 },
-  ],
+  scene: createThickMatBarScene(BAR_HEIGHT_M, MAT_END_M),
   views: ['side', 'oblique'],
   poster: 'shoot',
   sequence: ['shoulders back', 'thighs close', 'shoot', 'stretch', 'land'],

@@ -1,6 +1,6 @@
 import type { Motion } from '../../src/motion';
-import { createBarScene, SINGLE_KNEE_HOOK, STRIDE_SUPPORT } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createStrideSupport } from '../forward-leg-circles/strideSupport';
+import { createBarScene, SINGLE_KNEE_HOOK } from '../shared/bar';
 
 export default {
   scene: createBarScene(1.2),
@@ -8,13 +8,7 @@ export default {
   poster: 'long arms',
   sequence: ['knee catches', 'long arms', 'under the bar', 'turn wrists', 'finish'],
   keyframes: [
-    ...holdKeyframe({
-      label: 'stride support',
-      duration: 0,
-      contacts: ['grip', 'barBackThighR'],
-      balance: true,
-      pose: STRIDE_SUPPORT,
-    }),
+    ...createStrideSupport('stride support'),
     {
       label: 'knee catches',
       duration: 0.55,
@@ -62,13 +56,7 @@ export default {
         wrist: 40,
       },
     },
-    ...holdKeyframe({
-      label: 'finish',
-      duration: 0.5,
-      contacts: ['grip', 'barBackThighR'],
-      balance: true,
-      pose: { ...STRIDE_SUPPORT, pitch: -348 },
-    }),
+    ...createStrideSupport('finish', 0.5, { pitch: -348 }),
   ],
   assertions: [
     {

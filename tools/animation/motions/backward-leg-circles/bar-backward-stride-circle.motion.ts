@@ -1,6 +1,7 @@
 import type { Motion, Pose } from '../../src/motion';
 import { createStrideSupport } from '../forward-leg-circles/strideSupport';
 import { createBarScene, STRIDE_SUPPORT } from '../shared/bar';
+import { createBarDistanceMeasure } from '../support-drills/measures';
 
 const BAR_HEIGHT_M = 1.2;
 const TALL_STRIDE: Pose = {
@@ -69,7 +70,7 @@ export default {
     {
       description: 'The bar stays on the upper thigh',
       at: ['push tall', 'finish'],
-      measure: ({ hip }) => Math.hypot(hip.x, hip.y - BAR_HEIGHT_M),
+      measure: createBarDistanceMeasure('hip', BAR_HEIGHT_M),
       max: 0.24,
     },
     {

@@ -8,12 +8,12 @@ import {
   KNEE_HANG_MIDSWING,
   KNEE_HANG_REACH,
 } from '../hanging-drills/kneeHang';
-import { createBarScene } from '../shared/bar';
+import { createThickMatBarScene } from '../shared/bar';
 import { LANDING, TOUCHDOWN } from '../shared/poses';
 import { createFinish } from '../shared/sequences';
 
 export default {
-  scene: createBarScene(KNEE_HANG_BAR_HEIGHT_M),
+  scene: createThickMatBarScene(KNEE_HANG_BAR_HEIGHT_M),
   views: ['side', 'oblique'],
   poster: 'chest high',
   sequence: ['curl', 'chest high', 'feet under', 'landing'],
@@ -38,21 +38,21 @@ export default {
     ]),
     {
       label: 'feet under',
-      duration: 0.2,
+      duration: 0.22,
       contacts: [],
-      pose: { ...TOUCHDOWN, pitch: 68, spine: 0, neck: -25, hip: 78, knee: 76, shoulder: 135 },
+      pose: { ...TOUCHDOWN, pitch: 68, spine: 0, neck: -25, hip: 80, knee: 90, shoulder: 135 },
     },
     {
       duration: 0.22,
-      contacts: [{ type: 'ball', x: 0.58 }],
-      pose: { ...TOUCHDOWN, pitch: 46, hip: 84, knee: 48, ankle: 10, shoulder: 125 },
+      contacts: [{ type: 'ball', x: 0.6 }],
+      pose: { ...TOUCHDOWN, pitch: 51, hip: 88, knee: 48, ankle: 10, shoulder: 125 },
     },
     {
       label: 'landing',
       duration: 0.18,
       contacts: ['foot'],
       balance: true,
-      pose: { ...LANDING, pitch: 40, hip: 102, knee: 90 },
+      pose: { ...LANDING, pitch: 44, hip: 106, knee: 90 },
     },
     ...createFinish(),
   ],

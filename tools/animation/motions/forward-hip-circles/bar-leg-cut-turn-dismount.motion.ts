@@ -1,6 +1,6 @@
 import type { Motion } from '../../src/motion';
+import { createStrideSupport } from '../forward-leg-circles/strideSupport';
 import { createBarScene, LOW_BAR_HEIGHT_M, OVERGRIP, STRIDE_SUPPORT } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
 
 import { SIDE_LANDING, SIDE_LANDING_ASSERTIONS } from './sideLanding';
 
@@ -10,13 +10,7 @@ export default {
   poster: 'leg over',
   sequence: ['undergrip', 'lean', 'leg over', 'legs join', 'land'],
   keyframes: [
-    ...holdKeyframe({
-      label: 'stride support',
-      duration: 0,
-      contacts: ['grip', 'barBackThighR'],
-      balance: true,
-      pose: STRIDE_SUPPORT,
-    }),
+    ...createStrideSupport('stride support'),
     {
       duration: 0.35,
       contacts: ['gripL', 'barBackThighR'],

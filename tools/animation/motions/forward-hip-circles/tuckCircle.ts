@@ -45,18 +45,21 @@ export function createThighHold(
 }
 
 /** Returns the assertions that hold for every frame of `labelRange`. */
-export function createThighHoldAssertions(labelRange: [from: string, to: string]): Assertion[] {
+export function createThighHoldAssertions(
+  labelRange: [from: string, to: string],
+  barHeight?: number,
+): Assertion[] {
   return [
     {
       description: 'The bar stays in the hip fold',
       at: labelRange,
-      measure: createBarDistanceMeasure('hip'),
+      measure: createBarDistanceMeasure('hip', barHeight),
       max: 0.17,
     },
     {
       description: 'Elbows stay against the bar',
       at: labelRange,
-      measure: createBarDistanceMeasure('elbow'),
+      measure: createBarDistanceMeasure('elbow', barHeight),
       max: 0.07,
     },
   ];

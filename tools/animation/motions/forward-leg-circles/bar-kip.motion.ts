@@ -1,6 +1,7 @@
 import type { Motion } from '../../src/motion';
 import { createBarScene, createFrontSupport, OVERGRIP } from '../shared/bar';
 import { holdKeyframe } from '../shared/sequences';
+import { createBarDistanceMeasure } from '../support-drills/measures';
 
 const BAR_HEIGHT_M = 1.5;
 
@@ -109,7 +110,7 @@ export default {
     {
       description: 'Ankles come to the bar',
       at: 'ankles to bar',
-      measure: ({ ankle }) => Math.hypot(ankle.x, ankle.y - BAR_HEIGHT_M),
+      measure: createBarDistanceMeasure('ankle', BAR_HEIGHT_M),
       max: 0.18,
     },
     { description: 'Knees stay straight', at: ['glide', 'front support'], measure: 'knee', max: 5 },

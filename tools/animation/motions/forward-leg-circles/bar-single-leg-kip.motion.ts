@@ -1,5 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
 import { createBarScene, OVERGRIP } from '../shared/bar';
+import { createBarDistanceMeasure } from '../support-drills/measures';
 
 import { RUN_UNDER, RUN_UNDER_BAR_HEIGHT_M } from './runUnder';
 import { createStrideSupport } from './strideSupport';
@@ -31,7 +32,7 @@ export default {
       label: 'thread',
       duration: 0.18,
       contacts: ['grip'],
-      pose: { ...PIKED, pitch: -96, hip: [92, 138], ankle: [60, 10], shoulder: 158 },
+      pose: { ...PIKED, pitch: -96, hip: [92, 127], ankle: [60, 0], shoulder: 158, shrug: 0.03 },
     },
     {
       duration: 0.18,
@@ -68,7 +69,7 @@ export default {
     {
       description: 'The bar reaches the upper thigh',
       at: 'press down',
-      measure: ({ hip }) => Math.hypot(hip.x, hip.y - RUN_UNDER_BAR_HEIGHT_M),
+      measure: createBarDistanceMeasure('hip', RUN_UNDER_BAR_HEIGHT_M),
       max: 0.22,
     },
     { description: 'Arms stay straight', at: ['run under', 'finish'], measure: 'elbow', max: 10 },

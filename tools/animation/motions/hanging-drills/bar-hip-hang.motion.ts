@@ -1,6 +1,7 @@
 import type { Keyframe, Motion } from '../../src/motion';
 import { createBarScene, createFrontSupport, FRONT_SUPPORT } from '../shared/bar';
 import { holdKeyframe } from '../shared/sequences';
+import { createBarDistanceMeasure } from '../support-drills/measures';
 
 import { createGrippedHipHang, HANDS_CLEAR, HIP_FOLD } from './hipHang';
 
@@ -60,7 +61,7 @@ export default {
     {
       description: 'The bar stays in the hip crease',
       at: ['fold', 'hands back'],
-      measure: ({ hip }) => Math.hypot(hip.x, hip.y - BAR_HEIGHT_M),
+      measure: createBarDistanceMeasure('hip', BAR_HEIGHT_M),
       max: 0.16,
     },
     {

@@ -1,5 +1,5 @@
 import type { Motion } from '../../src/motion';
-import { createBarScene } from '../shared/bar';
+import { createThickMatBarScene } from '../shared/bar';
 
 import {
   createKneeHang,
@@ -11,7 +11,7 @@ import {
 } from './kneeHang';
 
 export default {
-  scene: createBarScene(KNEE_HANG_BAR_HEIGHT_M),
+  scene: createThickMatBarScene(KNEE_HANG_BAR_HEIGHT_M),
   views: ['side'],
   poster: 'reach again',
   sequence: ['hang', 'reach', 'curl', 'reach again'],

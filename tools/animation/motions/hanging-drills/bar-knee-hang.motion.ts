@@ -1,5 +1,5 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createBarScene, OVERGRIP } from '../shared/bar';
+import { createThickMatBarScene, OVERGRIP } from '../shared/bar';
 import { holdKeyframe } from '../shared/sequences';
 
 import {
@@ -9,7 +9,7 @@ import {
   KNEE_HANG_WITH_GRIP,
 } from './kneeHang';
 
-const TUCKED: Pose = { ...OVERGRIP, spine: 58, neck: 20, hip: 138, knee: 86, armSpread: 10 };
+const TUCKED: Pose = { ...OVERGRIP, spine: 58, neck: 20, hip: 130, knee: 86, armSpread: 10 };
 const CROUCHED: Pose = {
   ...OVERGRIP,
   pitch: 344,
@@ -22,7 +22,7 @@ const CROUCHED: Pose = {
 };
 
 export default {
-  scene: createBarScene(KNEE_HANG_BAR_HEIGHT_M),
+  scene: createThickMatBarScene(KNEE_HANG_BAR_HEIGHT_M),
   views: ['oblique'],
   azimuths: { oblique: -28 },
   poster: 'hang',
@@ -48,7 +48,7 @@ export default {
       duration: 0.53,
       contacts: ['grip'],
       balance: true,
-      pose: { ...TUCKED, pitch: 245, ankle: 15, shoulder: 125 },
+      pose: { ...TUCKED, pitch: 250, ankle: 0, shoulder: 134, shrug: 0.03 },
     },
     {
       duration: 0.3,
@@ -83,7 +83,7 @@ export default {
       description: 'The head stays well above the mat',
       at: ['hook knees', 'hands back'],
       measure: ({ head }) => head.y,
-      min: 0.45,
+      min: 0.58,
     },
   ],
 } satisfies Motion;

@@ -1,5 +1,6 @@
 import type { ContactSpec, Keyframe, Motion, Pose } from '../../src/motion';
-import { createBarScene, LOW_BAR_HEIGHT_M } from '../shared/bar';
+import { createBarScene } from '../shared/bar';
+import { createBarDistanceMeasure } from '../support-drills/measures';
 
 import { createGrippedHipHang, HANDS_CLEAR, HIP_FOLD } from './hipHang';
 
@@ -73,7 +74,7 @@ export default {
     {
       description: 'The elbows stay at the bar',
       at: ['hold thighs', 'slow down'],
-      measure: ({ elbow }) => Math.hypot(elbow.x, elbow.y - LOW_BAR_HEIGHT_M),
+      measure: createBarDistanceMeasure('elbow'),
       max: 0.08,
     },
     { description: 'The knees straighten', at: 'straighten', measure: 'knee', max: 20 },

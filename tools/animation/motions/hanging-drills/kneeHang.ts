@@ -2,8 +2,8 @@ import type { Keyframe, Pose } from '../../src/motion';
 import { OVERGRIP } from '../shared/bar';
 import { holdKeyframe } from '../shared/sequences';
 
-/** The fingertips of `KNEE_HANG` just clear the mat. */
-export const KNEE_HANG_BAR_HEIGHT_M = 1.52;
+/** The fingertips of `KNEE_HANG` just clear a thick mat. */
+export const KNEE_HANG_BAR_HEIGHT_M = 1.68;
 
 /** The chest faces -x, so a smaller pitch swings it toward +x and turns it to the ground. */
 export const KNEE_HANG: Pose = {

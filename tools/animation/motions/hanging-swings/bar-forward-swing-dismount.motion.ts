@@ -35,7 +35,7 @@ export default {
       label: 'push away',
       duration: 0.17,
       contacts: ['grip'],
-      pose: { ...ARCH, pitch: -31, spine: -10, hip: -2, shoulder: 192 },
+      pose: { ...ARCH, pitch: -29, spine: -11, hip: -3, shoulder: 192 },
     },
     {
       label: 'flight',
@@ -43,7 +43,7 @@ export default {
       contacts: [],
       pose: {
         ...ARCH,
-        pitch: -15,
+        pitch: -13,
         spine: -14,
         hip: -5,
         knee: 8,
@@ -52,7 +52,7 @@ export default {
         armSpread: 18,
       },
     },
-    ...createLanding(1.06, 0.2, { pitch: 7 }),
+    ...createLanding(1.02, 0.2, { pitch: 4 }),
   ],
   assertions: [
     { description: 'The legs kick up', at: 'kick', measure: 'hip', min: 25 },

@@ -1,12 +1,9 @@
 import type { Keyframe, Pose, Scenery } from '../../src/motion';
-import { HIGH_BAR_HEIGHT_M, OVERGRIP } from '../shared/bar';
+import { createThickMatBarScene, HIGH_BAR_HEIGHT_M, OVERGRIP } from '../shared/bar';
 import { LANDING, STRETCH, TOUCHDOWN } from '../shared/poses';
 import { createFinish, createStandingStart } from '../shared/sequences';
 
-export const HIGH_BAR_SCENE: Scenery[] = [
-  { type: 'bar', height: HIGH_BAR_HEIGHT_M },
-  { type: 'mat', start: -1.9, end: 1.9, height: 0.18, halfWidth: 0.8 },
-];
+export const HIGH_BAR_SCENE: Scenery[] = createThickMatBarScene(HIGH_BAR_HEIGHT_M);
 
 export const LONG_HANG: Pose = { ...OVERGRIP, shoulder: 178, armSpread: 6, shrug: 0.025 };
 /** The legs trail through the bottom of a forward swing. */

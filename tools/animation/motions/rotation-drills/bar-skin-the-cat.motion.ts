@@ -30,9 +30,9 @@ const FEET_UNDER_BAR: Pose = {
   pitch: -150,
   spine: 70,
   neck: 20,
-  hip: 136,
-  knee: 138,
-  ankle: 0,
+  hip: 130,
+  knee: 135,
+  ankle: -15,
   shoulder: 85,
 };
 const INVERTED_TUCK: Pose = {

@@ -13,6 +13,14 @@ export function createBarScene(height = LOW_BAR_HEIGHT_M): Scenery[] {
   ];
 }
 
+/** A bar over a mat 0.18 m thick that ends at x = `matEnd`. `height` is measured from the floor. */
+export function createThickMatBarScene(height: number, matEnd = 1.9): Scenery[] {
+  return [
+    { type: 'bar', height },
+    { type: 'mat', start: -1.9, end: matEnd, height: 0.18, halfWidth: 0.8 },
+  ];
+}
+
 export const OVERGRIP: Pose = { armSpread: 8, ankle: 60 };
 export const UNDERGRIP: Pose = { ...OVERGRIP, pronation: -180 };
 export const FRONT_SUPPORT: Pose = {
