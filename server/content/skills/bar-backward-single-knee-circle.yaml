@@ -5,11 +5,11 @@ taskGroup: backward-leg-circles
 position: 1
 stage: elementary-3-4
 explanation: >-
-  Start on top of the bar with one leg in front and one behind. Swing the back leg and your hips
-  backwards until the bar catches behind your front knee. Then fall back with long arms, as far
-  from the bar as you can. A big circle on the way down gives you speed. On the way up, pull closer
-  to make the circle small, and that speed lifts you to the top. Bring your wrists over the bar
-  and sit tall.
+  Start on top of the bar with one leg in front and your palms facing backwards. This is overgrip.
+  Swing the back leg and your hips backwards until the bar catches behind your front knee. Then fall
+  back with long arms, as far from the bar as you can. A big circle on the way down gives you speed.
+  On the way up, pull closer to make the circle small, and that speed lifts you to the top. Bring
+  your wrists over the bar and sit tall.
 keyPoints:
   - text: Slide your hips back until your knee catches the bar.
     keyframe: knee catches
@@ -25,7 +25,7 @@ commonMistakes:
     correction: Start taller and keep your elbows straight until you pass the bottom.
   - symptom: The bar slips down your calf.
     correction: Pull your front heel towards your bottom all the way round.
-safetyNote: Pad the bar behind your knee, keep both hands on, and have your coach beside you.
+safetyNote: Keep both hands in overgrip, because an undergrip can peel off as you fall back. Pad the bar behind your knee and have your coach beside you.
 requiresInstructor: true
 quiz:
   - prompt: Where does the bar sit while you circle?

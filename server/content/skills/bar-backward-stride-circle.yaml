@@ -5,11 +5,11 @@ taskGroup: backward-leg-circles
 position: 3
 stage: elementary-5-6
 explanation: >-
-  This is a backward circle with your front leg straight. Begin in stride support in overgrip and
-  push down until you feel as tall as you can be. The bar should touch the back of your front
-  thigh. Throw your shoulders backwards with long arms and a long back, because that fall is where
-  all your speed comes from. Keep pressing the bar against the same spot on your thigh. As your
-  chest comes up, flick your wrists on top and stop.
+  This is a backward circle with your front leg straight. Begin in stride support in overgrip, palms
+  facing backwards, and push down until you feel as tall as you can be. The bar should touch the
+  back of your front thigh. Throw your shoulders backwards with long arms and a long back, because
+  that fall is where all your speed comes from. Keep pressing the bar against the same spot on your
+  thigh. As your chest comes up, flick your wrists on top and stop.
 keyPoints:
   - text: Push tall, with the bar under your front thigh.
     keyframe: push tall

@@ -15,7 +15,7 @@ keyPoints:
     keyframe: legs under
   - text: Catch your thighs, with your elbows over the bar.
     keyframe: hold thighs
-  - text: Drop your shoulders back and stay in a ball.
+  - text: Drop your shoulders back and stay in a ball, chin in.
     keyframe: shoulders back
   - text: Wait for your chest to rise, then grip the bar.
     keyframe: catch bar

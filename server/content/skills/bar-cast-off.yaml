@@ -5,11 +5,11 @@ taskGroup: support-drills
 position: 3
 stage: elementary-1-2
 explanation: >-
-  From front support, swing your legs forward and back like a bell. Keep your shoulders over the
-  bar so that you stay balanced while the swing grows. On a big backward swing, your hips will
-  float off the bar. That is the moment to push it away with straight arms and let go. The swing
-  carries you backwards, clear of the bar. Land on both feet with your knees bent and your arms
-  reaching forward.
+  From front support, swing your legs forward and back like a bell. Keep your shoulders over the bar
+  so that you stay balanced while the swing grows. On a big backward swing, called a cast, your hips
+  will float off the bar. That is the moment to push it away with straight arms and let go. The
+  swing carries you backwards, clear of the bar. Land on both feet with your knees bent and your
+  arms reaching forward.
 keyPoints:
   - text: Swing both feet forward under the bar.
     keyframe: legs forward

@@ -5,15 +5,15 @@ taskGroup: backward-hip-circles
 position: 6
 stage: secondary
 explanation: >-
-  Swing your legs forward under the bar, then drive them back and up. At the top of the swing
-  there is a moment when you feel light. Push the bar away just then, and let one shoulder lead
-  you into a turn. Stay long with your legs together, because a narrow body twists easily. Look
-  for the mat and finish turning before your feet arrive. Begin with a quarter turn, then build up
-  to the half turn in the video.
+  Swing your legs forward under the bar, then drive them back and up into a cast. At the top there
+  is a moment when you feel light. Push the bar away just then, and let one shoulder lead you into a
+  turn. Stay long with your legs together, because a narrow body twists easily. Look for the mat and
+  finish turning before your feet arrive. Begin with a quarter turn, then build up to the half turn
+  in the video.
 keyPoints:
   - text: Swing your legs under with your shoulders forward.
     keyframe: legs forward
-  - text: Push off straight arms at the top of the cast.
+  - text: From the top of the cast, push away on straight arms.
     keyframe: push away
   - text: Turn with a long body and your legs together.
     keyframe: turn
@@ -33,7 +33,7 @@ quiz:
   - prompt: When do you push away from the bar?
     options: [As your legs swing forward, At the top of the cast, On the way down]
     correctIndex: 1
-    reason: Leaving from the highest point gives you most time to turn.
+    reason: Pushing from the highest point gives you most time to turn.
   - prompt: Which shape twists most easily?
     options: ['Wide, like a star', Folded in half, 'Long, with legs together']
     correctIndex: 2

@@ -7,9 +7,9 @@ stage: elementary-5-6
 explanation: >-
   In a mill circle your legs turn like the sails of a windmill. Sit in stride support with your
   hands in undergrip, palms facing forwards. Push up tall and take a giant step into the air with
-  your front leg. The bar rests against your back thigh as you tip. Keep both knees straight and
-  hold the bar between your thighs all the way round. No knee is hooked, so your grip must be
-  firm. Near the top, shift your wrists and squeeze to stop.
+  your front leg. The bar rests against the thigh of your back leg as you tip. Keep both knees
+  straight and hold the bar between your thighs all the way round. No knee is hooked, so your grip
+  must be firm. Near the top, shift your wrists and squeeze to stop.
 keyPoints:
   - text: Sit tall in undergrip with both legs straight.
     keyframe: undergrip

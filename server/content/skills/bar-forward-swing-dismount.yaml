@@ -46,7 +46,7 @@ quiz:
     options: [Near the front peak, Right at the bottom, At the top of the back swing]
     correctIndex: 0
     reason: Close to the top you have height and very little speed.
-  - prompt: Where is the bar when you land?
-    options: [In front of you, Above you, Behind you]
+  - prompt: Which way are you facing when you land?
+    options: [Back towards the bar, Sideways, Away from the bar]
     correctIndex: 2
     reason: You fly on forwards without turning round.

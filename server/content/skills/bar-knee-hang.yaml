@@ -20,7 +20,7 @@ keyPoints:
   - text: Curl up and hold on before you unhook.
     keyframe: hands back
 feelCues: [Knees like coat hooks, A sleeping bat, The room is upside down]
-safetyNote: Your coach holds your shins while you learn, with a mat under your head. Straightening your knees would make you fall.
+safetyNote: Your coach holds your shins while you learn, with a thick mat under your head. Straightening your knees would make you fall.
 requiresInstructor: true
 quiz:
   - prompt: What holds you on when your hands let go?

@@ -19,7 +19,7 @@ keyPoints:
     keyframe: feet under
   - text: Land on both feet with your arms in front.
     keyframe: landing
-feelCues: [Wait for the light moment, 'See the mat, then let go', 'Swing, swing, stand']
+feelCues: [Wait for the light moment, 'Chest high, then unhook', 'Swing, swing, stand']
 commonMistakes:
   - symptom: You unhook too early and come down on hands and knees.
     correction: Count the swings aloud with your coach and let go only at the top.
@@ -27,7 +27,7 @@ commonMistakes:
   - symptom: Your swing stays too low for your feet to get underneath.
     correction: Stay hooked on, and throw your arms further in time with each swing.
     remedialSkillId: bar-knee-hang-swing
-safetyNote: "Never try this alone: you need a thick mat and your coach's hands ready. If the swing is small, stay hooked and climb down."
+safetyNote: "Never try this alone: you need a thick mat and your coach's hands ready. If the swing is small, stay hooked, let it die away and take the bar in both hands."
 requiresInstructor: true
 quiz:
   - prompt: What builds the swing for a penny drop?
@@ -38,10 +38,10 @@ quiz:
     options: [Just off the mat, Halfway up to the bar, About bar height]
     correctIndex: 2
     reason: That height gives your feet time to come underneath.
-  - prompt: What can you see at the right moment?
-    options: [The ceiling, The mat, Your toes]
+  - prompt: What does your chest face when you unhook?
+    options: [The ceiling, The mat, The far wall]
     correctIndex: 1
-    reason: You let go at the end where your chest faces down.
+    reason: At the other end of the swing you would fall on your back.
   - prompt: Your swing feels small. What do you do?
     options: [Keep your knees hooked, Unhook a little sooner, Unhook just one of your legs]
     correctIndex: 0

@@ -6,16 +6,15 @@ position: 3
 stage: elementary-5-6
 preparatorySkillIds: [bar-assisted-pullover, bar-tuck-chin-hang]
 explanation: >-
-  Hold the bar with bent arms and step one foot just past it. Swing your other leg up and back
-  over your head, as if you were kicking a ball behind you. Your arms have one job: they keep you
-  close, so that your hips can meet the bar. Once your legs are over, their weight carries you
-  round like a see-saw. Turn your wrists on top of the bar and lift your chest to finish on
-  straight arms.
+  Hold the bar with bent arms and step one foot just past it. Swing your other leg up and back over
+  your head, like an overhead kick in football. Your arms have one job: they keep you close, so that
+  your hips can meet the bar. Once your legs are over, their weight carries you round like a
+  see-saw. Turn your wrists on top of the bar and lift your chest to finish on straight arms.
 keyPoints:
   - text: Step under the bar with your elbows bent.
     keyframe: step under bar
   - text: Kick up and back over your head.
-    keyframe: kick
+    keyframe: pull
   - text: Pull your hips to the bar with your chin in.
     keyframe: hips to bar
   - text: Turn your wrists over, then lift your chest.

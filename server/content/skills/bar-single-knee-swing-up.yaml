@@ -14,7 +14,7 @@ keyPoints:
   - text: Pump your straight free leg to make the swing grow.
     keyframe: pump
   - text: From the highest point, sweep that leg down hard.
-    keyframe: sweep
+    keyframe: leg high
   - text: Pull the bar in as your chest rises.
     keyframe: pull in
   - text: Roll your wrists on top and lean over the bar.

@@ -28,7 +28,7 @@ quiz:
     correctIndex: 0
     reason: Its weight going up and down tips you to and fro.
   - prompt: What rises when your leg sweeps down?
-    options: [Your hips, Your shoulders, Both of your hands]
+    options: [Your free foot, Your shoulders, Both of your hands]
     correctIndex: 1
     reason: The two ends of your body move opposite ways round the bar.
   - prompt: How do you make the rocking bigger?

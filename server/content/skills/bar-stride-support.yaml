@@ -18,8 +18,8 @@ keyPoints:
   - text: Grip again and balance with your legs in a wide step.
     keyframe: stride support
 feelCues: [A giant frozen step, 'Lean, leg, hand']
-safetyNote: Use a low bar with room beside you for your leg. Lower your thigh onto the bar gently instead of dropping on it.
-requiresInstructor: false
+safetyNote: You balance on one hand for a moment, so use a low bar and let your coach steady that arm. Leave room for your leg, and lower your thigh onto the bar gently.
+requiresInstructor: true
 quiz:
   - prompt: Your right leg is going over. Which way do you lean?
     options: [Over to the right, Backwards, To the left]

@@ -18,7 +18,7 @@ keyPoints:
   - text: Lift one hand and turn it into undergrip.
     keyframe: turn right hand
   - text: Turn it back before you change the other hand.
-    keyframe: turn left hand
+    keyframe: right hand back
 feelCues: [Rock like a penguin, 'Heavy hand, light hand']
 safetyNote: One hand must always be gripping. Take small steps, and stop before you reach the post.
 requiresInstructor: false

@@ -6,10 +6,11 @@ position: 3
 stage: secondary
 explanation: >-
   A half turn lets you change direction without leaving the bar. Swing forwards with your legs
-  together. As you rise, turn your toes to one side and let your hips and shoulders follow. Near
-  the top, where you feel lightest, let go with one hand and turn round the other arm, like a door
-  on its hinge. Keep that arm straight and its grip tight. Catch the bar again on the far side of
-  your holding hand, and swing down facing the other way.
+  together. As you rise, turn your toes to one side and let your hips and shoulders follow. Near the
+  top, where you feel lightest, let go with one hand and turn round the other arm, like a door on
+  its hinge. Keep that arm straight and its grip tight. Catch the bar again on the far side of your
+  holding hand, and swing down facing the other way. Your palms now face opposite ways, which is
+  called mixed grip.
 keyPoints:
   - text: Start the turn with your toes as you swing up.
     keyframe: toes lead
@@ -27,7 +28,7 @@ commonMistakes:
   - symptom: Your legs fly apart and you wobble from side to side.
     correction: Squeeze your ankles together and try the turn from a much smaller swing.
     remedialSkillId: bar-monkey-hang
-safetyNote: Learn the hand change in a still hang with your coach first, and always turn towards the hand that holds on.
+safetyNote: Learn the hand change in a still hang with your coach first, and always turn towards the hand that holds on. After the turn, drop onto a thick mat at the top of your next back swing.
 requiresInstructor: true
 quiz:
   - prompt: Which part of you starts the half turn?

@@ -5,11 +5,11 @@ taskGroup: rotation-drills
 position: 2
 stage: elementary-1-2
 explanation: >-
-  This is your first way to go right round the bar. From front support, look at your tummy and
-  bend your knees, so that you curl round the bar like a hedgehog. Let yourself tip forward
-  slowly. You will be upside down for a moment, and your hands keep you safe. Stay curled with
-  your elbows bent while your bottom comes down. The slower you go, the stronger you get. Open
-  your hands only when both feet are on the mat.
+  This is your first way to go right round the bar. From front support, look at your tummy and bend
+  your knees, so that you curl round the bar like a hedgehog. Let yourself tip forward slowly. You
+  will be upside down for a moment, and your hands keep you safe. Stay curled with your elbows bent
+  while your bottom comes down. The slower you go, the stronger you get. Open your hands only when
+  both feet are on the mat, right underneath you.
 keyPoints:
   - text: Look at your tummy and curl round the bar.
     keyframe: curl up
@@ -17,7 +17,7 @@ keyPoints:
     keyframe: upside down
   - text: Stay in a ball and come down slowly on bent arms.
     keyframe: lower slowly
-  - text: Feel both feet on the mat before you let go.
+  - text: Feel your weight on both feet before you let go.
     keyframe: feet down
 feelCues: [Curl like a hedgehog, Slow motion, 'Hold, hold, hold']
 safetyNote: Going upside down can make you want to let go, so have your coach beside you with a hand on your wrist.
