@@ -4,7 +4,7 @@ japaneseReading: ほじょさかあがり
 taskGroup: backward-hip-circles
 position: 1
 stage: elementary-3-4
-preparatorySkillIds: [bar-tuck-chin-hang]
+preparatorySkillIds: [bar-tuck-chin-hang, bar-hip-hang-to-support, bar-skin-the-cat]
 explanation: >-
   A sloping board lets your feet carry your hips up to the bar, so you can learn the turn before
   you have a strong kick. Hold the bar with bent arms and run up the board. The higher your feet

@@ -4,7 +4,7 @@ japaneseReading: こうほうしじかいてん
 taskGroup: backward-hip-circles
 position: 4
 stage: elementary-5-6
-preparatorySkillIds: [bar-pullover]
+preparatorySkillIds: [bar-backward-tuck-circle, bar-pullover, bar-cast-off]
 explanation: >-
   This is a pullover that starts on top of the bar, with a swing in place of the kick. From front
   support, swing your legs back so that your hips lift away. Wait while they swing in again. Just

@@ -4,6 +4,7 @@ japaneseReading: うしろふりとびおり
 taskGroup: hanging-swings
 position: 2
 stage: secondary
+preparatorySkillIds: [bar-long-hang-swing]
 explanation: >-
   Every swing has a tiny pause at each end, and this dismount uses the one at the back. Swing
   backwards with a long body. As you rise, press down on the bar with straight arms, which lifts
@@ -26,6 +27,7 @@ commonMistakes:
     remedialSkillId: bar-long-hang-swing
   - symptom: You tip forwards onto your hands.
     correction: Push the bar down before you let go, and keep your eyes on it.
+    remedialSkillId: bar-cast-off
 safetyNote: Begin with a low swing, with your coach at the landing spot and mats reaching well behind the bar.
 requiresInstructor: true
 quiz:

@@ -4,6 +4,7 @@ japaneseReading: こうほうかたひざかけかいてん
 taskGroup: backward-leg-circles
 position: 1
 stage: elementary-3-4
+preparatorySkillIds: [bar-single-knee-swing-up, bar-single-knee-swing, bar-stride-support]
 explanation: >-
   Start on top of the bar with one leg in front and your palms facing backwards. This is overgrip.
   Swing the back leg and your hips backwards until the bar catches behind your front knee. Then fall
@@ -23,8 +24,10 @@ feelCues: ['Big down, small up', My knee is a hook, My long leg draws a circle]
 commonMistakes:
   - symptom: You run out of speed and swing back under the bar.
     correction: Start taller and keep your elbows straight until you pass the bottom.
+    remedialSkillId: bar-stride-support
   - symptom: The bar slips down your calf.
     correction: Pull your front heel towards your bottom all the way round.
+    remedialSkillId: bar-single-knee-swing
 safetyNote: Keep both hands in overgrip, because an undergrip can peel off as you fall back. Pad the bar behind your knee and have your coach beside you.
 requiresInstructor: true
 quiz:

@@ -4,6 +4,7 @@ japaneseReading: こうほうももかけかいてん
 taskGroup: backward-leg-circles
 position: 3
 stage: elementary-5-6
+preparatorySkillIds: [bar-backward-single-knee-circle, bar-single-knee-swing, bar-stride-support]
 explanation: >-
   This is a backward circle with your front leg straight. Begin in stride support in overgrip, palms
   facing backwards, and push down until you feel as tall as you can be. The bar should touch the
@@ -26,6 +27,7 @@ commonMistakes:
     remedialSkillId: bar-backward-single-knee-circle
   - symptom: You get round but topple off the top.
     correction: Turn your wrists earlier and tighten your grip as soon as you see the wall ahead.
+    remedialSkillId: bar-stride-support
 safetyNote: Check that nobody is behind you, and keep both thumbs round the bar while your coach guides you round.
 requiresInstructor: true
 quiz:

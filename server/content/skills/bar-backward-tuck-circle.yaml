@@ -4,6 +4,7 @@ japaneseReading: かかえこみうしろまわり
 taskGroup: backward-hip-circles
 position: 2
 stage: elementary-3-4
+preparatorySkillIds: [bar-forward-tuck-circle, bar-hip-hang, bar-tucked-hip-hang-swing]
 explanation: >-
   From front support, swing your legs back and then sweep them under the bar. As your hips fold,
   reach over the bar and catch the backs of your thighs. Your arms now lock the bar against your

@@ -4,6 +4,7 @@ japaneseReading: しじからのうしろとびおり
 taskGroup: support-drills
 position: 3
 stage: elementary-1-2
+preparatorySkillIds: [bar-front-support]
 explanation: >-
   From front support, swing your legs forward and back like a bell. Keep your shoulders over the bar
   so that you stay balanced while the swing grows. On a big backward swing, called a cast, your hips

@@ -4,6 +4,7 @@ japaneseReading: うしろふりとびひねりおり
 taskGroup: backward-hip-circles
 position: 6
 stage: secondary
+preparatorySkillIds: [bar-cast-off]
 explanation: >-
   Swing your legs forward under the bar, then drive them back and up into a cast. At the top there
   is a moment when you feel light. Push the bar away just then, and let one shoulder lead you into a

@@ -4,6 +4,7 @@ japaneseReading: こうほううきしじかいてん
 taskGroup: backward-hip-circles
 position: 8
 stage: secondary
+preparatorySkillIds: [bar-straight-leg-back-hip-circle]
 explanation: >-
   In this circle your hips never touch the bar. Cast high, and as your body swings down, drop your
   shoulders back fast. Hold a hollow shape, with your tummy in and your back gently rounded like a

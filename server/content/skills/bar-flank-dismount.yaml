@@ -4,6 +4,7 @@ japaneseReading: よことびこしおり
 taskGroup: forward-hip-circles
 position: 7
 stage: elementary-5-6
+preparatorySkillIds: [bar-step-over-dismount]
 explanation: >-
   Swing your legs under the bar, then drive them back so that your hips fly up. This swing is
   called a cast. At the top, move your shoulders over one straight arm and lift the other hand

@@ -4,6 +4,8 @@ japaneseReading: まえまわりおり
 taskGroup: forward-hip-circles
 position: 1
 stage: elementary-3-4
+preparatorySkillIds:
+  [bar-hip-hang, bar-jump-to-support, bar-front-support, bar-tucked-forward-roll-down]
 explanation: >-
   Start tall on straight arms, then lean your chest far out over the bar. As your head goes down,
   fold at the hips and bend your knees. The weight of your top half tips you round, so there is no

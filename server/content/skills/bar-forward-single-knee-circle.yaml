@@ -4,6 +4,7 @@ japaneseReading: ぜんぽうかたひざかけかいてん
 taskGroup: forward-leg-circles
 position: 2
 stage: elementary-3-4
+preparatorySkillIds: [bar-single-knee-swing-up, bar-single-knee-swing, bar-stride-support]
 explanation: >-
   Start on top of the bar with one leg in front, and turn both hands round so that your palms face
   forwards. This is undergrip. Push down, lift your hips and clamp the bar behind your front knee.

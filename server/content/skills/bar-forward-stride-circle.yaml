@@ -4,6 +4,7 @@ japaneseReading: ぜんぽうももかけかいてん
 taskGroup: forward-leg-circles
 position: 4
 stage: elementary-5-6
+preparatorySkillIds: [bar-forward-single-knee-circle, bar-single-knee-swing, bar-stride-support]
 explanation: >-
   In a mill circle your legs turn like the sails of a windmill. Sit in stride support with your
   hands in undergrip, palms facing forwards. Push up tall and take a giant step into the air with
@@ -26,6 +27,7 @@ commonMistakes:
     remedialSkillId: bar-forward-single-knee-circle
   - symptom: The bar slides towards your knee when you are upside down.
     correction: Press it towards your hips with straight arms and close your stride a little.
+    remedialSkillId: bar-stride-support
 safetyNote: Only your hands hold you here, so use undergrip with thumbs wrapped and have your coach ready to support you.
 requiresInstructor: true
 quiz:

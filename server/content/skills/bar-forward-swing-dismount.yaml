@@ -4,6 +4,7 @@ japaneseReading: まえふりとびおり
 taskGroup: hanging-swings
 position: 4
 stage: secondary
+preparatorySkillIds: [bar-back-swing-dismount]
 explanation: >-
   In this dismount you leave the bar at the front of the swing and land with your back to it. Kick
   your legs forwards as you rise, then put the brakes on them and push your hips open. Stopping

@@ -4,6 +4,8 @@ japaneseReading: かかえこみまえまわり
 taskGroup: forward-hip-circles
 position: 2
 stage: elementary-3-4
+preparatorySkillIds:
+  [bar-forward-roll-dismount, bar-hip-hang, bar-tucked-hip-hang-swing, bar-hip-hang-to-support]
 explanation: >-
   Tip forward until the bar sits deep in the fold of your hips. Move your hands to the backs of
   your thighs and press your elbows against the bar, so that it is locked in. Now pump with your

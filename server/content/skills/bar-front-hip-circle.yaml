@@ -4,6 +4,8 @@ japaneseReading: ぜんぽうしじかいてん
 taskGroup: forward-hip-circles
 position: 4
 stage: elementary-5-6
+preparatorySkillIds:
+  [bar-forward-roll-dismount, bar-forward-tuck-circle, bar-front-support, bar-hip-hang-to-support]
 explanation: >-
   Push up as tall as you can, so that the bar rests on your thighs. Look ahead, bend your knees
   and fall forward with a long back. Your head draws a big circle, and that gives you speed. Wait

@@ -4,6 +4,7 @@ japaneseReading: つばめ
 taskGroup: support-drills
 position: 2
 stage: elementary-1-2
+preparatorySkillIds: [bar-jump-to-support]
 explanation: >-
   In Japan this shape is called the swallow, because you look like a bird perched on a wire. Jump
   up and lock your elbows, with the bar at the very top of your thighs. Lift your chest and make

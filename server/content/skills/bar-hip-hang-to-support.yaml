@@ -4,6 +4,7 @@ japaneseReading: ふとんほしからしじ
 taskGroup: support-drills
 position: 4
 stage: elementary-3-4
+preparatorySkillIds: [bar-hip-hang]
 explanation: >-
   Hang folded over the bar like a blanket on a washing line. Reach up and grip the bar on each
   side of your hips. Now roll your wrists round until they are on top, and lift your head and

@@ -4,6 +4,7 @@ japaneseReading: ふとんほし
 taskGroup: hanging-drills
 position: 4
 stage: elementary-1-2
+preparatorySkillIds: [bar-front-support]
 explanation: >-
   Imagine a towel drying on a rail. From front support, lean slowly forwards until you are folded
   over the bar. It should sit in the crease where your legs join your body, not on your soft

@@ -4,6 +4,7 @@ japaneseReading: けあがり
 taskGroup: forward-leg-circles
 position: 6
 stage: secondary
+preparatorySkillIds: [bar-single-leg-kip]
 explanation: >-
   A kip turns a swing under the bar into a support on top of it. It needs good timing more than
   strong arms. Glide forward until your body is stretched right out. As the swing turns round, fold
@@ -23,8 +24,10 @@ feelCues: [Pull on my trousers, 'Out, toes, press', Wait for the swing to come b
 commonMistakes:
   - symptom: You lift your feet early and the swing dies.
     correction: Feel your hips open at the far end before you fold.
+    remedialSkillId: bar-single-knee-kip
   - symptom: Your legs kick away from the bar and you drop.
     correction: Aim your toes at the ceiling and keep the bar brushing your legs.
+    remedialSkillId: bar-single-leg-kip
 safetyNote: Learn with your coach supporting your back, and keep your face clear of the bar as you rise.
 requiresInstructor: true
 quiz:

@@ -4,6 +4,7 @@ japaneseReading: りょうひざかけとうりつおり
 taskGroup: backward-leg-circles
 position: 2
 stage: elementary-3-4
+preparatorySkillIds: [bar-knee-hang, bar-knee-hang-swing, bar-skin-the-cat]
 explanation: >-
   Here is a calm way to come down from a knee hang. Use a bar that is low enough for your palms to
   reach the mat. Put both hands down flat and look between them. Walk them out a few small steps,

@@ -4,6 +4,7 @@ japaneseReading: こうもりふり
 taskGroup: hanging-drills
 position: 8
 stage: elementary-3-4
+preparatorySkillIds: [bar-knee-hang]
 explanation: >-
   Once you can hang calmly by your knees, you can make the hang swing. Reach your arms out past
   your head and look at the mat, so that your back arches a little. As you swing the other way,

@@ -4,6 +4,7 @@ japaneseReading: こうもり
 taskGroup: hanging-drills
 position: 5
 stage: elementary-1-2
+preparatorySkillIds: [bar-sloth-hang]
 explanation: >-
   Bats sleep upside down, and this is how it feels. Hold the bar, tuck up and pass both feet
   between your hands. Hook your knees over and pull your heels towards your seat. That squeeze is

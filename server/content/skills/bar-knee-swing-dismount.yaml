@@ -4,6 +4,7 @@ japaneseReading: りょうひざかけしんどうおり
 taskGroup: backward-leg-circles
 position: 4
 stage: elementary-5-6
+preparatorySkillIds: [bar-knee-hang-handstand-dismount, bar-knee-hang-swing]
 explanation: >-
   In a penny drop you swing by your knees and land on your feet, with no hands at all. Build the
   swing by reaching and curling with your arms and head. Wait for the end of a big swing, when

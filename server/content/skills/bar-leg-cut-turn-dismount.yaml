@@ -4,6 +4,7 @@ japaneseReading: てんこうまえおり
 taskGroup: forward-hip-circles
 position: 3
 stage: elementary-3-4
+preparatorySkillIds: [bar-front-support, bar-stride-support]
 explanation: >-
   Balance with one leg in front of the bar and one behind. Turn round the hand that is next to
   your front leg, so that its palm faces forward. This is called undergrip. Lean on that straight

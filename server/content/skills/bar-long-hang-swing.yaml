@@ -4,6 +4,7 @@ japaneseReading: けんすいしんどう
 taskGroup: hanging-swings
 position: 1
 stage: secondary
+preparatorySkillIds: [bar-monkey-hang]
 explanation: >-
   On the high bar your whole body swings like the pendulum of a clock. Hang from straight arms
   with your legs together. Let your shoulders stretch as you pass through the bottom, with your

@@ -4,6 +4,8 @@ japaneseReading: ひざかけあがり
 taskGroup: forward-leg-circles
 position: 3
 stage: elementary-5-6
+preparatorySkillIds:
+  [bar-single-knee-swing-up, bar-monkey-hang, bar-single-knee-swing, bar-skin-the-cat]
 explanation: >-
   This takes you from the floor to the top of the bar in one swing. Hold on with straight arms and
   run underneath until your body is stretched out on the far side. Push off and lift both legs. As
@@ -26,6 +28,7 @@ commonMistakes:
     remedialSkillId: bar-single-knee-swing-up
   - symptom: Your foot knocks the bar instead of going through.
     correction: Lift your hips and bring your knee close to your chest first.
+    remedialSkillId: bar-skin-the-cat
 safetyNote: Clear the mat on both sides, and practise passing your foot through slowly with your coach before you add the run.
 requiresInstructor: true
 quiz:

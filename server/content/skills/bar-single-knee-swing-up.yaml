@@ -4,6 +4,7 @@ japaneseReading: ひざかけふりあがり
 taskGroup: forward-leg-circles
 position: 1
 stage: elementary-3-4
+preparatorySkillIds: [bar-sloth-hang, bar-single-knee-swing]
 explanation: >-
   Hang by both hands with one knee hooked between them. Your other leg is the engine. Keep it
   straight and pump it up and down until the swing is big. When that leg is at its highest, sweep
@@ -26,6 +27,7 @@ commonMistakes:
     remedialSkillId: bar-single-knee-swing
   - symptom: You almost reach the top, then slip back under.
     correction: Bring your wrists above the bar sooner, so that you have something to press on.
+    remedialSkillId: bar-stride-support
 safetyNote: Have your coach beside you and a mat below, and never open your hooked knee in mid-swing.
 requiresInstructor: true
 quiz:

@@ -4,6 +4,7 @@ japaneseReading: かたひざかけふり
 taskGroup: hanging-drills
 position: 6
 stage: elementary-3-4
+preparatorySkillIds: [bar-sloth-hang]
 explanation: >-
   Hang under the bar from both hands and one hooked knee. Stretch your other leg until it is as
   long as it can be. Lift it up towards the bar, then sweep it down and away. Your body rocks like

@@ -4,6 +4,7 @@ japaneseReading: ももかけあがり
 taskGroup: forward-leg-circles
 position: 5
 stage: elementary-5-6
+preparatorySkillIds: [bar-single-knee-kip]
 explanation: >-
   This kip lifts you onto your thigh, with no help from a hooked knee. Travel forwards under the
   bar until your shoulders are fully open. Fold at the hips and pass one straight leg between your
@@ -26,6 +27,7 @@ commonMistakes:
     remedialSkillId: bar-single-knee-kip
   - symptom: You pull with bent arms and your hips sink.
     correction: Lock your elbows and push the bar towards your pocket.
+    remedialSkillId: bar-stride-support
 safetyNote: Warm up the backs of your legs first, and let your coach support your back while you learn the timing.
 requiresInstructor: true
 quiz:

@@ -4,6 +4,7 @@ japaneseReading: あしぬきまわり
 taskGroup: rotation-drills
 position: 1
 stage: elementary-1-2
+preparatorySkillIds: [bar-monkey-hang]
 explanation: >-
   Hang under the bar with long arms and pull your knees up to your nose. As you tip backwards,
   post your feet through the gap between your hands. The smaller you tuck, the more easily they

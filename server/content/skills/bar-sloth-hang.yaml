@@ -4,6 +4,7 @@ japaneseReading: ぶたのまるやき
 taskGroup: hanging-drills
 position: 2
 stage: elementary-1-2
+preparatorySkillIds: [bar-monkey-hang]
 explanation: >-
   A sloth hangs along its branch, and so will you. Get under a low bar, looking along it, and hold
   on with one hand from each side. Lift one leg and lay it over the bar. Bring the other up from

@@ -4,6 +4,7 @@ japaneseReading: かたあしふみこしおり
 taskGroup: forward-hip-circles
 position: 5
 stage: elementary-5-6
+preparatorySkillIds: [bar-leg-cut-turn-dismount, bar-stride-support, bar-support-travel]
 explanation: >-
   Begin in front support with one hand turned round into undergrip. Lean on that hand and lift the
   opposite foot onto the bar, just outside your other hand. Now push down through the foot, as if

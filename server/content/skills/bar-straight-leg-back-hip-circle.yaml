@@ -4,6 +4,7 @@ japaneseReading: こうほうしんしつしじかいてん
 taskGroup: backward-hip-circles
 position: 5
 stage: elementary-5-6
+preparatorySkillIds: [bar-back-hip-circle]
 explanation: >-
   Cast your legs up behind you and let them swing back down with your body tight. Just as your
   hips touch the bar, lean your shoulders back on straight arms. Keep pressing the bar against the

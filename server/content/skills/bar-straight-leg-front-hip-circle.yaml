@@ -4,6 +4,7 @@ japaneseReading: ぜんぽうしんしつしじかいてん
 taskGroup: forward-hip-circles
 position: 6
 stage: elementary-5-6
+preparatorySkillIds: [bar-front-hip-circle]
 explanation: >-
   This circle keeps your knees locked from start to finish. Press high, with the bar on your
   thighs, and tip forward in one stretched piece like a falling tree. Straight legs are harder to

@@ -4,6 +4,7 @@ japaneseReading: ぜんごかいきゃくのしじ
 taskGroup: support-drills
 position: 5
 stage: elementary-3-4
+preparatorySkillIds: [bar-front-support]
 explanation: >-
   Start in front support and lean your shoulders over one straight arm. The other side of your
   body now feels light. Swing that leg out sideways, lift your hand to let it pass over the bar,

@@ -4,6 +4,7 @@ japaneseReading: つばめでよこいどうとにぎりかえ
 taskGroup: support-drills
 position: 6
 stage: elementary-5-6
+preparatorySkillIds: [bar-front-support]
 explanation: >-
   You can only move a hand when it is not holding you up. So in front support, lean onto one
   straight arm until the other hand feels light. Step that hand along the bar, lean onto it, and

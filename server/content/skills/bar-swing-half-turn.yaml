@@ -4,6 +4,7 @@ japaneseReading: けんすいしんどうひねり
 taskGroup: hanging-swings
 position: 3
 stage: secondary
+preparatorySkillIds: [bar-long-hang-swing]
 explanation: >-
   A half turn lets you change direction without leaving the bar. Swing forwards with your legs
   together. As you rise, turn your toes to one side and let your hips and shoulders follow. Near the

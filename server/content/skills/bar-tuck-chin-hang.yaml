@@ -4,6 +4,7 @@ japaneseReading: だんごむし
 taskGroup: hanging-drills
 position: 3
 stage: elementary-3-4
+preparatorySkillIds: [bar-monkey-hang]
 explanation: >-
   Stand close to a chest-high bar and hold it with your elbows fully bent. Squeeze your elbows
   against your ribs, then lift your knees and curl up like a woodlouse. Your chin stays above the
@@ -23,6 +24,7 @@ feelCues: [Small as a woodlouse, Armpits shut tight, The bar stays by my chest]
 commonMistakes:
   - symptom: You sink as soon as your feet leave the mat.
     correction: Stand nearer and close your armpits before you lift your knees.
+    remedialSkillId: bar-monkey-hang
 safetyNote: Never hook your chin on the bar, because you could knock your teeth if you slip.
 requiresInstructor: false
 quiz:

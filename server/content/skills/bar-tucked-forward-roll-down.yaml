@@ -4,6 +4,7 @@ japaneseReading: まえにまわっておりる
 taskGroup: rotation-drills
 position: 2
 stage: elementary-1-2
+preparatorySkillIds: [bar-hip-hang]
 explanation: >-
   This is your first way to go right round the bar. From front support, look at your tummy and bend
   your knees, so that you curl round the bar like a hedgehog. Let yourself tip forward slowly. You

@@ -4,6 +4,7 @@ japaneseReading: かかえこみふり
 taskGroup: hanging-drills
 position: 7
 stage: elementary-3-4
+preparatorySkillIds: [bar-hip-hang]
 explanation: >-
   Start folded over the bar in a hip hang. Reach under the bar and hold the backs of your thighs,
   with your elbows touching the bar. Now it is locked between your hips and your arms. Stretch

@@ -4,6 +4,7 @@ japaneseReading: ぼうしたふりだしおり
 taskGroup: backward-hip-circles
 position: 7
 stage: secondary
+preparatorySkillIds: [bar-back-hip-circle, bar-cast-turn-dismount]
 explanation: >-
   Make a small cast, then drop your shoulders back on straight arms. Keep your thighs near the
   bar, so that your toes point at the ceiling as you swing underneath. Now shoot your feet up and
