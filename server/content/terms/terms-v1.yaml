@@ -31,11 +31,11 @@ body: |
 
   ## Points
 
-  Points are for fun and are not worth money. When you delete something, the points that it earned are taken back.
+  Points are for fun and are not worth money. The points for a record, comment or cheer are taken back if it is deleted, and the points for a goal if you reopen or drop it.
 
   ## If the rules are broken
 
-  A coach can remove a comment or hide a record from the group. Your club or school can switch off or erase an account.
+  You can remove any comment on your own records. A coach can remove a comment, hide a record from the group, or take a learner out of the group. Your club or school can switch off or erase an account.
 
   ## When Kotsu is not working
 
