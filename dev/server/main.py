@@ -1,4 +1,4 @@
-"""Development entry point: PostgreSQL, with in-process stand-ins for Redis and the worker."""
+"""Development entry point: PostgreSQL, with in-process fakes for Redis and the worker."""
 
 from fakeredis import FakeAsyncRedis
 

@@ -45,7 +45,7 @@ def get_relative_date(day_offset: int) -> date:
     return get_local_date(get_utc_now(), get_localzone()) + timedelta(days=day_offset)
 
 
-def set_clock_back(age_in_days: int) -> time_machine.travel:
+def backdate_clock(age_in_days: int) -> time_machine.travel:
     return time_machine.travel((get_utc_now() - timedelta(days=age_in_days)).timestamp())
 
 
@@ -55,7 +55,7 @@ async def create_goal(
     skill_id, text, target_offset, state = goal
     target_date = None if target_offset is None else get_relative_date(target_offset)
     request = SaveGoalRequest(skill_id=skill_id, text=text, target_date=target_date)
-    with set_clock_back(age_in_days):
+    with backdate_clock(age_in_days):
         saved_goal = await save_goal(session, learner.id, uuid4(), request)
         await set_goal_state(session, learner.id, saved_goal.id, state, get_localzone())
 
@@ -77,7 +77,9 @@ def choose_condition(random: Random) -> SaveConditionLogRequest:
     )
 
 
-async def study_skill(session: AsyncSession, learner: User, skill_id: str, random: Random) -> None:
+async def create_attempt_and_checks(
+    session: AsyncSession, learner: User, skill_id: str, random: Random
+) -> None:
     """Take the quiz of `skill_id` and check its first preparatory movements."""
     skill = await session.get_one(Skill, skill_id)
     answer_indexes = [
@@ -85,7 +87,7 @@ async def study_skill(session: AsyncSession, learner: User, skill_id: str, rando
         for question in await list_questions(session, skill_id)
     ]
     request = CreateQuizAttemptRequest(id=uuid4(), answer_indexes=answer_indexes)
-    with set_clock_back(random.choice(LESSON_AGES_IN_DAYS)):
+    with backdate_clock(random.choice(LESSON_AGES_IN_DAYS)):
         await create_attempt(session, learner.id, skill_id, request, get_localzone())
         for preparatory_skill_id in skill.preparatory_skill_ids[: random.randint(1, 3)]:
             await add_check(session, learner.id, preparatory_skill_id)
@@ -112,7 +114,7 @@ async def create_learning_history(
         for age_in_days in FEATURED_LEARNER_AGES_IN_DAYS if is_featured else LESSON_AGES_IN_DAYS:
             await create_condition_log(session, user, age_in_days, choose_condition(random))
         for skill_id in skill_ids if is_featured else [random.choice(skill_ids)]:
-            await study_skill(session, user, skill_id, random)
+            await create_attempt_and_checks(session, user, skill_id, random)
         await backdate_point_events(session, user)
 
     report = SaveConditionLogRequest(fatigue=3, pain=4, pain_note="Left wrist hurts", motivation=2)

@@ -1,4 +1,4 @@
-"""Switches that make the API slow, unreachable or refusing."""
+"""Fault injection that makes the API slow, unreachable or refusing."""
 
 import asyncio
 from typing import Literal
@@ -12,7 +12,7 @@ from kotsu.error_handlers import build_error_response
 from kotsu.errors import ErrorCode
 from kotsu.schemas import ApiModel
 
-SWITCHES_PATH = "/mock/switches"
+FAULT_SETTINGS_PATH = "/mock/switches"
 ERROR_CODE_BY_STATUS = {
     401: ErrorCode.INVALID_TOKEN,
     403: ErrorCode.ACCOUNT_DISABLED,
@@ -21,7 +21,7 @@ ERROR_CODE_BY_STATUS = {
 }
 
 
-class Switches(ApiModel, extra="forbid"):
+class FaultSettings(ApiModel, extra="forbid"):
     delay_ms: int = Field(default=0, ge=0)
     offline: bool = False
     status: Literal[401, 403, 413, 500] | None = None
@@ -37,33 +37,33 @@ async def drop_connection(scope: Scope, send: Send) -> None:
         await send({"type": "http.response.body", "body": b"", "more_body": True})
 
 
-class FaultMiddleware:
+class FaultInjectionMiddleware:
     def __init__(self, app: ASGIApp) -> None:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
-        switches: Switches = scope["app"].state.switches
+        faults: FaultSettings = scope["app"].state.faults
         path = scope.get("path")
-        if path is None or path == SWITCHES_PATH or not path.startswith(switches.path_prefix):
+        if path is None or path == FAULT_SETTINGS_PATH or not path.startswith(faults.path_prefix):
             await self.app(scope, receive, send)
             return
 
-        await asyncio.sleep(switches.delay_ms / 1000)
-        if switches.offline:
+        await asyncio.sleep(faults.delay_ms / 1000)
+        if faults.offline:
             await drop_connection(scope, send)
-        elif switches.status is not None:
-            code = ERROR_CODE_BY_STATUS[switches.status]
-            await build_error_response(code, f"Set by {SWITCHES_PATH}")(scope, receive, send)
+        elif faults.status is not None:
+            code = ERROR_CODE_BY_STATUS[faults.status]
+            await build_error_response(code, f"Set by {FAULT_SETTINGS_PATH}")(scope, receive, send)
         else:
             await self.app(scope, receive, send)
 
 
-def install_switches(app: FastAPI) -> None:
-    app.state.switches = Switches()
+def install_fault_injection(app: FastAPI) -> None:
+    app.state.faults = FaultSettings()
     # Innermost, so that an injected response gets the CORS headers that the preview needs.
-    app.user_middleware.append(Middleware(FaultMiddleware))
+    app.user_middleware.append(Middleware(FaultInjectionMiddleware))
 
-    @app.put(SWITCHES_PATH)
-    async def set_switches(switches: Switches) -> Switches:
-        app.state.switches = switches
-        return switches
+    @app.put(FAULT_SETTINGS_PATH)
+    async def set_faults(faults: FaultSettings) -> FaultSettings:
+        app.state.faults = faults
+        return faults

@@ -1,4 +1,4 @@
-"""Entry point of the mock server: the real API on an in-memory database, with fault switches."""
+"""Entry point of the mock server: the real API on an in-memory database, with fault injection."""
 
 import shutil
 from collections.abc import AsyncIterator
@@ -10,7 +10,7 @@ from fakeredis import FakeAsyncRedis
 from fastapi import APIRouter, FastAPI
 
 from dev.server.mock.database import create_memory_engine, create_schema
-from dev.server.mock.faults import install_switches
+from dev.server.mock.faults import install_fault_injection
 from dev.server.prepare_database import populate_database
 from dev.server.resources import create_inline_resources
 from dev.server.settings import DEVELOPMENT_SETTINGS
@@ -33,4 +33,4 @@ async def provide_demo_data(_app: FastAPI) -> AsyncIterator[None]:
 
 app = create_app(create_inline_resources(DEVELOPMENT_SETTINGS, engine, FakeAsyncRedis()))
 app.include_router(APIRouter(lifespan=provide_demo_data))
-install_switches(app)
+install_fault_injection(app)

@@ -33,8 +33,8 @@ def server_url():
         process.terminate()
 
 
-async def set_switches(account, **switches):
-    (await account.client.put("/mock/switches", json=switches)).raise_for_status()
+async def set_faults(account, **faults):
+    (await account.client.put("/mock/switches", json=faults)).raise_for_status()
 
 
 @pytest.fixture
@@ -47,7 +47,7 @@ async def learner(server_url):
         client.headers["Authorization"] = f"Bearer {response.json()['accessToken']}"
         account = SimpleNamespace(client=client)
         yield account
-        await set_switches(account)
+        await set_faults(account)
 
 
 async def test_demo_records_have_utc_times(learner):
@@ -73,27 +73,27 @@ async def test_video_record_can_be_saved_played_and_deleted(learner):
 @pytest.mark.parametrize(
     "expected_error", [(401, "invalid_token"), (403, "account_disabled"), (413, "media_too_long")]
 )
-async def test_status_switch_refuses_requests(learner, expected_error):
-    await set_switches(learner, status=expected_error[0])
+async def test_status_fault_refuses_requests(learner, expected_error):
+    await set_faults(learner, status=expected_error[0])
 
     assert get_error(await post_media(learner)) == expected_error
 
 
-async def test_path_prefix_limits_a_switch(learner):
-    await set_switches(learner, status=413, pathPrefix="/media")
+async def test_path_prefix_limits_a_fault(learner):
+    await set_faults(learner, status=413, pathPrefix="/media")
 
     assert (await learner.client.get("/me")).status_code == 200
 
 
-async def test_offline_switch_drops_the_connection(learner):
-    await set_switches(learner, offline=True)
+async def test_offline_fault_drops_the_connection(learner):
+    await set_faults(learner, offline=True)
 
     with pytest.raises(httpx.RemoteProtocolError):
         await learner.client.get("/health")
 
 
-async def test_delay_switch_causes_a_timeout(learner):
-    await set_switches(learner, delayMs=3000)
+async def test_delay_fault_causes_a_timeout(learner):
+    await set_faults(learner, delayMs=3000)
 
     with pytest.raises(httpx.ReadTimeout):
         await learner.client.get("/health", timeout=0.2)
