@@ -3,28 +3,22 @@ import asyncio
 import pytest
 
 from tests.support.api import get_error, get_json, list_items
-
-
-async def put_log(account, date="2026-03-02", **overrides):
-    body = {"fatigue": 2, "pain": 1, "motivation": 5} | overrides
-    return await account.client.put(
-        f"/conditions/{date}", json=body, headers={"Time-Zone": "Asia/Tokyo"}
-    )
+from tests.support.learning import put_condition_log
 
 
 async def test_log_keeps_its_three_notes(learner):
     notes = {"fatigueNote": "Late night", "painNote": "Blister", "motivationNote": "Bar day"}
 
-    await put_log(learner, **notes)
+    await put_condition_log(learner, **notes)
 
     [log] = await list_items(learner, "/conditions")
     assert log.items() >= notes.items()
 
 
 async def test_second_log_of_a_date_updates_the_first(learner):
-    await put_log(learner, fatigue=5)
+    await put_condition_log(learner, fatigue=5)
 
-    await put_log(learner, fatigue=3)
+    await put_condition_log(learner, fatigue=3)
 
     assert [log["fatigue"] for log in await list_items(learner, "/conditions")] == [3]
 
@@ -40,15 +34,15 @@ async def test_second_log_of_a_date_updates_the_first(learner):
     ],
 )
 async def test_update_keeps_the_higher_pain_and_its_note(learner, pain, note, expected):
-    await put_log(learner, pain=4, painNote="Wrist")
+    await put_condition_log(learner, pain=4, painNote="Wrist")
 
-    log = (await put_log(learner, pain=pain, painNote=note)).json()
+    log = (await put_condition_log(learner, pain=pain, painNote=note)).json()
 
     assert (log["pain"], log["painNote"]) == expected
 
 
 async def test_concurrent_logs_keep_the_highest_pain(learner):
-    await asyncio.gather(*[put_log(learner, pain=pain) for pain in (2, 5, 1)])
+    await asyncio.gather(*[put_condition_log(learner, pain=pain) for pain in (2, 5, 1)])
 
     assert [log["pain"] for log in await list_items(learner, "/conditions")] == [5]
 
@@ -57,12 +51,14 @@ async def test_future_date_is_stored_as_the_local_today(club, time_machine):
     time_machine.move_to("2026-03-02T15:01:00Z")
     learner = await club.add_account("hana")
 
-    assert (await put_log(learner, date="2030-01-01")).json()["date"] == "2026-03-03"
+    response = await put_condition_log(learner, "2030-01-01", "Asia/Tokyo")
+
+    assert response.json()["date"] == "2026-03-03"
 
 
 async def test_logs_are_paged_newest_first(learner):
     for day in ["02", "04", "03"]:
-        await put_log(learner, date=f"2026-03-{day}")
+        await put_condition_log(learner, date=f"2026-03-{day}")
 
     page = await get_json(learner, "/conditions", limit=2)
     older_logs = await list_items(learner, "/conditions", cursor=page["nextCursor"])
@@ -71,7 +67,7 @@ async def test_logs_are_paged_newest_first(learner):
 
 
 async def test_peer_does_not_see_the_log(learner, peer):
-    await put_log(learner)
+    await put_condition_log(learner)
 
     assert await list_items(peer, "/conditions") == []
 
@@ -80,4 +76,4 @@ async def test_peer_does_not_see_the_log(learner, peer):
     "overrides", [{"pain": 0}, {"fatigue": 6}, {"painNote": "a" * 201}, {"date": "today"}]
 )
 async def test_invalid_log_is_refused(learner, overrides):
-    assert get_error(await put_log(learner, **overrides)) == (422, "validation_failed")
+    assert get_error(await put_condition_log(learner, **overrides)) == (422, "validation_failed")

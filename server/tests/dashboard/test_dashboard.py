@@ -6,6 +6,7 @@ import pytest
 from kotsu.dates import get_utc_now
 from tests.support.api import create_record, delete_record, list_items, put_record
 from tests.support.evaluations import create_evaluation
+from tests.support.learning import put_condition_log
 
 
 @pytest.fixture
@@ -19,8 +20,7 @@ def get_row(club, instructor, learner):
 
 async def report_pain(learner, pain, age_in_days, note=None):
     local_date = get_utc_now().date() - timedelta(days=age_in_days)
-    body = {"fatigue": 1, "pain": pain, "painNote": note, "motivation": 3}
-    (await learner.client.put(f"/conditions/{local_date}", json=body)).raise_for_status()
+    (await put_condition_log(learner, local_date, pain=pain, painNote=note)).raise_for_status()
 
 
 async def test_learner_without_records_has_an_empty_row(get_row):

@@ -4,14 +4,18 @@ import os
 import socket
 import subprocess
 import sys
+from contextlib import asynccontextmanager
 from types import SimpleNamespace
 
 import httpx
 import pytest
 
 from dev.server.demo.members import ACCOUNTS_BY_KEY, CLUB_CODE
+from kotsu.dates import get_utc_now
 from kotsu.settings import SERVER_DIRECTORY
-from tests.support.api import delete_record, get_error, list_items, log_in
+from tests.support.admin import get_passwords, post_roster
+from tests.support.api import create_record, delete_record, get_error, list_items, log_in
+from tests.support.evaluations import put_evaluation
 from tests.support.media import create_video_record, post_media
 
 STARTUP_TIMEOUT_SEC = 300
@@ -37,17 +41,35 @@ async def set_faults(account, **faults):
     (await account.client.put("/mock/switches", json=faults)).raise_for_status()
 
 
-@pytest.fixture
-async def learner(server_url):
+@asynccontextmanager
+async def open_account(server_url, key):
     async with httpx.AsyncClient(
         base_url=server_url, timeout=STARTUP_TIMEOUT_SEC, trust_env=False
     ) as client:
-        credentials = ACCOUNTS_BY_KEY["learner"]
+        credentials = ACCOUNTS_BY_KEY[key]
         response = await log_in(client, credentials["loginId"], credentials["password"], CLUB_CODE)
         client.headers["Authorization"] = f"Bearer {response.json()['accessToken']}"
-        account = SimpleNamespace(client=client)
+        profile = (await client.get("/me")).json()
+        yield SimpleNamespace(client=client, id=profile["id"], group_id=profile["groupIds"][0])
+
+
+@pytest.fixture
+async def learner(server_url):
+    async with open_account(server_url, "learner") as account:
         yield account
         await set_faults(account)
+
+
+@pytest.fixture
+async def instructor(server_url):
+    async with open_account(server_url, "instructor") as account:
+        yield account
+
+
+@pytest.fixture
+async def admin(server_url):
+    async with open_account(server_url, "admin") as account:
+        yield account
 
 
 async def test_demo_records_have_utc_times(learner):
@@ -61,9 +83,36 @@ async def test_read_route_works_on_sqlite(learner, path):
     assert (await learner.client.get(path)).status_code == 200
 
 
-async def test_video_record_can_be_saved_played_and_deleted(learner):
-    record, media_id = await create_video_record(learner)
+@pytest.mark.parametrize(
+    "route",
+    ["feed", "dashboard", "progress", "review-queue", "report?fromDate={today}&toDate={today}"],
+)
+async def test_group_route_works_on_sqlite(instructor, route):
+    path = f"/groups/{instructor.group_id}/{route.format(today=get_utc_now().date())}"
+
+    assert (await instructor.client.get(path)).status_code == 200
+
+
+async def test_evaluation_works_on_sqlite(learner, instructor):
+    record = await create_record(learner)
+
+    assert (await put_evaluation(instructor, record, shouldMarkAchieved=True)).status_code == 201
+
+
+async def test_roster_import_works_on_sqlite(admin):
+    response = await post_roster(admin, "import", "ID,Name,Class\n001,Aoi,Class 6A")
+
+    assert len(get_passwords(response)) == 1
+
+
+async def test_saved_video_is_served(learner):
+    _, media_id = await create_video_record(learner)
+
     assert (await learner.client.get(f"/media/{media_id}")).status_code == 200
+
+
+async def test_video_of_a_deleted_record_is_not_found(learner):
+    record, media_id = await create_video_record(learner)
 
     await delete_record(learner, record)
 

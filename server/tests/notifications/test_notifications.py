@@ -1,9 +1,9 @@
 import pytest
-from sqlalchemy import insert
 
-from kotsu.notifications.models import RECIPIENT_ROLES_BY_KIND, Notification, NotificationKind
+from kotsu.notifications.models import RECIPIENT_ROLES_BY_KIND, NotificationKind
 from tests.support.api import get_json, list_items, put_record
 from tests.support.comments import create_cheer, create_comment, delete_comment, share_record
+from tests.support.evaluations import mark_achieved
 
 
 @pytest.fixture
@@ -57,12 +57,8 @@ async def test_notification_is_hidden_with_its_record(learner, peer, record):
     assert (await list_kinds(peer), await get_unread_comment_count(peer)) == ([], 0)
 
 
-async def test_notification_about_a_skill_needs_no_record(club, learner, instructor):
-    await club.execute_statement(
-        insert(Notification).values(
-            user_id=learner.id, actor_id=instructor.id, kind="cheer", skill_id="bar-pullover"
-        )
-    )
+async def test_notification_about_a_skill_needs_no_record(learner, instructor):
+    await mark_achieved(instructor, [learner])
 
     [item] = await list_items(learner, "/notifications")
 

@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from kotsu.points.models import PointEvent
 from tests.support.api import build_entry, create_record, delete_record, get_points, put_record
+from tests.support.comments import create_comment, delete_comment
 from tests.support.learning import create_attempt, create_goal, set_goal_state
 
 DAILY_CAP_BY_REASON = {"record": 3, "comment": 10}
@@ -23,7 +24,7 @@ class LearnerActions:
         self.goal = goal
         self.shared_record = shared_record
         self.records = []
-        self.comment_ids = []
+        self.comments = []
 
     async def create_record(self, seed):
         practiced_at = f"2026-03-0{1 + seed % DATE_COUNT}T10:00:00Z"
@@ -58,16 +59,12 @@ class LearnerActions:
         (await set_goal_state(self.account, self.goal, state)).raise_for_status()
 
     async def create_comment(self, _seed):
-        comment_id = str(uuid4())
-        body = {"recordId": self.shared_record["id"], "kind": "comment", "text": "Nice!"}
-        response = await self.account.client.post("/comments", json=body | {"id": comment_id})
-        response.raise_for_status()
-        self.comment_ids.append(comment_id)
+        self.comments.append(await create_comment(self.account, self.shared_record))
 
     async def delete_comment(self, seed):
-        if self.comment_ids:
-            comment_id = self.comment_ids.pop(seed % len(self.comment_ids))
-            (await self.account.client.delete(f"/comments/{comment_id}")).raise_for_status()
+        if self.comments:
+            comment = self.comments.pop(seed % len(self.comments))
+            (await delete_comment(self.account, comment)).raise_for_status()
 
 
 ACTION_NAMES = [name for name in vars(LearnerActions) if not name.startswith("_")]

@@ -6,6 +6,7 @@ from kotsu.transactions import open_unit_of_work
 from tests.support.api import build_record, create_record, delete_record, put_record
 from tests.support.comments import create_comment, delete_comment, share_record
 from tests.support.evaluations import create_evaluation, mark_achieved
+from tests.support.learning import put_condition_log
 from tests.support.sockets import receive_event
 
 
@@ -72,9 +73,7 @@ async def test_private_record_is_announced_to_the_instructor(learner, collect_ev
 
 
 async def test_condition_log_is_announced_to_the_instructor_only(learner, collect_event_types):
-    log = {"fatigue": 1, "pain": 4, "motivation": 3}
-
-    event_types = await collect_event_types(learner.client.put("/conditions/2026-03-01", json=log))
+    event_types = await collect_event_types(put_condition_log(learner, pain=4))
 
     assert event_types == {"mori": ["learner.updated"]}
 

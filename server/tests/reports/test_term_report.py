@@ -1,6 +1,5 @@
 from datetime import timedelta
 from io import BytesIO
-from uuid import uuid4
 
 import pytest
 from openpyxl import load_workbook
@@ -8,6 +7,7 @@ from openpyxl import load_workbook
 from kotsu.dates import get_utc_now
 from tests.support.api import build_entry, create_record, get_error
 from tests.support.evaluations import create_evaluation, mark_achieved
+from tests.support.learning import create_attempt
 from tests.support.media import create_video_record
 
 MARCH = {"fromDate": "2025-03-01", "toDate": "2025-03-31"}
@@ -35,8 +35,7 @@ async def test_summary_has_the_totals_of_each_learner(learner, peer, instructor,
     await create_record(learner, selfRating=2)
     record = await create_record(learner, selfRating=5)
     await create_evaluation(instructor, record, rating=4, shouldMarkAchieved=True)
-    attempt = {"id": str(uuid4()), "answerIndexes": [0] * 8 + [1] * 2}
-    await learner.client.post("/quizzes/mat-roll/attempts", json=attempt)
+    await create_attempt(learner, score=8)
 
     assert list_rows(await request_report(), "Summary")[0] == {
         "Login ID": "hana",

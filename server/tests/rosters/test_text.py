@@ -124,8 +124,13 @@ def test_unusable_roster_names_the_cause(source, expected_code):
     assert get_rejection_code(source) == expected_code
 
 
-def test_row_limit_is_500():
-    text = "ID,Name\n" + "".join(f"s{index},Hana\n" for index in range(500))
+def build_roster_text(row_count):
+    return "ID,Name\n" + "".join(f"s{index},Hana\n" for index in range(row_count))
 
-    assert len(parse_roster(text).rows) == 500
-    assert get_rejection_code(text + "s500,Ren") == "roster_too_many_rows"
+
+def test_500_rows_are_read():
+    assert len(parse_roster(build_roster_text(500)).rows) == 500
+
+
+def test_501_rows_are_refused():
+    assert get_rejection_code(build_roster_text(501)) == "roster_too_many_rows"

@@ -1,4 +1,4 @@
-"""Requests for quizzes and goals."""
+"""Requests for quizzes, goals and condition logs."""
 
 from uuid import uuid4
 
@@ -28,3 +28,10 @@ async def create_goal(account, **overrides):
 
 async def set_goal_state(account, goal, state):
     return await account.client.patch(f"/goals/{goal['id']}", json={"state": state})
+
+
+async def put_condition_log(account, date="2026-03-02", time_zone="UTC", **overrides):
+    body = {"fatigue": 2, "pain": 1, "motivation": 5} | overrides
+    return await account.client.put(
+        f"/conditions/{date}", json=body, headers={"Time-Zone": time_zone}
+    )
