@@ -24,8 +24,10 @@ feelCues: ['Hand, hand, then feet', Arms like table legs, Eyes on my thumbs]
 commonMistakes:
   - symptom: Your arms fold when your legs leave the bar.
     correction: Straighten your elbows and watch your hands before you open your knees.
+    remedialSkillId: mat-wall-walk
   - symptom: You land on your knees with a thump.
     correction: Bend at the hips straight away and aim your toes at the mat.
+    remedialSkillId: mat-bunny-hop
 safetyNote: Your coach stays at your side, and your knees stay hooked until both palms are flat. Mind the bar when you stand up.
 requiresInstructor: true
 quiz:
