@@ -9,26 +9,28 @@ import {
   SPRINT_PACE,
 } from '../vault-drills/phases';
 
-const BOARD_END_M = -0.9;
+const BOARD_END_M = -0.8;
 
 export default {
   scene: createVaultScene({ boardEnd: BOARD_END_M, height: 0.9 }),
   views: ['side', 'oblique'],
+  // The default azimuth looks along the far leg in the straddle.
+  azimuths: { oblique: 70 },
   poster: 'level body',
   sequence: ['take-off', 'level body', 'chest up', 'soft landing'],
   keyframes: [
     ...createRunningTakeoff(BOARD_END_M, SPRINT_PACE),
     {
       label: 'legs swing',
-      duration: 0.183,
+      duration: 0.167,
       contacts: [],
       pose: { ...STRETCH, pitch: 66, neck: -28, hip: 4, shoulder: 142, wrist: 20 },
     },
     {
       label: 'level body',
-      duration: 0.183,
+      duration: 0.15,
       contacts: [{ type: 'hand', x: 0.85 }],
-      pose: { ...HAND_SUPPORT, pitch: 104, spine: -4, neck: -35, hip: 0, shoulder: 133, wrist: 57 },
+      pose: { ...HAND_SUPPORT, pitch: 98, spine: -4, neck: -35, hip: 0, shoulder: 127, wrist: 57 },
     },
     {
       label: 'push',
@@ -40,14 +42,14 @@ export default {
         spine: 4,
         neck: -42,
         hip: 12,
-        legSpread: 22,
+        legSpread: 28,
         shoulder: 87,
         wrist: 100,
       },
     },
     {
       label: 'chest up',
-      duration: 0.25,
+      duration: 0.217,
       contacts: [],
       pose: {
         ...STRETCH,
@@ -55,12 +57,12 @@ export default {
         spine: -14,
         neck: -18,
         hip: 6,
-        legSpread: 42,
+        legSpread: 46,
         shoulder: 130,
         armSpread: 58,
       },
     },
-    ...createLanding(2.25, 0.3),
+    ...createLanding(2.15, 0.283),
   ],
   assertions: [
     {

@@ -8,7 +8,7 @@ import {
 
 import { createCrosswiseScene } from './squatVault';
 
-const BOARD_END_M = -1;
+const BOARD_END_M = -0.91;
 const PIKED_FLIGHT: Pose = {
   pitch: 76,
   spine: 38,
@@ -28,7 +28,7 @@ export default {
     ...createRunningTakeoff(BOARD_END_M),
     {
       label: 'hips high',
-      duration: 0.3,
+      duration: 0.25,
       contacts: [{ type: 'hand', x: 0.23 }],
       pose: { ...HAND_SUPPORT, pitch: 114, spine: 8, neck: -40, hip: 24, shoulder: 148, wrist: 64 },
     },
@@ -38,11 +38,11 @@ export default {
       contacts: ['hand'],
       pose: {
         ...HAND_SUPPORT,
-        pitch: 108,
+        pitch: 113,
         spine: 34,
         neck: -48,
         hip: 66,
-        shoulder: 135,
+        shoulder: 140,
         wrist: 97,
         shrug: 0.02,
       },
@@ -50,11 +50,11 @@ export default {
     { label: 'pike', duration: 0.183, contacts: [], pose: PIKED_FLIGHT },
     {
       label: 'hips open',
-      duration: 0.28,
+      duration: 0.25,
       contacts: [],
       pose: { ...PIKED_FLIGHT, pitch: 22, spine: 10, neck: -15, hip: 36, shoulder: 110 },
     },
-    ...createLanding(1.42, 0.13),
+    ...createLanding(1.38, 0.13),
   ],
   assertions: [
     {

@@ -1,46 +1,24 @@
 import type { Motion } from '../../src/motion';
-import { LANDING, TOUCHDOWN } from '../shared/poses';
-import { createFinish } from '../shared/sequences';
-import { createVaultApproach, createVaultScene } from '../shared/vault';
+import { RUN_PACE } from '../shared/running';
+import { createVaultScene } from '../shared/vault';
+import {
+  createLanding,
+  createRunningTakeoff,
+  JOINED_LANDING_ASSERTION,
+  SOFT_LANDING_ASSERTION,
+  TAKEOFF,
+  TWO_FOOT_TAKEOFF_ASSERTION,
+} from '../vault-drills/phases';
+
+const BOARD_END_M = -0.5;
 
 export default {
-  scene: createVaultScene(),
+  scene: createVaultScene({ boardEnd: BOARD_END_M }),
   views: ['oblique', 'side'],
   poster: 'push',
   sequence: ['take-off', 'hands far', 'push', 'soft landing'],
   keyframes: [
-    ...createVaultApproach(),
-    {
-      duration: 0.067,
-      contacts: ['ball'],
-      pose: {
-        pitch: 13,
-        spine: 8,
-        neck: -12,
-        hip: 38,
-        knee: 42,
-        ankle: -6,
-        shoulder: 60,
-        elbow: 30,
-        armSpread: 8,
-        boardDeflection: 0.045,
-      },
-    },
-    {
-      label: 'take-off',
-      duration: 0.083,
-      contacts: ['ball'],
-      pose: {
-        pitch: 25,
-        spine: 6,
-        neck: -15,
-        hip: 17,
-        knee: 3,
-        ankle: 42,
-        shoulder: 130,
-        elbow: 6,
-      },
-    },
+    ...createRunningTakeoff(BOARD_END_M, RUN_PACE, { ...TAKEOFF, pitch: 24 }),
     {
       label: 'first flight',
       duration: 0.15,
@@ -103,17 +81,10 @@ export default {
         armSpread: 28,
       },
     },
-    { duration: 0.22, contacts: [{ type: 'ball', x: 1.72 }], pose: { ...TOUCHDOWN, pitch: 14 } },
-    { label: 'soft landing', duration: 0.2, contacts: ['foot'], pose: { ...LANDING, pitch: 30 } },
-    ...createFinish(),
+    ...createLanding(1.72, 0.22),
   ],
   assertions: [
-    {
-      description: 'Both feet hit the board together',
-      at: 'two-foot contact',
-      measure: ({ toeL, toeR }) => toeL.distanceTo(toeR),
-      max: 0.15,
-    },
+    TWO_FOOT_TAKEOFF_ASSERTION,
     {
       description: 'Hands land on the far third of the box',
       at: 'hands far',
@@ -132,6 +103,7 @@ export default {
       measure: 'knee',
       max: 5,
     },
-    { description: 'Knees bend on landing', at: 'soft landing', measure: 'knee', min: 60 },
+    JOINED_LANDING_ASSERTION,
+    SOFT_LANDING_ASSERTION,
   ],
 } satisfies Motion;

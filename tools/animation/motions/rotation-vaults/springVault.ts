@@ -1,8 +1,9 @@
 import type { Assertion, Keyframe, Pose } from '../../src/motion';
 import { HAND_SUPPORT, LANDING, STRETCH } from '../shared/poses';
 import { createFinish } from '../shared/sequences';
-import { createVaultScene } from '../shared/vault';
 import { createJoggingTakeoff } from '../vault-drills/phases';
+
+import { createThickMatScene } from './scenes';
 
 /** Distance from the end of the board to the hands in `createPikedEntry`. */
 export const PIKED_ENTRY_REACH_M = 0.62;
@@ -67,7 +68,7 @@ export function createPikedEntry(boardEnd: number): Keyframe[] {
   ];
 }
 
-export const SPRING_SCENE = createVaultScene({
+export const SPRING_SCENE = createThickMatScene({
   boardEnd: SPRING_BOARD_END_M,
   height: 0.7,
   length: 0.8,

@@ -1,9 +1,9 @@
 import type { Motion, Pose } from '../../src/motion';
 import { HAND_SUPPORT } from '../shared/poses';
 import { RUN_PACE } from '../shared/running';
-import { createVaultScene } from '../shared/vault';
 import { createRunningTakeoff, SOFT_LANDING_ASSERTION, TAKEOFF } from '../vault-drills/phases';
 
+import { createThickMatScene } from './scenes';
 import { ARCHED_FLIGHT_ASSERTIONS, ARCHED_PUSH, createSpringLanding } from './springVault';
 
 const BOARD_END_M = -0.5;
@@ -11,7 +11,7 @@ const BOX_HEIGHT_M = 0.7;
 const BENT_ARM_SUPPORT: Pose = { ...HAND_SUPPORT, neck: -32, elbow: 62, armSpread: 12, wrist: 70 };
 
 export default {
-  scene: createVaultScene({ boardEnd: BOARD_END_M, height: BOX_HEIGHT_M, length: 0.8 }),
+  scene: createThickMatScene({ boardEnd: BOARD_END_M, height: BOX_HEIGHT_M, length: 0.8 }),
   views: ['side', 'oblique'],
   poster: 'hips pass',
   sequence: ['take-off', 'bent arms', 'flight', 'soft landing'],
@@ -49,7 +49,7 @@ export default {
       contacts: ['hand'],
       pose: { ...ARCHED_PUSH, pitch: 224, spine: -26, elbow: 6 },
     },
-    ...createSpringLanding(1.64, 0.433, -26),
+    ...createSpringLanding(1.58, 0.383, -26),
   ],
   assertions: [
     {

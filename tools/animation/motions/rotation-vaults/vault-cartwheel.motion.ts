@@ -71,14 +71,14 @@ export default {
     },
     {
       label: 'flight',
-      duration: 0.233,
+      duration: 0.217,
       contacts: [],
       pose: { ...STRETCH, pitch: 280, twist: 90, armSpread: 30 },
     },
     {
       label: 'touchdown',
-      duration: 0.233,
-      contacts: [{ type: 'ballL', x: 2.18, z: 0.08 }, 'ballR'],
+      duration: 0.217,
+      contacts: [{ type: 'ballL', x: 2.04, z: 0.08 }, 'ballR'],
       pose: {
         ...TOUCHDOWN,
         pitch: 350,

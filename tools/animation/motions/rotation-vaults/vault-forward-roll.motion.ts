@@ -2,12 +2,15 @@ import type { Motion } from '../../src/motion';
 import { LANDING, TUCK } from '../shared/poses';
 import { JOG_PACE } from '../shared/running';
 import { createFinish } from '../shared/sequences';
-import { createVaultApproach, createVaultScene } from '../shared/vault';
+import { createVaultApproach } from '../shared/vault';
+import { SOFT_LANDING_ASSERTION } from '../vault-drills/phases';
+
+import { createRollScene } from './scenes';
 
 const BOARD_END_M = -0.15;
 
 export default {
-  scene: createVaultScene({ boardEnd: BOARD_END_M, height: 0.7, length: 1.2 }),
+  scene: createRollScene(BOARD_END_M),
   views: ['side', 'oblique'],
   poster: 'back of head',
   sequence: ['take-off', 'hips high', 'round back', 'soft landing'],
@@ -71,8 +74,8 @@ export default {
         pitch: 122,
         spine: 48,
         neck: 42,
-        hip: 90,
-        knee: 30,
+        hip: 98,
+        knee: 62,
         shoulder: 128,
         elbow: 48,
         armSpread: 10,
@@ -81,15 +84,15 @@ export default {
     },
     {
       label: 'back of head',
-      duration: 0.23,
+      duration: 0.267,
       contacts: ['hand', 'head'],
       pose: {
         ...TUCK,
         pitch: 152,
         spine: 62,
         neck: 70,
-        hip: 88,
-        knee: 22,
+        hip: 100,
+        knee: 84,
         shoulder: 106,
         elbow: 110,
         armSpread: 18,
@@ -103,8 +106,8 @@ export default {
       pose: {
         ...TUCK,
         pitch: 188,
-        hip: 84,
-        knee: 18,
+        hip: 98,
+        knee: 88,
         shoulder: 108,
         elbow: 100,
         armSpread: 10,
@@ -115,7 +118,7 @@ export default {
       label: 'round back',
       duration: 0.2,
       contacts: ['trunk'],
-      pose: { ...TUCK, pitch: 250, hip: 82, knee: 35, shoulder: 90, elbow: 45, armSpread: 14 },
+      pose: { ...TUCK, pitch: 250, hip: 94, knee: 96, shoulder: 90, elbow: 45, armSpread: 16 },
     },
     {
       duration: 0.25,
@@ -126,7 +129,7 @@ export default {
         spine: 48,
         neck: 12,
         hip: 56,
-        knee: 65,
+        knee: 72,
         ankle: 35,
         shoulder: 100,
         elbow: 6,
@@ -169,6 +172,12 @@ export default {
       measure: 'neck',
       min: 40,
     },
-    { description: 'Knees bend on landing', at: 'soft landing', measure: 'knee', min: 60 },
+    {
+      description: 'Knees are tucked',
+      at: ['back of head', 'round back'],
+      measure: 'knee',
+      min: 75,
+    },
+    SOFT_LANDING_ASSERTION,
   ],
 } satisfies Motion;

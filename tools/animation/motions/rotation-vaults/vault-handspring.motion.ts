@@ -45,7 +45,7 @@ export default {
         shrug: 0.032,
       },
     },
-    ...createSpringLanding(2.12, 0.5, -16),
+    ...createSpringLanding(2.06, 0.467, -16),
   ],
   assertions: [
     TWO_FOOT_TAKEOFF_ASSERTION,

@@ -55,7 +55,7 @@ export default {
       },
     },
     { label: 'push', duration: 0.15, contacts: ['hand'], pose: ARCHED_PUSH },
-    ...createSpringLanding(1.56, 0.467),
+    ...createSpringLanding(1.43, 0.367),
   ],
   assertions: [
     {

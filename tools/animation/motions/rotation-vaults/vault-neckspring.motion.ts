@@ -41,7 +41,7 @@ export default {
       contacts: ['hand'],
       pose: { ...ARCHED_PUSH, pitch: 243, neck: -4, elbow: 20 },
     },
-    ...createSpringLanding(1.62, 0.467),
+    ...createSpringLanding(1.48, 0.367),
   ],
   assertions: [
     {

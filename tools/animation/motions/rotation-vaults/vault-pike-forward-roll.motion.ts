@@ -1,9 +1,9 @@
 import type { Motion, Pose } from '../../src/motion';
 import { LANDING, TOUCHDOWN } from '../shared/poses';
 import { createFinish } from '../shared/sequences';
-import { createVaultScene } from '../shared/vault';
 import { SOFT_LANDING_ASSERTION } from '../vault-drills/phases';
 
+import { createRollScene } from './scenes';
 import { createPikedEntry, NECK_SUPPORT, PIKED_ENTRY_REACH_M } from './springVault';
 
 const HAND_X_M = 0.22;
@@ -11,7 +11,7 @@ const BOARD_END_M = HAND_X_M - PIKED_ENTRY_REACH_M;
 const PIKED_ROLL: Pose = { spine: 64, neck: 52, hip: 86, ankle: 60, shoulder: 100, armSpread: 12 };
 
 export default {
-  scene: createVaultScene({ boardEnd: BOARD_END_M, height: 0.7, length: 1.2 }),
+  scene: createRollScene(BOARD_END_M),
   views: ['side', 'oblique'],
   poster: 'piked roll',
   sequence: ['take-off', 'hips high', 'piked roll', 'soft landing'],
@@ -41,9 +41,9 @@ export default {
       pose: { ...PIKED_ROLL, pitch: 322, spine: 48, neck: 12, hip: 48 },
     },
     {
-      duration: 0.25,
-      contacts: [{ type: 'ball', x: 1.86 }],
-      pose: { ...TOUCHDOWN, pitch: 364, spine: 22, hip: 40, knee: 24 },
+      duration: 0.217,
+      contacts: [{ type: 'ball', x: 1.82 }],
+      pose: { ...TOUCHDOWN, pitch: 364, spine: 24, hip: 48, knee: 36, ankle: 22 },
     },
     { label: 'soft landing', duration: 0.25, contacts: ['foot'], pose: { ...LANDING, pitch: 390 } },
     ...createFinish({ pitch: 362 }),

@@ -52,10 +52,10 @@ export const STRADDLE_SUPPORT: Pose = {
 };
 
 /** Three keyframes, `hands on`, `push` and `chest up`, over a support at x = 0. */
-export function createLeapfrog(on: 'partner' | 'tyre'): Keyframe[] {
+export function createLeapfrog(surface: 'partner' | 'tyre'): Keyframe[] {
   const contacts: ContactSpec[] = [
-    { type: 'handL', x: 0, z: -0.07, on },
-    { type: 'handR', x: 0, z: 0.07, on },
+    { type: 'handL', x: 0, z: -0.07, on: surface },
+    { type: 'handR', x: 0, z: 0.07, on: surface },
   ];
   return [
     { label: 'hands on', duration: 0.22, contacts, pose: { ...STRADDLE_REACH, armSpread: -8 } },

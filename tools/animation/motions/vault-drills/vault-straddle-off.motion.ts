@@ -24,6 +24,8 @@ export default {
     { type: 'mat', start: 0.83, end: 2.4, height: 0.08 },
   ],
   views: ['oblique'],
+  // The default azimuth foreshortens the shoulders' travel past the hands.
+  azimuths: { oblique: 40 },
   poster: 'push',
   sequence: ['hands ahead', 'travel', 'push', 'soft landing'],
   keyframes: [
@@ -67,7 +69,7 @@ export default {
         hip: 54,
         legSpread: 38,
         knee: 35,
-        shoulder: 70,
+        shoulder: 58,
         armSpread: 10,
       },
     },
