@@ -7,9 +7,9 @@ stage: secondary
 explanation: >-
   This vault is a cartwheel high in the air, but it starts from two feet. Leave the board facing
   forward, and make a quarter turn as your legs rise. Put one hand on the box, then the other
-  further along the same line. Your body passes sideways through a handstand, straight and tight.
-  Push hard off your second hand to fly clear of the end. Keep facing the same side wall, and land
-  on both feet with one shoulder towards the box.
+  further along the same line. Your body passes sideways through a handstand, straight and tight,
+  with your legs together. Push hard off your second hand to fly clear of the end. Keep facing
+  the same side wall, and land on both feet with one shoulder towards the box.
 keyPoints:
   - text: Leave the board from two feet, facing forward.
     keyframe: take-off
@@ -30,8 +30,8 @@ commonMistakes:
     correction: Keep your second arm straight and spring from that shoulder.
     remedialSkillId: vault-handspring
 safetyNote: >-
-  Tell your coach which way you turn, so they can stand behind your back. Stop twisting before you
-  land, to protect your knees.
+  Tell your coach which way you turn, so they can stand behind your back. Use a thick mat, and
+  stop twisting before you land, to protect your knees.
 requiresInstructor: true
 quiz:
   - prompt: When do you make the quarter turn?

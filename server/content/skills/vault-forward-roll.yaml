@@ -6,11 +6,11 @@ position: 1
 stage: elementary-3-4
 preparatorySkillIds: [mat-forward-roll]
 explanation: >-
-  This is your forward roll, moved up onto the box. You need bounce more than speed, so jog in and
-  jump from both feet. Put your hands on the near end, which leaves the rest of the box for your
-  back. Let the board lift your hips higher than your head. Only then tuck your chin and lower the
-  back of your head between your hands. Roll along the middle, watch for the mat, and drop off the
-  far end onto both feet.
+  This is your forward roll, moved up onto the box. You need bounce more than speed, so jog in
+  and jump from both feet. Put your hands on the near end, which leaves the rest of the box for
+  your back. Let the board lift your hips higher than your head. Only then tuck your chin and
+  lower the back of your head onto the box. Roll along the middle with bent knees, watch for the
+  mat, and drop off the far end onto both feet.
 keyPoints:
   - text: Bounce upwards from both feet.
     keyframe: take-off
@@ -25,11 +25,11 @@ keyPoints:
 feelCues: ['Bounce, hips up, roll', My bottom floats first, Along a narrow path]
 commonMistakes:
   - symptom: Your forehead meets the box and you get stuck.
-    correction: Bounce harder and hold yourself on your arms until your hips are high.
-    remedialSkillId: mat-forward-roll
+    correction: Hold yourself on your arms until your hips are high, then look at your tummy.
+    remedialSkillId: vault-stacked-mat-forward-roll
   - symptom: You roll towards one edge.
     correction: Press equally with both hands and keep your knees together.
-    remedialSkillId: mat-rock-and-roll
+    remedialSkillId: mat-forward-roll
 safetyNote: Put mats along both sides of the box, and roll only when your coach is next to it.
 requiresInstructor: true
 quiz:
@@ -44,7 +44,7 @@ quiz:
   - prompt: Which part of your head touches the box?
     options: [The top, The back, The forehead]
     correctIndex: 1
-    reason: With your chin tucked, you roll on without jarring your neck.
+    reason: With your chin tucked, you roll on without hurting your neck.
   - prompt: What kind of run-up works best?
     options: [Your fastest sprint, A slow tiptoe, A jog and a bounce]
     correctIndex: 2

@@ -5,13 +5,13 @@ taskGroup: rotation-vaults
 position: 6
 stage: secondary
 explanation: >-
-  You fly twice in this vault: once onto your hands and once off them. Sprint, punch the board and
-  drive your heels up behind you. Meet the box with straight arms, just before you reach a
+  You fly twice in this vault: once onto your hands and once off them. Sprint, punch the board
+  and drive your heels up behind you. Meet the box with straight arms, just before you reach a
   handstand. Keep your whole body tight and bounce off by pushing your shoulders towards your
   ears. A tight body springs like a stick, but a loose one sags. Stay stretched while you turn
-  over, and land with your back to the box.
+  over, then land with bent knees, facing away from the box.
 keyPoints:
-  - text: Carry your speed into a two-foot punch.
+  - text: Keep your speed and hit the board with both feet.
     keyframe: two-foot contact
   - text: Drive your heels up behind you.
     keyframe: heel drive
@@ -19,7 +19,7 @@ keyPoints:
     keyframe: handstand
   - text: Bounce off the box from your shoulders.
     keyframe: push
-  - text: Stay long until it is time to land.
+  - text: Stay long in the air, and bend your knees as you land.
     keyframe: flight
 feelCues: ['Heels, hands, fly', Stiff as a stick, A quick shrug]
 commonMistakes:
@@ -33,8 +33,8 @@ commonMistakes:
     correction: Speed up all the way to the board and hit it with firm legs.
     remedialSkillId: vault-hurdle-step
 safetyNote: >-
-  Use a thick landing mat, and have your coach support every turn until they say otherwise. Never
-  land with locked knees.
+  Use a thick landing mat, and have your coach support you every time until they say otherwise.
+  Never land with locked knees.
 requiresInstructor: true
 quiz:
   - prompt: What drives up behind you after take-off?
@@ -54,6 +54,6 @@ quiz:
     correctIndex: 1
     reason: Staying long brings your feet down underneath you.
   - prompt: How do you finish?
-    options: [Back to the box, Facing the box, Side-on to the box]
+    options: [Facing away from the box, Facing towards the box, Side-on to the box]
     correctIndex: 0
     reason: You turn straight over with no twist.

@@ -9,7 +9,7 @@ explanation: >-
   the top of your head down lightly, just in front of your hands. Your arms carry most of your
   weight and your neck stays straight. Keep your legs behind you while your hips travel past your
   head. When you feel yourself tipping, swing your legs over and straighten your arms together.
-  Stay arched, with your arms by your ears, until your feet find the mat.
+  Stay arched, with your arms by your ears, until your feet find the mat. Then bend your knees.
 keyPoints:
   - text: Bounce your hips up over your hands.
     keyframe: hips high
@@ -19,7 +19,7 @@ keyPoints:
     keyframe: hips pass
   - text: Swing your legs over as your arms straighten.
     keyframe: push
-  - text: Hold the arch until your feet come down.
+  - text: Hold the arch in the air, then bend your knees to land.
     keyframe: flight
 feelCues: ['Tip, then spring', 'Heavy hands, light head', Heels chase the mat]
 commonMistakes:
@@ -31,8 +31,8 @@ commonMistakes:
     correction: Keep your arms back and your hips open instead of looking for your feet.
     remedialSkillId: vault-neckspring
 safetyNote: >-
-  Never dive onto your head. Learn this on the floor first, and have your coach hold your shoulder
-  and back on the box.
+  Never dive onto your head. Learn this on the floor first, and have your coach hold your
+  shoulder and back on the box.
 requiresInstructor: true
 quiz:
   - prompt: What carries most of your weight?

@@ -5,11 +5,11 @@ taskGroup: counter-rotation-vaults
 position: 4
 stage: secondary
 explanation: >-
-  Layout means that your body stays stretched instead of folding. Set the board further from the
-  box and run fast, so you have time to fly. Swing your legs up behind you until you are almost
-  flat when your hands land. Then push down sharply. The push stops your legs rising and sends
-  your chest up. Open your legs into a star with your hips still straight, and bring them together
-  again before you reach the mat.
+  Layout means that your body stays stretched instead of folding. Your coach sets the board
+  further from the box, so a fast run gives you time to fly. Swing your legs up behind you until
+  you are almost flat when your hands land. Then push down sharply. The push stops your legs
+  rising and sends your chest up. Open your legs into a star with your hips still straight, and
+  bring them together again before you reach the mat.
 keyPoints:
   - text: Swing your legs up behind you as you fly.
     keyframe: legs swing
@@ -24,14 +24,14 @@ keyPoints:
 feelCues: ['Fly, tap, star', Long from fingers to toes, My chest bounces up]
 commonMistakes:
   - symptom: Your legs hang down and you fold over the box.
-    correction: Punch the board harder, and swing your heels a little higher on each turn.
+    correction: Punch the board harder, and swing your heels a little higher each time.
     remedialSkillId: vault-straddle
   - symptom: Your feet are still apart when you land.
     correction: Start closing your legs as soon as you begin to come down.
     remedialSkillId: vault-jump-off
 safetyNote: >-
-  Let your coach move the board back a little at a time. Swinging your legs far above level can
-  tip you over head first.
+  Let your coach move the board back a little at a time. Swinging your legs much higher than your
+  head can tip you over head first.
 requiresInstructor: true
 quiz:
   - prompt: What does layout mean?
@@ -41,7 +41,7 @@ quiz:
   - prompt: How is your body when your hands land?
     options: [Almost flat, Upright, Upside down]
     correctIndex: 0
-    reason: The leg swing lifts you level with the box.
+    reason: The swing lifts your feet about as high as your shoulders.
   - prompt: Why is the board further away?
     options: [To slow your run, To give time to fly, To make the bounce softer]
     correctIndex: 1
@@ -49,7 +49,7 @@ quiz:
   - prompt: What sends your chest up?
     options: [Bending both your elbows, A sharp hand push, Tucking your chin in]
     correctIndex: 1
-    reason: Pushing down reverses the way you are turning.
+    reason: Pushing down on the box turns you upright again.
   - prompt: What do your hips do in the star?
     options: [They stay straight, They fold in half, They twist round]
     correctIndex: 0

@@ -5,10 +5,11 @@ taskGroup: vault-drills
 position: 7
 stage: elementary-1-2
 explanation: >-
-  In leapfrog your partner is the vaulting box. They stand with their feet apart, hold their legs
-  firmly and tuck their head in. When they say they are ready, jump from both feet and put your
-  hands flat on their back. Open your legs wide and give a short push as your shoulders pass your
-  hands. Let go, lift your chest and land on both feet beyond them. Then swap over.
+  In leapfrog your partner is the vaulting box. They face away from you with their feet apart,
+  hold their legs firmly and tuck their head in. When they say they are ready, jump from both
+  feet and put your hands flat on their back. Open your legs wide and give a short push as your
+  shoulders pass your hands. Let go, lift your chest and land on both feet beyond them. Then swap
+  over.
 keyPoints:
   - text: Jump from two feet once your partner is steady.
     keyframe: take-off
@@ -20,8 +21,8 @@ keyPoints:
     keyframe: soft landing
 feelCues: ['Jump, press, wide', Light hands on my friend, Over like a frog]
 safetyNote: >-
-  Choose a partner about your size, with your coach watching. Never press on their neck or head,
-  and they must stay down until you have landed.
+  Choose a partner about your size, with your coach watching. Never press on their neck or head.
+  Your partner must stay down until you have landed.
 requiresInstructor: true
 quiz:
   - prompt: Where do your hands press?

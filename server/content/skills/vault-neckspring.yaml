@@ -9,7 +9,7 @@ explanation: >-
   head and shoulders onto the box, with your arms taking your weight. Leave your straight legs
   trailing behind you. Now wait a tiny moment, until your hips have tipped past your shoulders.
   Then whip your legs up and over, and push with both arms. The whip and the push together lift
-  you off the box in an arch, and you land on your feet.
+  you off the box in an arch, and you land on your feet with bent knees.
 keyPoints:
   - text: Use your arms to lower onto the back of your head.
     keyframe: back of head
@@ -17,7 +17,7 @@ keyPoints:
     keyframe: hips pass
   - text: Whip your straight legs up and over.
     keyframe: whip
-  - text: Push your arms long and fly in an arch.
+  - text: Push until your arms are straight and fly in an arch.
     keyframe: push
   - text: Meet the mat with both feet and sink down.
     keyframe: soft landing
@@ -30,8 +30,8 @@ commonMistakes:
     correction: Keep your legs long and low behind you, ready for the whip.
     remedialSkillId: vault-pike-forward-roll
 safetyNote: >-
-  Your coach supports your back and arm over a thick mat. Tell them straight away if your neck
-  feels sore.
+  Learn the whip on the floor first. On the box, your coach supports your back and arm over a
+  thick mat. Tell them straight away if your neck feels sore.
 requiresInstructor: true
 quiz:
   - prompt: When do you whip your legs?
@@ -47,7 +47,7 @@ quiz:
     correctIndex: 2
     reason: A tucked chin lets your shoulders share the load.
   - prompt: What do your arms do after the whip starts?
-    options: [Hug your knees, Grip the box sides, Push straight]
+    options: [Hug your knees, Grip the box sides, Push the box away]
     correctIndex: 2
     reason: Your arms lift your head and shoulders off the box.
   - prompt: What shape do you fly in?

@@ -36,7 +36,7 @@ quiz:
   - prompt: When do your knees bend again after take-off?
     options: [As your head goes under, Halfway along, For the landing]
     correctIndex: 2
-    reason: They stay locked for the whole roll.
+    reason: They stay straight for the whole roll.
   - prompt: Why do you need a stronger bounce?
     options: [Long legs turn slowly, The box is much longer, You must miss the box]
     correctIndex: 0

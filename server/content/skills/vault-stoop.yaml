@@ -19,7 +19,7 @@ keyPoints:
     keyframe: pike
   - text: Open your hips once your feet are past.
     keyframe: hips open
-  - text: Let your knees give as you meet the mat.
+  - text: Bend your knees as you meet the mat.
     keyframe: soft landing
 feelCues: ['Shut the book, open the book', Lifted by my belt, 'Long legs, big push']
 commonMistakes:
@@ -53,4 +53,4 @@ quiz:
   - prompt: You feel too low over the box. What is safest?
     options: [Hold on to the box, Duck your head and roll, Tuck your knees]
     correctIndex: 2
-    reason: Shorter legs can still clear the top.
+    reason: Tucked legs can still clear the top.

@@ -6,10 +6,10 @@ position: 1
 stage: elementary-3-4
 explanation: >-
   Run smoothly, leap from one foot and punch the board with both feet together. Fly forward and
-  put your hands on the far end of the box, opening your legs wide. Let your shoulders travel past
-  your hands, then push the box down and back. This push stops you tipping forward and lifts your
-  chest again, just like in leapfrog. Close your legs in the air, look ahead and bend your knees
-  to land quietly.
+  put your hands on the far end of the box, opening your legs wide. Let your shoulders travel
+  past your hands, then push the box down and back. This push stops you tipping forward and lifts
+  your chest again, just like in leapfrog. Close your legs in the air, look ahead and bend your
+  knees to land quietly.
 keyPoints:
   - text: Punch the board with both feet together.
     keyframe: two-foot contact
@@ -23,9 +23,16 @@ feelCues: ['Boom, tap, land', Throw the box behind me, Land like a cat]
 commonMistakes:
   - symptom: You stop and sit on top of the box.
     correction: Put your hands further along, and let your shoulders move past them.
+    remedialSkillId: vault-straddle-off
   - symptom: You slow down and take tiny steps before the board.
     correction: Start from the same spot each time and make your last step a long, low leap.
-safetyNote: Wait until the landing mat is clear and your coach is standing beside the box.
+    remedialSkillId: vault-hurdle-step
+  - symptom: Your hands stay on the box and you sit on your wrists.
+    correction: Give one quick push, and let go before your legs pass your arms.
+    remedialSkillId: vault-leapfrog
+safetyNote: >-
+  Wait until the landing mat is clear and your coach is standing beside the box. Keep your hands
+  flat and never hold on to the edge.
 requiresInstructor: true
 quiz:
   - prompt: How do your feet hit the board?

@@ -6,10 +6,10 @@ position: 8
 stage: elementary-1-2
 explanation: >-
   A playground tyre is low, narrow and a little bouncy, so it is a friendly first thing to vault.
-  Jog up and jump from both feet. Put your hands close together on the very top, where the tyre is
-  flattest. Keep your arms straight and spread your legs around its sides. Press down, and feel
-  the rubber help you up and over. Bring your chest up and your feet together before you reach the
-  ground.
+  Jog up and jump from both feet. Put your hands close together on the very top, where the tyre
+  is flattest. Keep your arms straight and spread your legs around its sides. Press down, and
+  feel the rubber help you up and over. Bring your chest up and your feet together before you
+  reach the ground.
 keyPoints:
   - text: Jump off two feet before the tyre.
     keyframe: take-off
@@ -17,12 +17,12 @@ keyPoints:
     keyframe: hands on
   - text: Press down and spread your legs around it.
     keyframe: push
-  - text: Bend your knees well, because the ground is firm.
+  - text: Bend your knees well, because there is no mat.
     keyframe: soft landing
 feelCues: [Squash and pop, Legs like open scissors, The tyre pushes back]
 safetyNote: >-
-  Ask your coach to check that the tyre is dry and firmly buried, with soft, clear ground behind
-  it.
+  Ask your coach to check that the tyre is dry and firmly buried, with soft, clear ground to land
+  on.
 requiresInstructor: true
 quiz:
   - prompt: Where do your hands go on the tyre?
