@@ -4,6 +4,7 @@ japaneseReading: ぜんぽうくつわんとうりつかいてんとび
 taskGroup: rotation-vaults
 position: 5
 stage: elementary-5-6
+preparatorySkillIds: [vault-headspring]
 explanation: >-
   This is a headspring in which your head never touches. Run a little faster and bounce your hips
   up over your hands. Let your elbows bend, but hold them firm so that there is a gap under your

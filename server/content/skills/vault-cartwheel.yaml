@@ -4,6 +4,7 @@ japaneseReading: そくほうとうりつかいてんとび
 taskGroup: rotation-vaults
 position: 7
 stage: secondary
+preparatorySkillIds: [vault-handspring, mat-round-off]
 explanation: >-
   This vault is a cartwheel high in the air, but it starts from two feet. Leave the board facing
   forward, and make a quarter turn as your legs rise. Put one hand on the box, then the other

@@ -4,7 +4,12 @@ japaneseReading: だいじょうぜんてん
 taskGroup: rotation-vaults
 position: 1
 stage: elementary-3-4
-preparatorySkillIds: [mat-forward-roll]
+preparatorySkillIds:
+  - mat-forward-roll
+  - mat-frog-foot-clap
+  - vault-hurdle-step
+  - vault-squat-on
+  - vault-stacked-mat-forward-roll
 explanation: >-
   This is your forward roll, moved up onto the box. You need bounce more than speed, so jog in
   and jump from both feet. Put your hands on the near end, which leaves the rest of the box for

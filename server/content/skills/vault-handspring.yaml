@@ -4,6 +4,7 @@ japaneseReading: ぜんぽうとうりつかいてんとび
 taskGroup: rotation-vaults
 position: 6
 stage: secondary
+preparatorySkillIds: [vault-bent-arm-handspring, mat-front-handspring]
 explanation: >-
   You fly twice in this vault: once onto your hands and once off them. Sprint, punch the board
   and drive your heels up behind you. Meet the box with straight arms, just before you reach a

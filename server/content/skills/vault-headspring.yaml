@@ -4,6 +4,7 @@ japaneseReading: あたまはねとび
 taskGroup: rotation-vaults
 position: 4
 stage: elementary-5-6
+preparatorySkillIds: [vault-neckspring, vault-pike-forward-roll, mat-headspring, mat-bridge]
 explanation: >-
   In a headspring your back never touches the box. Bounce your hips up, then use your arms to set
   the top of your head down lightly, just in front of your hands. Your arms carry most of your
@@ -25,8 +26,10 @@ feelCues: ['Tip, then spring', 'Heavy hands, light head', Heels chase the mat]
 commonMistakes:
   - symptom: Your head bumps the box hard.
     correction: Catch your weight on your hands first, then bend your elbows slowly.
+    remedialSkillId: mat-headstand
   - symptom: You spring too early and go up instead of over.
     correction: Leave your feet low until your hips have gone beyond your head.
+    remedialSkillId: mat-headspring
   - symptom: You land sitting down.
     correction: Keep your arms back and your hips open instead of looking for your feet.
     remedialSkillId: vault-neckspring

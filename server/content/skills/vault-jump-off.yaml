@@ -4,6 +4,7 @@ japaneseReading: とびおり
 taskGroup: vault-drills
 position: 6
 stage: elementary-1-2
+preparatorySkillIds: [vault-squat-on]
 explanation: >-
   Every vault ends with a landing, and this is where you practise it. Stand up near the end of the
   box and get your balance. Bend your knees, swing your arms and jump upwards, stretching as long

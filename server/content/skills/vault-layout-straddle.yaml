@@ -4,6 +4,7 @@ japaneseReading: かいきゃくしんしんとび
 taskGroup: counter-rotation-vaults
 position: 4
 stage: secondary
+preparatorySkillIds: [vault-straddle]
 explanation: >-
   Layout means that your body stays stretched instead of folding. Your coach sets the board
   further from the box, so a fast run gives you time to fly. Swing your legs up behind you until

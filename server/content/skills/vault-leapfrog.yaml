@@ -4,6 +4,7 @@ japaneseReading: うまとび
 taskGroup: vault-drills
 position: 7
 stage: elementary-1-2
+preparatorySkillIds: [mat-bunny-hop, mat-frog-foot-clap, mat-frog-stand]
 explanation: >-
   In leapfrog your partner is the vaulting box. They face away from you with their feet apart,
   hold their legs firmly and tuck their head in. When they say they are ready, jump from both

@@ -4,6 +4,7 @@ japaneseReading: くびはねとび
 taskGroup: rotation-vaults
 position: 2
 stage: elementary-3-4
+preparatorySkillIds: [vault-forward-roll, mat-neckspring, mat-bridge]
 explanation: >-
   This vault starts like a roll and ends in the air. Jump your hips up and lower the back of your
   head and shoulders onto the box, with your arms taking your weight. Leave your straight legs

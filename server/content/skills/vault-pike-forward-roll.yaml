@@ -4,6 +4,7 @@ japaneseReading: しんしつだいじょうぜんてん
 taskGroup: rotation-vaults
 position: 3
 stage: elementary-5-6
+preparatorySkillIds: [vault-forward-roll, vault-stacked-mat-forward-roll]
 explanation: >-
   Here you roll along the box with your knees straight the whole way. Long legs turn more slowly
   than tucked ones, so you need a stronger bounce and higher hips. Place your hands on the near

@@ -4,6 +4,7 @@ japaneseReading: すてーじへのとびのり
 taskGroup: vault-drills
 position: 10
 stage: elementary-5-6
+preparatorySkillIds: [vault-squat-on]
 explanation: >-
   A wide platform lets you practise the squat vault with no drop on the other side. Run, spring
   from both feet and reach for the top with straight arms. Push so hard that your hands come off

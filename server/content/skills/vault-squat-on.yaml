@@ -4,6 +4,7 @@ japaneseReading: しじでとびのり
 taskGroup: vault-drills
 position: 5
 stage: elementary-1-2
+preparatorySkillIds: [mat-bunny-hop, vault-hurdle-step]
 explanation: >-
   This is a bunny hop that goes upstairs. Take a few steps, bounce from both feet and put your
   hands flat near the middle of the box. That leaves space for your feet. Press down through

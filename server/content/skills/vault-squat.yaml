@@ -4,6 +4,12 @@ japaneseReading: かかえこみとび
 taskGroup: counter-rotation-vaults
 position: 2
 stage: elementary-5-6
+preparatorySkillIds:
+  - vault-straddle
+  - mat-bunny-hop
+  - vault-squat-on
+  - vault-jump-off
+  - vault-squat-on-to-platform
 explanation: >-
   In this vault your legs stay together and fold up small underneath you. Spring from the board so
   that your hips are higher than your shoulders when your hands arrive. Give the box one quick,

@@ -4,6 +4,7 @@ japaneseReading: くっしんとび
 taskGroup: counter-rotation-vaults
 position: 3
 stage: elementary-5-6
+preparatorySkillIds: [vault-squat]
 explanation: >-
   This is a squat vault with straight knees. Long legs need much more room, so everything has to
   go higher. Hit the board hard and let your hips rise well above your shoulders. Push the box

@@ -4,6 +4,7 @@ japaneseReading: しじでまたぎおり
 taskGroup: vault-drills
 position: 4
 stage: elementary-1-2
+preparatorySkillIds: [vault-straddle-on]
 explanation: >-
   This is the ending of a straddle vault, without the run. Sit astride the box and put your hands
   flat in front of you. Lean until your shoulders are past your hands, and feel your bottom lift

@@ -4,6 +4,7 @@ japaneseReading: しじでまたぎのり
 taskGroup: vault-drills
 position: 3
 stage: elementary-1-2
+preparatorySkillIds: [vault-hurdle-step]
 explanation: >-
   Get onto the box as if it were a pony. Take a few steps and bounce from both feet. Reach well
   along the top, put both hands down flat and open your legs. Your hands always arrive before your

@@ -4,6 +4,16 @@ japaneseReading: かいきゃくとび
 taskGroup: counter-rotation-vaults
 position: 1
 stage: elementary-3-4
+preparatorySkillIds:
+  - mat-seal-walk
+  - mat-bunny-hop
+  - vault-step-on-jump-off
+  - vault-hurdle-step
+  - vault-straddle-on
+  - vault-straddle-off
+  - vault-jump-off
+  - vault-leapfrog
+  - vault-tyre-leapfrog
 explanation: >-
   Run smoothly, leap from one foot and punch the board with both feet together. Fly forward and
   put your hands on the far end of the box, opening your legs wide. Let your shoulders travel

@@ -4,6 +4,7 @@ japaneseReading: たいやとび
 taskGroup: vault-drills
 position: 8
 stage: elementary-1-2
+preparatorySkillIds: [mat-bunny-hop, mat-frog-foot-clap, mat-frog-stand]
 explanation: >-
   A playground tyre is low, narrow and a little bouncy, so it is a friendly first thing to vault.
   Jog up and jump from both feet. Put your hands close together on the very top, where the tyre
