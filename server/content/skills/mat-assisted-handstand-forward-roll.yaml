@@ -28,6 +28,7 @@ commonMistakes:
     remedialSkillId: mat-assisted-handstand
   - symptom: You keep watching your hands and your head gets in the way.
     correction: When your elbows start to bend, move your eyes to your own chest.
+    remedialSkillId: mat-elevated-feet-forward-roll
 safetyNote: Your coach must show your partner how to hold you. They keep hold until your shoulders are down.
 requiresInstructor: true
 quiz:

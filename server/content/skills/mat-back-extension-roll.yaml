@@ -25,6 +25,7 @@ feelCues: [Toes up like a rocket, Kick and push as one, Suddenly light]
 commonMistakes:
   - symptom: Your legs fly out backwards and you land in a plank.
     correction: Open your hips sooner and aim at a spot right above you.
+    remedialSkillId: mat-candlestick
   - symptom: Your legs go up but your head stays on the mat.
     correction: Plant your hands earlier and begin the push together with the leg shot.
     remedialSkillId: mat-pike-backward-roll

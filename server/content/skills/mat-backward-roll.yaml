@@ -31,6 +31,7 @@ commonMistakes:
     remedialSkillId: mat-simple-backward-roll
   - symptom: You come down on your knees.
     correction: Go on pushing until your arms are straight, and aim your toes at the mat.
+    remedialSkillId: mat-bunny-hop
 safetyNote: Your arms must lift you over your neck. If you get stuck, rock forward again and never let anyone push you over.
 requiresInstructor: true
 quiz:

@@ -28,6 +28,7 @@ commonMistakes:
     remedialSkillId: mat-assisted-handstand-forward-roll
   - symptom: You skim along flat, with your tummy sagging.
     correction: Jump upwards more than forwards and lift your hips behind you.
+    remedialSkillId: mat-bunny-hop
   - symptom: Your hands are down before your feet have left.
     correction: Aim one hand-length further away and finish the push with your toes.
     remedialSkillId: mat-forward-roll

@@ -28,6 +28,7 @@ commonMistakes:
     remedialSkillId: mat-assisted-handstand-forward-roll
   - symptom: You land flat on your back with a bang.
     correction: Look for your toes as you lower and keep them pointing at the ceiling.
+    remedialSkillId: mat-candlestick
   - symptom: You curl up before you ever reach a handstand.
     correction: Finish the kick and join your legs above your hands first.
     remedialSkillId: mat-assisted-handstand

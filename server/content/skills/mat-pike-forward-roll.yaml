@@ -23,6 +23,7 @@ feelCues: ['Open, then snap shut', Shove the mat behind me, Chest chases my toes
 commonMistakes:
   - symptom: You are folded tight from the start and run out of speed.
     correction: Send your toes up towards the ceiling first, and save the fold for the landing.
+    remedialSkillId: mat-elevated-feet-forward-roll
   - symptom: Your hands land behind your hips and you cannot lift off.
     correction: Reach further along your legs, almost to your knees, before you push.
     remedialSkillId: mat-incline-pike-forward-roll
