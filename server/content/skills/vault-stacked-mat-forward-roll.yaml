@@ -4,6 +4,7 @@ japaneseReading: かさねたまっとでのぜんてん
 taskGroup: vault-drills
 position: 9
 stage: elementary-3-4
+preparatorySkillIds: [mat-simple-forward-roll]
 explanation: >-
   A pile of mats is higher than the floor but wider and softer than a box. Stand close and put
   your hands flat near the edge. Bend your knees and bounce from both feet, so that your hips go
