@@ -7,10 +7,11 @@ stage: elementary-5-6
 preparatorySkillIds: [vault-neckspring, vault-pike-forward-roll, mat-headspring, mat-bridge]
 explanation: >-
   In a headspring your back never touches the box. Bounce your hips up, then use your arms to set
-  the top of your head down lightly, just in front of your hands. Your arms carry most of your
-  weight and your neck stays straight. Keep your legs behind you while your hips travel past your
-  head. When you feel yourself tipping, swing your legs over and straighten your arms together.
-  Stay arched, with your arms by your ears, until your feet find the mat. Then bend your knees.
+  your head down lightly, just in front of your hands. Touch with the top, near where your hair
+  begins. Your arms carry most of your weight and your neck stays straight. Keep your legs behind
+  you while your hips travel past your head. When you feel yourself tipping, swing your legs over
+  and straighten your arms together. Stay arched, with your arms by your ears, until your feet
+  find the mat. Then bend your knees.
 keyPoints:
   - text: Bounce your hips up over your hands.
     keyframe: hips high

@@ -11,7 +11,7 @@ import {
 
 const HEAD_SUPPORT: Pose = {
   spine: 22,
-  neck: -2,
+  neck: -16,
   hip: 98,
   ankle: 60,
   elbow: 98,
