@@ -1,6 +1,7 @@
 import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durationsMs, radii, spacing } from '../theme/tokens';
 
 import { IconButton } from './IconButton';
+import { SheetContent } from './SheetContent';
 import { Stack } from './Stack';
 import { TitleHeader } from './TitleHeader';
 import { FULL_WINDOW_MODAL_PROPS } from './modalProps';
@@ -40,6 +42,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const durationMs = useReducedMotion() ? 0 : durationsMs.fade;
 
   // After a drag, the library calls the `onClose` of its first render.
@@ -56,11 +59,16 @@ export function BottomSheet({
       height={maxHeight}
       openDuration={durationMs}
       closeDuration={durationMs}
+      onOpen={Keyboard.dismiss}
       onClose={() => onCloseRef.current?.()}
       customModalProps={{ ...FULL_WINDOW_MODAL_PROPS, 'aria-label': title }}
-      customAvoidingViewProps={{ behavior: 'padding' }}
+      // On Android, keyboard-controller takes over the keyboard insets of a modal's window.
+      customAvoidingViewProps={{ enabled: false, behavior: undefined }}
       customStyles={{
-        wrapper: [styles.scrim, { paddingTop: insets.top + spacing.xxl }],
+        wrapper: [
+          styles.scrim,
+          { paddingTop: insets.top + spacing.xxl, paddingBottom: keyboardHeight },
+        ],
         container: styles.sheet,
         draggableIcon: styles.handle,
       }}
@@ -80,11 +88,9 @@ export function BottomSheet({
           }
         />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      <SheetContent isKeyboardOpen={keyboardHeight > 0}>{children}</SheetContent>
       {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
-      <View style={{ height: insets.bottom }} />
+      {keyboardHeight === 0 && <View style={{ height: insets.bottom }} />}
     </RawBottomSheet>
   );
 }

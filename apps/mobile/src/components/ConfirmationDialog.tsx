@@ -34,7 +34,11 @@ export function ConfirmationDialog(props: ConfirmationDialogProps): ReactNode {
       aria-label={title}
       onRequestClose={onCancel}
     >
-      <ScrollView style={styles.scrim} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scrim}
+        contentContainerStyle={styles.content}
+      >
         <Card style={styles.dialog}>
           <Text variant="cardTitle" role="heading">
             {title}

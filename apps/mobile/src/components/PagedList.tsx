@@ -6,7 +6,6 @@ import type { PagedQueryState } from '../lib/queryState';
 import { useIsOnline } from '../lib/useIsOnline';
 import { spacing } from '../theme/tokens';
 
-import { ListCell } from './ListCell';
 import { PullToRefresh } from './PullToRefresh';
 import { QueryFallback } from './QueryBoundary';
 import { useBottomPadding } from './ScreenFrame';
@@ -43,7 +42,6 @@ export function PagedList<Row>(props: PagedListProps<Row>): ReactNode {
     <FlashList
       {...listProps}
       data={rows}
-      CellRendererComponent={ListCell}
       renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       ListHeaderComponent={<Stack style={styles.header}>{header}</Stack>}
       ListEmptyComponent={
@@ -54,6 +52,7 @@ export function PagedList<Row>(props: PagedListProps<Row>): ReactNode {
       // Otherwise a row inserted at the top appears above the visible area.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
       refreshControl={<PullToRefresh refetch={query.refetch} />}
       contentContainerStyle={{ paddingHorizontal: spacing.xl, paddingBottom: bottomPadding }}
     />

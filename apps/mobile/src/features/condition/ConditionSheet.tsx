@@ -53,7 +53,7 @@ export function ConditionSheet({ ref, isOffer, onClose }: ConditionSheetProps): 
       ref={ref}
       overline={t('overline')}
       title={t('title')}
-      maxHeight={670}
+      maxHeight={740}
       onClose={onClose}
       footer={
         <>
