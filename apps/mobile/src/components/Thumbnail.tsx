@@ -2,6 +2,7 @@ import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { getImageCachePolicy } from '../lib/imageCachePolicy';
 import { colors, radii, sizes } from '../theme/tokens';
 
 import { Icon, type IconName } from './Icon';
@@ -20,8 +21,7 @@ export function Thumbnail({ source, icon = 'body-outline' }: ThumbnailProps): Re
         <Image
           source={source}
           recyclingKey={source}
-          // A local file is a learner's poster, of which no copy may outlive the sign-out.
-          cachePolicy={source.startsWith('file:') ? 'memory' : 'memory-disk'}
+          cachePolicy={getImageCachePolicy(source)}
           accessibilityLabel=""
           style={StyleSheet.absoluteFill}
         />

@@ -10,6 +10,12 @@ export function groupBy<Item, Key>(items: Item[], getKey: (item: Item) => Key): 
   return groups;
 }
 
+export function splitIntoChunks<Item>(items: Item[], chunkSize: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
+    items.slice(index * chunkSize, (index + 1) * chunkSize),
+  );
+}
+
 export function omitKey<Value>(record: Record<string, Value>, key: string): Record<string, Value> {
   const copy = { ...record };
   delete copy[key];

@@ -13,6 +13,11 @@ export interface PagedQueryState<Item> extends QueryState<Item[]> {
   loadNextPage: () => void;
 }
 
+/** True if `query` has no data and is not loading any. */
+export function isUnavailable({ data, error, isPaused }: QueryState<unknown>): boolean {
+  return data === undefined && (isPaused || error !== null);
+}
+
 export function replaceQueryData<Data>(
   { error, isPaused, refetch }: QueryState<unknown>,
   data: Data | undefined,

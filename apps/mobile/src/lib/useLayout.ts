@@ -2,14 +2,24 @@ import { useWindowDimensions } from 'react-native';
 
 import { breakpoints } from '../theme/tokens';
 
+const MIN_LARGE_FONT_SCALE = 1.2;
+
 interface Layout {
   /** The tabs are a side rail and screens have two columns. */
   isWide: boolean;
   /** A video is large enough in one of two columns. */
   isExtraWide: boolean;
+  isLandscape: boolean;
+  /** The system's font scale is too large for layouts with fixed shares. */
+  isLargeText: boolean;
 }
 
 export function useLayout(): Layout {
-  const { width } = useWindowDimensions();
-  return { isWide: width >= breakpoints.wide, isExtraWide: width >= breakpoints.extraWide };
+  const { width, height, fontScale } = useWindowDimensions();
+  return {
+    isWide: width >= breakpoints.wide,
+    isExtraWide: width >= breakpoints.extraWide,
+    isLandscape: width > height,
+    isLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
+  };
 }

@@ -45,7 +45,7 @@ function LearnerActions({ skillId }: { skillId: string }): ReactNode {
   const { navigate } = useNavigation();
   return (
     <Row wrap gap="sm">
-      {useLayout().isWide && (
+      {useLayout().isExtraWide && (
         <Button
           variant="secondary"
           label={t('quiz:title')}
@@ -70,7 +70,8 @@ export function SkillDetailPanes({ skill }: { skill: SkillResponse }): ReactNode
   const isLearner = useProfile().role === 'learner';
   const getProgressState = useSkillProgress();
   const playback = usePlayback();
-  const isSplit = useLayout().isExtraWide;
+  const { isExtraWide, isLandscape } = useLayout();
+  const isSplit = isExtraWide || isLandscape;
 
   function openSkill(linkedId: string): void {
     navigation.dispatch(StackActions.push('SkillDetail', { skillId: linkedId }));

@@ -4,9 +4,10 @@ import { buildPage, buildProfile, buildRecord } from '../testing/builders';
 import { videoPlayers } from '../testing/mockExpoVideo';
 import { listRequests, mockServer } from '../testing/mockServer';
 import { openSkillDetail } from '../testing/openEditor';
-import { pressButton, pressControl } from '../testing/renderApp';
+import { pressButton, pressControl, setOnline } from '../testing/renderApp';
 
 const getPlayer = () => videoPlayers.at(-1);
+const failPlayer = () => act(() => getPlayer().setStatus('error'));
 
 describe('the model player', () => {
   beforeEach(() => openSkillDetail());
@@ -68,11 +69,57 @@ describe('the model player', () => {
   });
 
   it('plays after a failed load is retried', async () => {
-    act(() => void getPlayer().events.emit('statusChange', { status: 'error' }));
+    failPlayer();
     await pressButton('Retry');
     await pressButton('Play');
 
     expect(getPlayer().playing).toBe(true);
+  });
+
+  it('says that a video which is not stored needs a connection', () => {
+    setOnline(false);
+
+    failPlayer();
+
+    expect(screen.getByText('You can play this when you are back online.')).toBeOnTheScreen();
+  });
+
+  it('reloads a failed video on reconnection', async () => {
+    setOnline(false);
+    failPlayer();
+
+    setOnline(true);
+    await pressButton('Play');
+
+    expect(getPlayer().playing).toBe(true);
+  });
+
+  it('keeps Pause available while the video waits for data', async () => {
+    await pressButton('Play');
+
+    act(() => getPlayer().stallPlayback());
+
+    expect(screen.getByRole('button', { name: 'Pause' })).toBeOnTheScreen();
+  });
+
+  it('releases its native player under another screen', async () => {
+    const player = getPlayer();
+
+    await pressButton('Chin hang');
+
+    expect(player.isReleased).toBe(true);
+  });
+
+  it('keeps the position after a visit to another screen', async () => {
+    await pressButton('Kick up.');
+    await pressButton('Chin hang');
+
+    await pressButton('Back');
+
+    expect(getPlayer()).toMatchObject({
+      source: expect.stringMatching(/pullover/),
+      currentTime: 2,
+    });
   });
 });
 

@@ -1,12 +1,13 @@
 import { EventEmitter } from 'node:events';
 
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
 /** Behaves as the iOS player does: setting `playbackRate` starts a paused video. */
 export class FakeVideoPlayer {
   events = new EventEmitter();
   status = 'readyToPlay';
+  isReleased = false;
   playing = false;
   loop = false;
   currentTime = 0;
@@ -42,9 +43,19 @@ export class FakeVideoPlayer {
     this.events.emit('timeUpdate', { currentTime });
   }
 
-  async replaceAsync(source) {
-    this.source = source;
-    this.events.emit('statusChange', { status: 'readyToPlay' });
+  setStatus(status) {
+    this.status = status;
+    this.events.emit('statusChange', { status });
+  }
+
+  /** Simulates an empty buffer. */
+  stallPlayback() {
+    this.setStatus('loading');
+    this.events.emit('playingChange', { isPlaying: false });
+  }
+
+  release() {
+    this.isReleased = true;
   }
 
   addListener(eventName, listener) {
@@ -56,14 +67,13 @@ export class FakeVideoPlayer {
 /** Every player created so far, oldest first. */
 export const videoPlayers = [];
 
-export function useVideoPlayer(source, configurePlayer) {
-  return useMemo(() => {
-    const player = new FakeVideoPlayer(source);
-    configurePlayer?.(player);
+export function useVideoPlayer(source) {
+  const player = useMemo(() => new FakeVideoPlayer(source), [source]);
+  useEffect(() => {
     videoPlayers.push(player);
-    return player;
-    // eslint-disable-next-line react-hooks/exhaustive-deps -- The library depends on `source` only.
-  }, [source]);
+    return () => player.release();
+  }, [player]);
+  return player;
 }
 
 export const VideoView = View;

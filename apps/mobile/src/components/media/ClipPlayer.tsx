@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { getFailureCode } from '../../api/errors';
 import type { MediaKind } from '../../api/generated/endpoints.schemas';
 import { formatDuration } from '../../lib/mediaFormat';
-import type { QueryState } from '../../lib/queryState';
+import { isUnavailable, type QueryState } from '../../lib/queryState';
 import { joinCaption } from '../../lib/text';
 import { spacing } from '../../theme/tokens';
 import { Row, Stack } from '../Stack';
@@ -38,15 +38,18 @@ export function ClipPlayer({
 }: ClipPlayerProps): ReactNode {
   const { t } = useTranslation(['media', 'common', 'errors']);
 
-  if (uri.data !== undefined) {
-    return kind === 'audio' ? (
-      <AudioPlayer key={uri.data} uri={uri.data} durationSec={durationSec} />
-    ) : (
+  if (kind === 'audio' && uri.data !== undefined) {
+    return <AudioPlayer key={uri.data} uri={uri.data} durationSec={durationSec} />;
+  }
+  // A video has its final size while its URI loads, so that nothing below it moves.
+  if (kind === 'video' && !isUnavailable(uri)) {
+    return (
       <View style={styles.fullCardWidth}>
         <VideoPlayerCard
           {...videoProps}
           uri={uri.data}
           posterUri={posterUri}
+          isOrientationUnknown={posterUri === undefined}
           accessibilityLabel={t('kind.video')}
         />
       </View>

@@ -1,15 +1,16 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 import { Card } from '../Card';
+import { FullScreenModal } from '../FullScreenModal';
 import { IconButton } from '../IconButton';
 import { NumberMarker } from '../NumberMarker';
 import { Row, Stack } from '../Stack';
 import { Text } from '../Text';
 
-import { FullScreenModal } from './FullScreenModal';
 import { Scrubber } from './Scrubber';
 import { TransportControls } from './TransportControls';
 import { type VideoProps, VideoViewport } from './VideoViewport';
@@ -17,8 +18,8 @@ import type { Playback } from './playbackStore';
 import { useMarkerIndex, usePlayback } from './usePlayback';
 
 const LANDSCAPE_ASPECT_RATIO = 16 / 9;
-/** A portrait video gets a taller frame, which still leaves its controls on the screen. */
-const PORTRAIT_ASPECT_RATIO = 1;
+/** Relative to the window height. It leaves the controls on the screen. */
+const MAX_FRAME_HEIGHT_RATIO = 0.5;
 const SIX_BUTTON_WIDTH = 6 * sizes.touchTarget + 5 * spacing.sm;
 
 export interface VideoMarker {
@@ -32,26 +33,45 @@ interface VideoPlayerCardProps extends VideoProps {
   /** Numbered moments on the scrubber, in time order. */
   markers?: VideoMarker[];
   extraControls?: ReactNode;
+  /** Until a poster has loaded, the frame is square, which suits both orientations. */
+  isOrientationUnknown?: boolean;
 }
 
-/** The player for model and learner videos. */
+/**
+ * The player for model and learner videos. It has its own full-screen mode, because the
+ * platform's has no frame step, mirror or markers.
+ */
 export function VideoPlayerCard(props: VideoPlayerCardProps): ReactNode {
   const { t } = useTranslation('player');
   const defaultPlayback = usePlayback();
-  const { playback = defaultPlayback, markers, extraControls, ...videoProps } = props;
+  const {
+    playback = defaultPlayback,
+    markers,
+    extraControls,
+    isOrientationUnknown,
+    ...videoProps
+  } = props;
   const [isFullScreen, setIsFullScreen] = useState(false);
   const [isNarrow, setIsNarrow] = useState(false);
-  const [isPortrait, setIsPortrait] = useState(false);
-  const aspectRatio = isPortrait ? PORTRAIT_ASPECT_RATIO : LANDSCAPE_ASPECT_RATIO;
+  const [isPortrait, setIsPortrait] = useState<boolean>();
+  const aspectRatio = (isPortrait ?? isOrientationUnknown) ? 1 : LANDSCAPE_ASPECT_RATIO;
+  const maxHeight = useWindowDimensions().height * MAX_FRAME_HEIGHT_RATIO;
   const markerTimesSec = useMemo(() => markers?.map(({ timeSec }) => timeSec) ?? [], [markers]);
   const markerIndex = useMarkerIndex(playback, markerTimesSec);
   const currentMarker = markers?.[markerIndex];
+
+  function togglePlayback(): void {
+    const { isPlaying, play, pause } = playback.getState();
+    if (isPlaying) pause();
+    else play();
+  }
 
   const viewport = (
     <VideoViewport
       {...videoProps}
       playback={playback}
       onPosterLoad={(posterRatio) => setIsPortrait(posterRatio < 1)}
+      onPress={togglePlayback}
     />
   );
   const fullScreenButton = (
@@ -88,23 +108,28 @@ export function VideoPlayerCard(props: VideoPlayerCardProps): ReactNode {
 
   return (
     <Card gap="none" style={styles.card}>
-      <View style={{ aspectRatio }}>{!isFullScreen && viewport}</View>
+      <View style={[styles.frame, { maxHeight }]}>
+        <View style={{ aspectRatio }} />
+        <View style={StyleSheet.absoluteFill}>{!isFullScreen && viewport}</View>
+      </View>
       {!isFullScreen && controls}
       {isFullScreen && (
         <FullScreenModal
           accessibilityLabel={videoProps.accessibilityLabel}
           onClose={() => setIsFullScreen(false)}
         >
-          <Stack grow>
-            {viewport}
-            {currentMarker && (
-              <Row style={styles.caption}>
-                <NumberMarker variant="primary" value={markerIndex + 1} />
-                <Text variant="bodyStrong">{currentMarker.text}</Text>
-              </Row>
-            )}
-          </Stack>
-          <View style={styles.fullScreenControls}>{controls}</View>
+          <SafeAreaView style={styles.fullScreen}>
+            <Stack grow>
+              {viewport}
+              {currentMarker && (
+                <Row style={styles.caption}>
+                  <NumberMarker variant="primary" value={markerIndex + 1} />
+                  <Text variant="bodyStrong">{currentMarker.text}</Text>
+                </Row>
+              )}
+            </Stack>
+            <View style={styles.fullScreenControls}>{controls}</View>
+          </SafeAreaView>
         </FullScreenModal>
       )}
     </Card>
@@ -113,7 +138,9 @@ export function VideoPlayerCard(props: VideoPlayerCardProps): ReactNode {
 
 const styles = StyleSheet.create({
   card: { padding: radii.card - radii.row },
+  frame: { overflow: 'hidden' },
   narrowScrubberRow: { paddingVertical: spacing.xs },
+  fullScreen: { flex: 1, padding: spacing.md },
   fullScreenControls: { width: '100%', maxWidth: 720, alignSelf: 'center' },
   caption: {
     position: 'absolute',

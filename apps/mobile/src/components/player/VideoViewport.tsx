@@ -1,19 +1,20 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Image } from 'expo-image';
-import { useVideoPlayer, VideoView } from 'expo-video';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, Pressable, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { getImageCachePolicy } from '../../lib/imageCachePolicy';
 import { colors, radii } from '../../theme/tokens';
-import { Button } from '../Button';
-import { Stack } from '../Stack';
-import { Text } from '../Text';
 
-import type { Playback } from './playbackStore';
+import { VideoError } from './VideoError';
+import { VideoSurface } from './VideoSurface';
+import { isBuffering, type Playback } from './playbackStore';
 
 export interface VideoProps {
-  uri: string;
+  /** Undefined while it is being fetched. */
+  uri: string | undefined;
   posterUri?: string;
   accessibilityLabel: string;
   isMirrored?: boolean;
@@ -22,59 +23,55 @@ export interface VideoProps {
 interface VideoViewportProps extends VideoProps {
   playback: Playback;
   onPosterLoad?: (aspectRatio: number) => void;
+  /** A shortcut for touch only: a labelled control must offer the same action. */
+  onPress?: () => void;
 }
 
-/** Fills its parent with the picture of a video, and owns the native player. */
+/** Fills its parent with the picture of a video. */
 export function VideoViewport(props: VideoViewportProps): ReactNode {
-  const { uri, posterUri, accessibilityLabel, isMirrored, playback } = props;
-  const { t } = useTranslation(['player', 'common']);
-  const player = useVideoPlayer(uri);
-  const status = useStore(playback, (state) => state.status);
+  const { uri, posterUri, accessibilityLabel, isMirrored, playback, onPress } = props;
+  const { t } = useTranslation();
+  // A covered screen holds no native player. Android has few hardware decoders, and on iOS a
+  // player whose source changes takes the audio input from a running recorder.
+  const isFocused = useIsFocused();
+  const [retryCount, retryLoad] = useReducer((count: number) => count + 1, 0);
+  const hasFailed = useStore(playback, (state) => state.status === 'error');
   const hasStarted = useStore(playback, (state) => state.hasStarted);
-  const isWaiting = useStore(playback, (state) => state.isPlaying && state.durationSec === 0);
-  useEffect(() => playback.getState().attachPlayer(player), [playback, player]);
+  const isSpinnerVisible = useStore(playback, isBuffering);
 
   return (
     <View role="group" aria-label={accessibilityLabel} style={styles.viewport}>
       <View style={[StyleSheet.absoluteFill, isMirrored && styles.mirrored]}>
-        <VideoView
-          player={player}
-          nativeControls={false}
-          playsInline
-          allowsVideoFrameAnalysis={false}
-          surfaceType="textureView"
-          style={styles.video}
-        />
-        {!hasStarted && (
-          <Image
-            source={posterUri}
-            accessibilityLabel=""
-            contentFit="contain"
-            onLoad={({ source }) => props.onPosterLoad?.(source.width / source.height)}
-            style={StyleSheet.absoluteFill}
-          />
+        {isFocused && uri !== undefined && (
+          <VideoSurface key={retryCount} uri={uri} playback={playback} />
         )}
+        <Image
+          source={posterUri}
+          cachePolicy={getImageCachePolicy(posterUri)}
+          accessibilityLabel=""
+          contentFit="contain"
+          onLoad={({ source }) => props.onPosterLoad?.(source.width / source.height)}
+          style={[StyleSheet.absoluteFill, hasStarted && isFocused && styles.hidden]}
+        />
       </View>
-      {isWaiting && (
+      {isSpinnerVisible && (
         <ActivityIndicator
           size="large"
           color={colors.textPrimary}
-          aria-label={t('common:loading')}
+          aria-label={t('loading')}
           style={StyleSheet.absoluteFill}
         />
       )}
-      {status === 'error' && (
-        <Stack align="center" justify="center" style={[StyleSheet.absoluteFill, styles.error]}>
-          <Text align="center">{t('loadFailed')}</Text>
-          <Button
-            isCompact
-            variant="secondary"
-            icon="refresh"
-            label={t('common:retry')}
-            onPress={() => void player.replaceAsync(uri)}
-          />
-        </Stack>
+      {onPress && (
+        <Pressable
+          accessible={false}
+          focusable={false}
+          tabIndex={-1}
+          onPress={onPress}
+          style={StyleSheet.absoluteFill}
+        />
       )}
+      {hasFailed && <VideoError onRetry={retryLoad} />}
     </View>
   );
 }
@@ -86,7 +83,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.background,
   },
-  video: { width: '100%', height: '100%' },
   mirrored: { transform: [{ scaleX: -1 }] },
-  error: { backgroundColor: colors.background },
+  hidden: { opacity: 0 },
 });

@@ -38,6 +38,10 @@ export function isAtEnd({ timeSec, durationSec }: PlaybackState): boolean {
   return durationSec > 0 && timeSec > durationSec - FRAME_DURATION_SEC;
 }
 
+export function isBuffering({ isPlaying, durationSec, status }: PlaybackState): boolean {
+  return isPlaying && (durationSec === 0 || status === 'loading');
+}
+
 export function createPlayback({ isLooping = true, isMuted = false } = {}): Playback {
   let loadedPlayer: VideoPlayer | undefined;
 
@@ -105,7 +109,8 @@ export function createPlayback({ isLooping = true, isMuted = false } = {}): Play
         const subscriptions = [
           player.addListener('statusChange', ({ status }) => handleStatusChange(player, status)),
           player.addListener('playingChange', ({ isPlaying }) => {
-            if (loadedPlayer === player) set({ isPlaying });
+            // A player that waits for data reports a pause, but resumes by itself.
+            if (loadedPlayer === player && player.status !== 'loading') set({ isPlaying });
           }),
           player.addListener('timeUpdate', ({ currentTime }) => {
             // A seek is asynchronous, so a paused player can still report its previous time.

@@ -2,11 +2,15 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
+import { useInterruption } from '../../lib/useInterruption';
+
 import { createPlayback, type Playback, type TransportState } from './playbackStore';
 import { findMarkerIndex } from './timeline';
 
+/** Pauses when another screen or another app takes over. */
 export function usePauseOnBlur(transport: StoreApi<TransportState>): void {
   const isFocused = useIsFocused();
+  useInterruption(transport.getState().pause);
   useEffect(() => {
     if (!isFocused) transport.getState().pause();
   }, [isFocused, transport]);

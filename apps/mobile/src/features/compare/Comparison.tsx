@@ -54,8 +54,9 @@ interface ComparisonProps {
 
 export function Comparison({ skill, mediaId }: ComparisonProps): ReactNode {
   const { t } = useTranslation('compare');
-  const { width, height } = useWindowDimensions();
-  const isSideBySide = useLayout().isWide || width > height;
+  const { width } = useWindowDimensions();
+  const { isWide, isLandscape } = useLayout();
+  const isSideBySide = isWide || isLandscape;
   const [linkedPlayback] = useState(createLinkedPlayback);
   usePauseOnBlur(linkedPlayback);
   const modelView = useModelView(skill);

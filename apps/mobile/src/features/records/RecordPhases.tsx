@@ -6,6 +6,7 @@ import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
 import { ClipPlayer } from '../../components/media/ClipPlayer';
 import { CompareButton } from '../../components/media/CompareButton';
+import { isUnavailable } from '../../lib/queryState';
 import { useClipPlayerProps } from '../../state/media/useClipPlayerProps';
 import type { LocalEntry, MediaEntry } from '../../state/records/localEntry';
 import type { LocalRecord } from '../../state/records/localRecord';
@@ -15,7 +16,7 @@ function RecordClip({ entry, skillId }: { entry: MediaEntry; skillId: string }):
   return (
     <>
       <ClipPlayer {...playerProps} />
-      {entry.kind === 'video' && playerProps.uri.data !== undefined && (
+      {entry.kind === 'video' && !isUnavailable(playerProps.uri) && (
         <CompareButton skillId={skillId} mediaId={entry.mediaId} />
       )}
     </>

@@ -1,12 +1,9 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { FULL_WINDOW_MODAL_PROPS } from '../../../components/modalProps';
+import { FullScreenModal } from '../../../components/FullScreenModal';
 import type { Recorder } from '../../../device/capture';
 import type { MediaEntry } from '../../../state/records/localEntry';
-import { colors } from '../../../theme/tokens';
 import { addEntry, createMediaEntry, removeEntry } from '../draft';
 import type { DraftProps } from '../useDraftEditor';
 
@@ -79,12 +76,8 @@ export function RecorderModal(props: RecorderStepProps & DraftProps): ReactNode 
   }
 
   return (
-    <Modal {...FULL_WINDOW_MODAL_PROPS} aria-label={t(`${kind}.title`)} onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.root}>{renderStep()}</GestureHandlerRootView>
-    </Modal>
+    <FullScreenModal accessibilityLabel={t(`${kind}.title`)} onClose={onClose}>
+      {renderStep()}
+    </FullScreenModal>
   );
 }
-
-const styles = StyleSheet.create({
-  root: { flex: 1, backgroundColor: colors.background },
-});

@@ -1,12 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../../../components/Icon';
 import { Row, Stack } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { formatDuration } from '../../../lib/mediaFormat';
+import { useLayout } from '../../../lib/useLayout';
 import { colors, radii, sizes, spacing } from '../../../theme/tokens';
 
 import type { ClipRecording } from './useClipRecording';
@@ -19,8 +20,7 @@ interface ViewfinderOverlayProps {
 
 export function ViewfinderOverlay({ children, controls }: ViewfinderOverlayProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
-  const isLandscape = width > height;
+  const { isLandscape } = useLayout();
   return (
     <Stack gap="xl" style={[styles.overlay, insets, isLandscape && styles.horizontal]}>
       <Stack grow>{children}</Stack>

@@ -6,12 +6,12 @@ import type { MediaKind } from '../../../api/generated/endpoints.schemas';
 import { useDevice } from '../../../device/DeviceServices';
 import type { Recorder } from '../../../device/capture';
 import { StorageWriteError } from '../../../lib/jsonStorage';
+import { useInterruption } from '../../../lib/useInterruption';
 import { useAccount } from '../../../state/account';
 import { buildClipName } from '../../../state/media/clipFiles';
 import type { Clip } from '../../../state/records/localEntry';
 
 import { MAX_DURATION_SEC_BY_KIND, REQUIRED_FREE_BYTES_BY_KIND } from './limits';
-import { useInterruption } from './useInterruption';
 
 const CLOCK_INTERVAL_MS = 250;
 

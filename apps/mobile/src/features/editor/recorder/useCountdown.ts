@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import { useInterruption } from './useInterruption';
+import { useInterruption } from '../../../lib/useInterruption';
 
 export const COUNTDOWN_SEC = 5;
 

@@ -1,18 +1,20 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import { colors, spacing } from '../../theme/tokens';
-import { FULL_WINDOW_MODAL_PROPS } from '../modalProps';
+import { colors } from '../theme/tokens';
+
+import { FULL_WINDOW_MODAL_PROPS } from './modalProps';
 
 interface FullScreenModalProps {
   accessibilityLabel: string;
   onClose: () => void;
+  /** They apply the safe-area insets themselves. */
   children: ReactNode;
 }
 
-/** The platform's own full-screen player has no frame step, mirror or markers. */
+/** A modal is a separate native window, so it has its own gesture root and safe-area insets. */
 export function FullScreenModal(props: FullScreenModalProps): ReactNode {
   return (
     <Modal
@@ -20,11 +22,8 @@ export function FullScreenModal(props: FullScreenModalProps): ReactNode {
       aria-label={props.accessibilityLabel}
       onRequestClose={props.onClose}
     >
-      {/* A modal is a separate native window, so it needs its own gesture root and insets. */}
       <GestureHandlerRootView style={styles.root}>
-        <SafeAreaProvider>
-          <SafeAreaView style={styles.content}>{props.children}</SafeAreaView>
-        </SafeAreaProvider>
+        <SafeAreaProvider>{props.children}</SafeAreaProvider>
       </GestureHandlerRootView>
     </Modal>
   );
@@ -32,5 +31,4 @@ export function FullScreenModal(props: FullScreenModalProps): ReactNode {
 
 const styles = StyleSheet.create({
   root: { flex: 1, backgroundColor: colors.background },
-  content: { flex: 1, padding: spacing.md },
 });
