@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { useLayout } from '../lib/useLayout';
+
 import { Chip } from './Chip';
 import { Row } from './Stack';
 
@@ -10,13 +12,16 @@ interface ChipTabsProps<Value> {
   onSelect: (option: Value) => void;
 }
 
-/** Tabs that share the width of a row. */
+const MAX_WIDTH = 560;
+
+/** Tabs that share the width of a row. With large text they wrap instead. */
 export function ChipTabs<Value extends string>(props: ChipTabsProps<Value>): ReactNode {
+  const { isLargeText } = useLayout();
   return (
-    <Row gap="sm" role="tablist">
+    <Row wrap={isLargeText} gap="sm" role="tablist" style={{ maxWidth: MAX_WIDTH }}>
       {props.options.map((option) => (
         <Chip
-          grow
+          grow={!isLargeText}
           key={option}
           role="tab"
           label={props.getOptionLabel(option)}

@@ -12,6 +12,8 @@ const MIN_WIDTH_FOR_INLINE_BADGE = 360;
 
 export interface ListRowProps {
   title: string;
+  /** Shows all of `title`, however long. */
+  isTitleExpanded?: boolean;
   subtitle?: string;
   leading?: ReactNode;
   /** Beside the title where it fits, otherwise under it. */
@@ -31,11 +33,20 @@ export function ListRow(props: ListRowProps): ReactNode {
     <Row>
       {leading}
       <Stack grow gap="none" align="flex-start" style={!leading && styles.inset}>
-        <Text variant="bodyStrong" numberOfLines={3} style={styles.text}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={props.isTitleExpanded ? undefined : Math.ceil(3 * fontScale)}
+          style={styles.text}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
-          <Text variant="caption" tone="secondary" numberOfLines={2} style={styles.text}>
+          <Text
+            variant="caption"
+            tone="secondary"
+            numberOfLines={Math.ceil(2 * fontScale)}
+            style={styles.text}
+          >
             {subtitle}
           </Text>
         )}

@@ -10,32 +10,23 @@ import { SearchField } from './SearchField';
 import { SkillRow } from './SkillRow';
 import { StatusMessage } from './StatusMessage';
 
-interface SkillPickerSheetProps {
-  ref: RefObject<BottomSheetHandle | null>;
+export interface SkillOptionsProps {
   skills: SkillResponse[];
   getProgressState: (skillId: string) => ProgressState | undefined;
   onSelect: (skill: SkillResponse) => void;
+  initialApparatus?: Apparatus;
 }
 
 /** Lists the skills being practised first, then the other skills, then the drills. */
-export function SkillPickerSheet({
-  ref,
-  skills,
-  getProgressState,
-  onSelect,
-}: SkillPickerSheetProps): ReactNode {
+function SkillOptions(props: SkillOptionsProps): ReactNode {
+  const { skills, getProgressState, onSelect, initialApparatus = 'mat' } = props;
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const [apparatus, setApparatus] = useState<Apparatus>('mat');
+  const [apparatus, setApparatus] = useState(initialApparatus);
 
   function getSortRank(skill: SkillResponse): number {
     if (getProgressState(skill.id) === 'practising') return 0;
     return skill.kind === 'skill' ? 1 : 2;
-  }
-
-  function selectSkill(skill: SkillResponse): void {
-    onSelect(skill);
-    ref.current?.close();
   }
 
   const isSearching = searchText.trim() !== '';
@@ -45,18 +36,38 @@ export function SkillPickerSheet({
   listedSkills.sort((first, second) => getSortRank(first) - getSortRank(second));
 
   return (
-    <BottomSheet ref={ref} title={t('chooseSkill')} onClose={() => setSearchText('')}>
+    <>
       <SearchField label={t('searchSkills')} value={searchText} onChangeText={setSearchText} />
       {!isSearching && <ApparatusTabs value={apparatus} onSelect={setApparatus} />}
       {listedSkills.map((skill) => (
         <SkillRow
           key={skill.id}
           skill={skill}
+          isApparatusShown={isSearching}
           progressState={getProgressState(skill.id)}
-          onPress={() => selectSkill(skill)}
+          onPress={() => onSelect(skill)}
         />
       ))}
       {listedSkills.length === 0 && <StatusMessage illustration="roll" title={t('noSkillFound')} />}
+    </>
+  );
+}
+
+interface SkillPickerSheetProps extends SkillOptionsProps {
+  ref: RefObject<BottomSheetHandle | null>;
+}
+
+export function SkillPickerSheet({ ref, onSelect, ...props }: SkillPickerSheetProps): ReactNode {
+  const { t } = useTranslation();
+
+  function selectSkill(skill: SkillResponse): void {
+    onSelect(skill);
+    ref.current?.close();
+  }
+
+  return (
+    <BottomSheet ref={ref} title={t('chooseSkill')}>
+      <SkillOptions {...props} onSelect={selectSkill} />
     </BottomSheet>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ProgressState, SkillResponse } from '../api/generated/endpoints.schemas';
+import { joinCaption } from '../lib/text';
 
 import { ListRow, type ListRowProps } from './ListRow';
 import { ProgressBadge } from './ProgressBadge';
@@ -10,14 +11,20 @@ import { Thumbnail } from './Thumbnail';
 interface SkillRowProps extends Partial<ListRowProps> {
   skill: SkillResponse;
   progressState?: ProgressState;
+  /** For a list that mixes the apparatus, where names can repeat. */
+  isApparatusShown?: boolean;
 }
 
-export function SkillRow({ skill, progressState, ...rowProps }: SkillRowProps): ReactNode {
+export function SkillRow(props: SkillRowProps): ReactNode {
+  const { skill, progressState, isApparatusShown, ...rowProps } = props;
   const { t } = useTranslation();
   return (
     <ListRow
       title={skill.name}
-      subtitle={t(`stage.${skill.stage}`)}
+      subtitle={joinCaption(
+        isApparatusShown && t(`apparatus.${skill.apparatus}`),
+        t(`stage.${skill.stage}`),
+      )}
       leading={<Thumbnail source={skill.clip.thumbnailUrl} />}
       badge={<ProgressBadge state={progressState} />}
       {...rowProps}

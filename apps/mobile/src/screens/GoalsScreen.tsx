@@ -2,24 +2,19 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { type GoalResponse, GoalState } from '../api/generated/endpoints.schemas';
+import { GoalState } from '../api/generated/endpoints.schemas';
 import { ChipTabs } from '../components/ChipTabs';
+import { GridRow } from '../components/GridRow';
 import { IconButton } from '../components/IconButton';
 import { PagedList } from '../components/PagedList';
 import { ScreenFrame } from '../components/ScreenFrame';
-import { Row, Stack } from '../components/Stack';
 import { StatusMessage } from '../components/StatusMessage';
 import { TitleHeader } from '../components/TitleHeader';
 import { GoalCard } from '../features/goals/GoalCard';
 import { selectGoals } from '../features/goals/goalRules';
 import { useGoals } from '../features/goals/queries';
+import { splitIntoChunks } from '../lib/collections';
 import { useLayout } from '../lib/useLayout';
-
-function splitIntoRows(goals: GoalResponse[], columnCount: number): GoalResponse[][] {
-  return Array.from({ length: Math.ceil(goals.length / columnCount) }, (_, rowIndex) =>
-    goals.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
-  );
-}
 
 export function GoalsScreen(): ReactNode {
   const { t } = useTranslation('goals');
@@ -35,21 +30,19 @@ export function GoalsScreen(): ReactNode {
     <ScreenFrame>
       <PagedList
         query={goals}
-        rows={splitIntoRows(selectGoals(goals.data ?? [], state), columnCount)}
+        rows={splitIntoChunks(selectGoals(goals.data ?? [], state), columnCount)}
         keyExtractor={(row) => row.map((goal) => goal.id).join()}
         renderRow={(row) => (
-          <Row align="flex-start">
+          <GridRow columnCount={columnCount}>
             {row.map((goal) => (
-              <Stack grow key={goal.id}>
-                <GoalCard
-                  goal={goal}
-                  onOpenSkill={() => navigation.navigate('SkillDetail', { skillId: goal.skillId })}
-                  onEdit={() => navigation.navigate('EditGoal', { goalId: goal.id })}
-                />
-              </Stack>
+              <GoalCard
+                key={goal.id}
+                goal={goal}
+                onOpenSkill={() => navigation.navigate('SkillDetail', { skillId: goal.skillId })}
+                onEdit={() => navigation.navigate('EditGoal', { goalId: goal.id })}
+              />
             ))}
-            {row.length < columnCount && <Stack grow />}
-          </Row>
+          </GridRow>
         )}
         header={
           <>

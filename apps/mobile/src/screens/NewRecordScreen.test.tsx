@@ -12,6 +12,12 @@ async function saveAndGetRequestBody() {
   return listRequests('put', '/records')[0].body;
 }
 
+async function replaceSkill(currentName, newName) {
+  await pressButton(currentName);
+  await pressButton(newName);
+  await waitFor(() => expect(screen.queryByLabelText('Search skills')).toBeNull());
+}
+
 it('saves a private record without its blank fields', async () => {
   await openEditor();
   await fillField('Before text', 'Kick high.');
@@ -34,6 +40,26 @@ it('shares with the groups that the editor names', async () => {
     visibility: 'group',
     groupIds: ['group-a'],
   });
+});
+
+it('resets the task type when a skill replaces a drill', async () => {
+  await openEditor();
+  await fillField('Before text', 'Kick high.');
+  await replaceSkill('Pullover', 'Chin hang');
+
+  await replaceSkill('Chin hang', 'Pullover');
+
+  expect(await saveAndGetRequestBody()).toMatchObject({ taskType: 'mainSkill' });
+});
+
+it('says that it resumes a stored draft', async () => {
+  await openEditor();
+  await fillField('Before text', 'Kick high.');
+  await pressButton('Close');
+
+  await pressButton('New record');
+
+  expect(await screen.findByText(/draft that you started earlier/)).toBeOnTheScreen();
 });
 
 it('refuses a record without an entry', async () => {

@@ -35,6 +35,7 @@ export function SkillSearchScreen(): ReactNode {
         keyExtractor={(skill) => skill.id}
         renderRow={(skill) => (
           <SkillRow
+            isApparatusShown
             skill={skill}
             progressState={getProgressState(skill.id)}
             onPress={() => navigation.navigate('SkillDetail', { skillId: skill.id })}

@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FieldError } from '../../components/FieldError';
+import { Notice } from '../../components/Notice';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/ToastProvider';
@@ -62,6 +63,7 @@ export function RecordEditor({
       }
     >
       <StackHeader isEditor title={title} />
+      {editor.isResumed && <Notice tone="warning" icon="create-outline" message={t('resumed')} />}
       <Columns
         startRatio={1.3}
         start={

@@ -78,8 +78,15 @@ export function findResumableDraft(
     .sort((first, second) => second.updatedAt - first.updatedAt)[0];
 }
 
-export function selectSkill(draft: RecordDraft, skill: SkillResponse): RecordDraft {
-  const taskType = skill.kind === 'drill' ? 'preparatoryDrill' : draft.taskType;
+/** A change between a skill and a drill also resets the task type. */
+export function selectSkill(
+  draft: RecordDraft,
+  skill: SkillResponse,
+  previousSkill?: SkillResponse,
+): RecordDraft {
+  const defaultTaskType = skill.kind === 'drill' ? 'preparatoryDrill' : 'mainSkill';
+  const hasKindChanged = skill.kind !== (previousSkill?.kind ?? 'skill');
+  const taskType = hasKindChanged ? defaultTaskType : draft.taskType;
   return { ...draft, skillId: skill.id, taskType };
 }
 

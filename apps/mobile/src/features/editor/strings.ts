@@ -43,6 +43,7 @@ export const editorStrings = {
   drafts: 'Not finished yet',
   draft: 'Draft',
   draftHint: 'Tap to carry on',
+  resumed: 'Here is the draft that you started earlier.',
   discard: 'Throw away draft',
   discardTitle: 'Throw away this draft?',
   discardNewMessage: 'Everything you added here will be lost.',

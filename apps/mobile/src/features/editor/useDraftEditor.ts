@@ -16,6 +16,8 @@ export interface DraftProps {
 interface DraftEditor extends DraftProps {
   /** Set once the learner has tried to save an invalid draft. */
   validationError: DraftValidationError | undefined;
+  /** The draft was stored before the editor opened. */
+  isResumed: boolean;
   storageError: unknown;
   isSaving: boolean;
   saveRecord: () => void;
@@ -29,6 +31,7 @@ export function useDraftEditor(
   const { drafts, syncQueue, clock } = useAccount();
   const profile = useProfile();
   const [draft, setDraft] = useState(createInitialDraft);
+  const [isResumed] = useState(() => draft.recordId in drafts.getState().draftsByRecordId);
   const [hasTriedToSave, setHasTriedToSave] = useState(false);
   const [draftError, setDraftError] = useState<unknown>(null);
   const { saveDraft, removeDraft } = drafts.getState();
@@ -59,6 +62,7 @@ export function useDraftEditor(
     draft,
     updateDraft,
     validationError: hasTriedToSave ? validationError : undefined,
+    isResumed,
     storageError: enqueueSave.error ?? draftError,
     isSaving,
     saveRecord() {

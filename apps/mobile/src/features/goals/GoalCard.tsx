@@ -43,7 +43,7 @@ export function GoalCard({ goal, onOpenSkill, onEdit }: GoalCardProps): ReactNod
 
   return (
     <Card gap="none" style={styles.card}>
-      <GoalRow goal={goal} onPress={onOpenSkill} />
+      <GoalRow isTitleExpanded goal={goal} onPress={onOpenSkill} />
       <Stack gap="sm" style={styles.actions}>
         <ErrorNotice error={setState.error} />
         {goal.state === 'open' ? (

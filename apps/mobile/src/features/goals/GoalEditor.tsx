@@ -11,16 +11,18 @@ import { MAX_GOAL_TEXT_LENGTH } from '../../api/limits';
 import { Button } from '../../components/Button';
 import { DateField } from '../../components/DateField';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { FieldError } from '../../components/FieldError';
 import { FormTextField } from '../../components/FormTextField';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { SkillField } from '../../components/SkillField';
 import { Row } from '../../components/Stack';
 import { StackHeader } from '../../components/StackHeader';
 import { countCharacters } from '../../lib/text';
 import { useToday } from '../../lib/useToday';
+import { useSkillProgress } from '../../state/skills';
 import { sizes } from '../../theme/tokens';
 
-import { GoalSkillField } from './GoalSkillField';
 import { useSaveGoal } from './queries';
 
 const IDEAS = ['once', 'repeat', 'show'] as const;
@@ -54,6 +56,7 @@ export function GoalEditor({ goal, skills, onSaved }: GoalEditorProps): ReactNod
   const { skillId = '', text = '', targetDate = null } = goal;
   const { t } = useTranslation('goals');
   const today = useToday();
+  const getProgressState = useSkillProgress();
   const [goalId] = useState(() => goal.id ?? randomUUID());
   const save = useSaveGoal(goalId);
   const { control, handleSubmit, formState } = useForm<GoalFormValues>({
@@ -86,12 +89,15 @@ export function GoalEditor({ goal, skills, onSaved }: GoalEditorProps): ReactNod
         control={control}
         name="skillId"
         render={({ field, fieldState }) => (
-          <GoalSkillField
-            skills={skills}
-            skillId={field.value}
-            errorMessage={fieldState.error?.message}
-            onChange={field.onChange}
-          />
+          <>
+            <SkillField
+              value={skills.find(({ id }) => id === field.value)}
+              skills={skills}
+              getProgressState={getProgressState}
+              onSelect={({ id }) => field.onChange(id)}
+            />
+            <FieldError message={fieldState.error?.message} />
+          </>
         )}
       />
       <FormTextField

@@ -15,10 +15,11 @@ import { isOverdue } from './goalRules';
 
 interface GoalRowProps {
   goal: GoalResponse;
+  isTitleExpanded?: boolean;
   onPress: () => void;
 }
 
-export function GoalRow({ goal, onPress }: GoalRowProps): ReactNode {
+export function GoalRow({ goal, ...rowProps }: GoalRowProps): ReactNode {
   const { t } = useTranslation('goals');
   const skill = useSkillsById().get(goal.skillId);
   const isGoalOverdue = isOverdue(goal, useToday());
@@ -32,7 +33,7 @@ export function GoalRow({ goal, onPress }: GoalRowProps): ReactNode {
       leading={<Thumbnail source={skill?.clip.thumbnailUrl} />}
       badge={isGoalOverdue && <Badge tone="warning" label={t('overdue')} />}
       trailing={!isGoalOverdue && <Icon name="chevron-forward" size={18} />}
-      onPress={onPress}
+      {...rowProps}
     />
   );
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../components/Icon';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { controlColors, radii } from '../../theme/tokens';
+import { colors, controlColors, radii } from '../../theme/tokens';
 
 import { listWeekDates } from './practiceCalendar';
 
@@ -30,7 +30,7 @@ export function WeekRow({
             accessible
             role="img"
             aria-label={t(hasRecord ? 'dayWithRecord' : 'dayWithoutRecord', { weekday })}
-            style={[styles.day, { backgroundColor: background }]}
+            style={[styles.day, date === today && styles.today, { backgroundColor: background }]}
           >
             <Text variant="smallNumber" color={foreground}>
               {weekday.charAt(0)}
@@ -51,4 +51,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.row,
   },
+  today: { borderWidth: 2, borderColor: colors.inverse },
 });

@@ -41,28 +41,26 @@ export function ApparatusSkills(props: ApparatusSkillsProps): ReactNode {
   }
 
   return (
-    <Columns
-      startRatio={0.7}
-      start={
-        <>
-          <ApparatusSummary apparatus={apparatus} achievement={achievement} />
-          {downloadControl}
-        </>
-      }
-      end={
-        <>
-          <StageFilterChip />
-          {renderGroups('drill')}
-          {renderGroups('skill')}
-          {listedSkills.length === 0 && (
-            <StatusMessage
-              illustration="roll"
-              title={t('emptyStageTitle')}
-              action={{ label: t('showAllStages'), onPress: () => setStage('all') }}
-            />
-          )}
-        </>
-      }
-    />
+    <>
+      <Columns
+        startRatio={0.7}
+        start={<ApparatusSummary apparatus={apparatus} achievement={achievement} />}
+        end={
+          <>
+            {downloadControl}
+            <StageFilterChip />
+            {renderGroups('drill')}
+          </>
+        }
+      />
+      {renderGroups('skill')}
+      {listedSkills.length === 0 && (
+        <StatusMessage
+          illustration="roll"
+          title={t('emptyStageTitle')}
+          action={{ label: t('showAllStages'), onPress: () => setStage('all') }}
+        />
+      )}
+    </>
   );
 }

@@ -4,7 +4,7 @@ import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 import { SkillRow } from '../../components/SkillRow';
 import { useSkillProgress } from '../../state/skills';
 
-interface SkillListProps {
+export interface SkillListProps {
   skills: SkillResponse[];
   onOpenSkill: (skillId: string) => void;
 }

@@ -2,21 +2,20 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useLayout } from '../../lib/useLayout';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 
-import { SkillList } from './SkillList';
+import { SkillGrid } from './SkillGrid';
+import { SkillList, type SkillListProps } from './SkillList';
 import { useAchievementCount } from './achievementCount';
 
-interface TaskGroupProps {
+interface TaskGroupProps extends SkillListProps {
   name: string;
-  skills: SkillResponse[];
-  onOpenSkill: (skillId: string) => void;
 }
 
 /** Collapsed at first, so that the skills below it stay easy to reach. */
@@ -46,6 +45,7 @@ export function DrillGroup({ name, skills, onOpenSkill }: TaskGroupProps): React
 export function SkillGroup({ name, skills, onOpenSkill }: TaskGroupProps): ReactNode {
   const { t } = useTranslation('skills');
   const achievement = useAchievementCount(skills);
+  const SkillCollection = useLayout().isWide ? SkillGrid : SkillList;
   const safetyNote = skills[0]?.taskGroupSafetyNote;
   return (
     <Stack style={styles.skillGroup}>
@@ -62,7 +62,7 @@ export function SkillGroup({ name, skills, onOpenSkill }: TaskGroupProps): React
       {safetyNote ? (
         <Notice tone="warning" icon="shield-checkmark-outline" message={safetyNote} />
       ) : null}
-      <SkillList skills={skills} onOpenSkill={onOpenSkill} />
+      <SkillCollection skills={skills} onOpenSkill={onOpenSkill} />
     </Stack>
   );
 }
