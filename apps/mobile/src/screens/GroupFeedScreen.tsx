@@ -3,11 +3,12 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { GroupSummary } from '../api/generated/endpoints.schemas';
+import { DebouncedSearchField } from '../components/DebouncedSearchField';
+import { GroupPicker } from '../components/GroupPicker';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { StatusMessage } from '../components/StatusMessage';
 import { TitleHeader } from '../components/TitleHeader';
 import { FeedEmptyState } from '../features/feed/FeedEmptyState';
-import { FeedFilters } from '../features/feed/FeedFilters';
 import { FeedList } from '../features/feed/FeedList';
 import { useFeed } from '../features/feed/useFeed';
 import { NotificationsButton } from '../features/notifications/NotificationsButton';
@@ -30,6 +31,7 @@ function FeedHeader({ groupName }: { groupName?: string }): ReactNode {
 }
 
 function GroupFeed({ defaultGroup }: { defaultGroup: GroupSummary }): ReactNode {
+  const { t } = useTranslation('feed');
   const navigation = useNavigation();
   const { isWide } = useLayout();
   const { groups } = useProfile();
@@ -59,12 +61,8 @@ function GroupFeed({ defaultGroup }: { defaultGroup: GroupSummary }): ReactNode 
         header={
           <>
             <FeedHeader groupName={group.name} />
-            <FeedFilters
-              groups={groups}
-              groupId={group.id}
-              onSelectGroup={setGroupId}
-              onSearch={setSearch}
-            />
+            <GroupPicker groups={groups} selectedId={group.id} onSelect={setGroupId} />
+            <DebouncedSearchField label={t('search')} onSearch={setSearch} />
           </>
         }
         emptyState={

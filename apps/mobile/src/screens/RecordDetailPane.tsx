@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { AuthorHeader } from '../components/AuthorHeader';
 import { Columns } from '../components/Columns';
 import { Icon } from '../components/Icon';
+import { PaneHeader } from '../components/PaneHeader';
 import { QueryFallback } from '../components/QueryBoundary';
 import { ScrollPane } from '../components/ScrollScreen';
 import { SkillRow } from '../components/SkillRow';
-import { StackHeader } from '../components/StackHeader';
-import { TitleHeader } from '../components/TitleHeader';
 import { CommentThread } from '../features/comments/CommentThread';
 import { EvaluateButton, RecordEvaluations } from '../features/evaluations/RecordEvaluations';
 import { RecordModeration } from '../features/evaluations/RecordModeration';
@@ -90,11 +89,7 @@ export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
       refetch={refetchDetail}
       footer={serverCopy && isInstructor && <EvaluateButton record={serverCopy} />}
     >
-      {isEmbedded ? (
-        <TitleHeader variant="compactTitle" {...headerProps} />
-      ) : (
-        <StackHeader {...headerProps} />
-      )}
+      <PaneHeader isEmbedded={isEmbedded} {...headerProps} />
       {record ? (
         <>
           {serverCopy && !isOwner && (

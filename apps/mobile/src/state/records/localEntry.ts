@@ -31,7 +31,7 @@ export function convertServerEntry(entry: EntryResponse): LocalEntry {
     : { id, phase, kind, mediaId: entry.mediaId ?? '', durationSec: entry.durationSec ?? 0 };
 }
 
-export function isLocalClip(entry: LocalEntry): entry is LocalClip {
+function isLocalClip(entry: LocalEntry): entry is LocalClip {
   return entry.kind !== 'text' && entry.localFile !== undefined;
 }
 
