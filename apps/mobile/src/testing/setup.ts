@@ -1,5 +1,7 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- jest.mock factories cannot use imports. */
 import 'react-native-gesture-handler/jestSetup';
+// Its mock replaces `requestAnimationFrame`, so it must load before the wrapper below is installed.
+import 'react-native-worklets';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { notifyManager, onlineManager } from '@tanstack/react-query';
@@ -41,7 +43,8 @@ jest.spyOn(Image, 'prefetch').mockResolvedValue(true);
 configure({ asyncUtilTimeout: 20_000 });
 // TanStack Query and FlashList update state from timers, which React expects inside `act`.
 notifyManager.setNotifyFunction((notify) => act(notify));
-global.requestAnimationFrame = (callback) => setTimeout(() => act(() => callback(Date.now())), 0);
+const requestFrame = global.requestAnimationFrame;
+global.requestAnimationFrame = (callback) => requestFrame((timeMs) => act(() => callback(timeMs)));
 
 beforeEach(async () => {
   await AsyncStorage.clear();
