@@ -31,8 +31,9 @@ export function AudioPlayer({ uri, durationSec }: AudioPlayerProps): ReactNode {
 
   const isFocused = useIsFocused();
   useEffect(() => {
-    if (!isFocused) player.pause();
-  }, [isFocused, player]);
+    // On iOS, `pause` deactivates the audio session, which a camera may be using.
+    if (playing && !isFocused) player.pause();
+  }, [playing, isFocused, player]);
 
   async function startPlayback(): Promise<void> {
     await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
