@@ -32,7 +32,7 @@ export function ConfirmationDialog(props: ConfirmationDialogProps): ReactNode {
       transparent
       visible={isOpen}
       aria-label={title}
-      onRequestClose={onCancel}
+      onRequestClose={() => !isLoading && onCancel()}
     >
       <ScrollView
         keyboardShouldPersistTaps="handled"
@@ -46,7 +46,13 @@ export function ConfirmationDialog(props: ConfirmationDialogProps): ReactNode {
           <Text tone="secondary">{message}</Text>
           <ErrorNotice error={error} />
           <Row wrap style={styles.actions}>
-            <Button grow variant="secondary" label={t('cancel')} onPress={onCancel} />
+            <Button
+              grow
+              variant="secondary"
+              label={t('cancel')}
+              disabled={isLoading}
+              onPress={onCancel}
+            />
             <Button grow label={confirmLabel} isLoading={isLoading} onPress={onConfirm} />
           </Row>
         </Card>

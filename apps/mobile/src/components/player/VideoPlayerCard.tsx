@@ -124,7 +124,9 @@ export function VideoPlayerCard(props: VideoPlayerCardProps): ReactNode {
               {currentMarker && (
                 <Row style={styles.caption}>
                   <NumberMarker variant="primary" value={markerIndex + 1} />
-                  <Text variant="bodyStrong">{currentMarker.text}</Text>
+                  <Text variant="bodyStrong" numberOfLines={3}>
+                    {currentMarker.text}
+                  </Text>
                 </Row>
               )}
             </Stack>

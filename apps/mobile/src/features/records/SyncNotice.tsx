@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { FailureCode } from '../../api/errors';
+import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ProgressMeter } from '../../components/ProgressMeter';
 import { RetryNotice } from '../../components/media/RetryNotice';
@@ -19,20 +21,29 @@ const CLIP_FAILURE_CODES: FailureCode[] = [
 
 export function SyncNotice({ record }: { record: LocalRecord }): ReactNode {
   const { t } = useTranslation(['records', 'errors']);
+  const navigation = useNavigation();
   const { syncQueue, resumeSync } = useAccount();
   const percentage = useUploadPercentage(record);
   const { syncState, failureCode = 'unexpected_error' } = record;
 
   if (syncState === 'synced') return null;
   if (syncState === 'failed') {
-    const messageKey = CLIP_FAILURE_CODES.includes(failureCode)
-      ? 'clipFailedMessage'
-      : 'failedMessage';
+    const isClipRefused = CLIP_FAILURE_CODES.includes(failureCode);
+    const messageKey = isClipRefused ? 'clipFailedMessage' : 'failedMessage';
     return (
       <RetryNotice
         message={t(messageKey, { reason: t(`errors:${failureCode}`) })}
         onRetry={() => void syncQueue.getState().retryItem(record.id).then(resumeSync)}
-      />
+      >
+        {isClipRefused && (
+          <Button
+            isCompact
+            variant="inverse"
+            label={t('fixRecord')}
+            onPress={() => navigation.navigate('EditRecord', { recordId: record.id })}
+          />
+        )}
+      </RetryNotice>
     );
   }
   if (percentage === undefined) {

@@ -31,6 +31,7 @@ export const recordsStrings = {
   sendingMessage: 'Sending {{percentage}}%. Keep Kotsu open until it is done.',
   clipFailedMessage: 'This could not be sent. {{reason}} Edit the record and remove that clip.',
   failedMessage: 'This could not be sent, but it is safe on this device. {{reason}}',
+  fixRecord: 'Fix it',
   awaitingEvaluation: 'Waiting',
   selfRating: 'How it went',
   openSkill: 'Watch the model',

@@ -20,6 +20,8 @@ export interface RecorderStepProps extends RecorderTarget {
 interface RecorderPageProps extends RecorderStepProps {
   children: ReactNode;
   footer: ReactNode;
+  /** Defaults to the name of the recorder. */
+  title?: string;
   maxWidth?: number;
 }
 
@@ -32,7 +34,7 @@ export function RecorderPage(props: RecorderPageProps): ReactNode {
       <TitleHeader
         variant="stackTitle"
         overline={t(`common:phase.${phase}`)}
-        title={t(`${kind}.title`)}
+        title={props.title ?? t(`${kind}.title`)}
         actions={<IconButton icon="close" label={t('common:close')} onPress={onClose} />}
       />
       <Stack justify="center" style={{ flexGrow: 1 }}>

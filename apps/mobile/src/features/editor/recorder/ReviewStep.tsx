@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Stack';
-import { Text } from '../../../components/Text';
 import { ClipPlayer } from '../../../components/media/ClipPlayer';
 import { useClipPlayerProps } from '../../../state/media/useClipPlayerProps';
 import type { Clip } from '../../../state/records/localEntry';
@@ -23,6 +22,7 @@ export function ReviewStep({ clip, onRetake, ...step }: ReviewStepProps): ReactN
   return (
     <RecorderPage
       {...step}
+      title={t(`${clip.kind}.reviewPrompt`)}
       maxWidth={clip.kind === 'video' ? breakpoints.wide : undefined}
       footer={
         <Row wrap>
@@ -31,8 +31,7 @@ export function ReviewStep({ clip, onRetake, ...step }: ReviewStepProps): ReactN
         </Row>
       }
     >
-      <Card>
-        <Text variant="cardTitle">{t(`${clip.kind}.reviewPrompt`)}</Text>
+      <Card style={clip.kind === 'video' && { paddingVertical: 0 }}>
         <ClipPlayer {...playerProps} />
       </Card>
     </RecorderPage>

@@ -1,5 +1,6 @@
 import { type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
@@ -7,6 +8,7 @@ import { Row, Stack } from '../../../components/Stack';
 import { RetryNotice } from '../../../components/media/RetryNotice';
 import { useDevice } from '../../../device/DeviceServices';
 import type { CameraProps } from '../../../device/capture';
+import { sizes } from '../../../theme/tokens';
 
 import { RecordButton } from './RecordButton';
 import { RecordingError } from './RecordingError';
@@ -91,24 +93,33 @@ export function VideoCapture(props: VideoCaptureProps): ReactNode {
           <RemainingTime {...recording} />
           <IconButton icon="close" label={t('common:close')} onPress={onClose} />
         </Row>
-        <Stack grow justify="center">
-          {countdown.remainingSec !== undefined && (
-            <CountdownNumber value={countdown.remainingSec} />
-          )}
-          {cameraStatus === 'failed' && (
-            <RetryNotice message={t('cameraFailed')} onRetry={() => setCameraStatus('starting')} />
+        <Stack grow style={styles.messages}>
+          <Stack grow justify="center">
+            {countdown.remainingSec !== undefined && (
+              <CountdownNumber value={countdown.remainingSec} />
+            )}
+            {cameraStatus === 'failed' && (
+              <RetryNotice
+                message={t('cameraFailed')}
+                onRetry={() => setCameraStatus('starting')}
+              />
+            )}
+          </Stack>
+          <RecordingError error={recording.error} />
+          {isMuted && <Notice tone="warning" icon="mic-off-outline" message={t('muted')} />}
+          {isCountdownEnabled && !isActive && (
+            <Notice
+              tone="neutral"
+              icon="timer-outline"
+              message={t('countdownHint', { seconds: COUNTDOWN_SEC })}
+            />
           )}
         </Stack>
-        <RecordingError error={recording.error} />
-        {isMuted && <Notice tone="warning" icon="mic-off-outline" message={t('muted')} />}
-        {isCountdownEnabled && !isActive && (
-          <Notice
-            tone="neutral"
-            icon="timer-outline"
-            message={t('countdownHint', { seconds: COUNTDOWN_SEC })}
-          />
-        )}
       </ViewfinderOverlay>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  messages: { width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center' },
+});
