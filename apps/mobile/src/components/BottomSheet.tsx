@@ -1,6 +1,6 @@
 import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -13,6 +13,9 @@ import { SheetContent } from './SheetContent';
 import { Stack } from './Stack';
 import { TitleHeader } from './TitleHeader';
 import { FULL_WINDOW_MODAL_PROPS } from './modalProps';
+
+/** Below this free height, divided by the font scale, the header and footer scroll too. */
+const MIN_HEIGHT_FOR_PINNED_BARS = 450;
 
 export interface BottomSheetHandle {
   open: () => void;
@@ -43,6 +46,8 @@ export function BottomSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const { height, fontScale } = useWindowDimensions();
+  const areBarsPinned = (height - keyboardHeight) / fontScale >= MIN_HEIGHT_FOR_PINNED_BARS;
   const durationMs = useReducedMotion() ? 0 : durationsMs.fade;
 
   // After a drag, the library calls the `onClose` of its first render.
@@ -50,6 +55,25 @@ export function BottomSheet({
   useEffect(() => {
     onCloseRef.current = onClose;
   });
+
+  const headerBar = (
+    <View style={styles.header}>
+      <TitleHeader
+        variant="compactTitle"
+        title={title}
+        overline={overline}
+        actions={
+          <IconButton
+            variant="secondary"
+            icon="close"
+            label={t('close')}
+            onPress={() => ref.current?.close()}
+          />
+        }
+      />
+    </View>
+  );
+  const footerBar = footer ? <Stack style={styles.footer}>{footer}</Stack> : null;
 
   return (
     <RawBottomSheet
@@ -73,23 +97,13 @@ export function BottomSheet({
         draggableIcon: styles.handle,
       }}
     >
-      <View style={styles.header}>
-        <TitleHeader
-          variant="compactTitle"
-          title={title}
-          overline={overline}
-          actions={
-            <IconButton
-              variant="secondary"
-              icon="close"
-              label={t('close')}
-              onPress={() => ref.current?.close()}
-            />
-          }
-        />
-      </View>
-      <SheetContent isKeyboardOpen={keyboardHeight > 0}>{children}</SheetContent>
-      {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
+      {areBarsPinned && headerBar}
+      <SheetContent isKeyboardOpen={keyboardHeight > 0}>
+        {!areBarsPinned && headerBar}
+        <Stack style={styles.content}>{children}</Stack>
+        {!areBarsPinned && footerBar}
+      </SheetContent>
+      {areBarsPinned && footerBar}
       {keyboardHeight === 0 && <View style={{ height: insets.bottom }} />}
     </RawBottomSheet>
   );

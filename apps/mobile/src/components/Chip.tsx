@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useLayout } from '../lib/useLayout';
 import { colors, radii, sizes, spacing } from '../theme/tokens';
 
 import { Icon, type IconName } from './Icon';
@@ -21,6 +22,7 @@ interface ChipProps {
 
 export function Chip(props: ChipProps): ReactNode {
   const { label, onPress, role = 'button', isSelected = false, icon, trailingIcon, grow } = props;
+  const growStyle = [styles.grow, !useLayout().isLargeText && styles.equalWidth];
   const color = isSelected ? colors.background : colors.textSecondary;
   return (
     <Touchable
@@ -29,7 +31,7 @@ export function Chip(props: ChipProps): ReactNode {
       aria-checked={role === 'radio' || role === 'checkbox' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected, grow && styles.grow]}
+      style={[styles.chip, isSelected && styles.selected, grow && growStyle]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
       <Text variant="label" color={color} align="center" style={styles.label}>
@@ -54,6 +56,7 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
-  grow: { flex: 1, paddingHorizontal: spacing.sm },
+  grow: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  equalWidth: { flexBasis: 0 },
   label: { textTransform: 'uppercase', letterSpacing: 0.8 },
 });

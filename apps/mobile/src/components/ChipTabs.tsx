@@ -21,7 +21,7 @@ export function ChipTabs<Value extends string>(props: ChipTabsProps<Value>): Rea
     <Row wrap={isLargeText} gap="sm" role="tablist" style={{ maxWidth: MAX_WIDTH }}>
       {props.options.map((option) => (
         <Chip
-          grow={!isLargeText}
+          grow
           key={option}
           role="tab"
           label={props.getOptionLabel(option)}

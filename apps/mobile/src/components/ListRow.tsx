@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useLayout } from '../lib/useLayout';
 import { colors, radii, sizes, spacing } from '../theme/tokens';
 
 import { Row, Stack } from './Stack';
@@ -27,12 +28,18 @@ export interface ListRowProps {
 export function ListRow(props: ListRowProps): ReactNode {
   const { title, subtitle, leading, badge, trailing, isSelected, onPress } = props;
   const { width, fontScale } = useWindowDimensions();
+  const { isLargeText } = useLayout();
   const isBadgeInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_BADGE;
 
   const content = (
-    <Row>
+    <Row wrap={isLargeText}>
       {leading}
-      <Stack grow gap="none" align="flex-start" style={!leading && styles.inset}>
+      <Stack
+        grow
+        gap="none"
+        align="flex-start"
+        style={[!leading && styles.inset, isLargeText && styles.largeTextColumn]}
+      >
         <Text
           variant="bodyStrong"
           numberOfLines={props.isTitleExpanded ? undefined : Math.ceil(3 * fontScale)}
@@ -80,5 +87,7 @@ const styles = StyleSheet.create({
   },
   selectedRow: { backgroundColor: colors.containerHighest },
   inset: { paddingLeft: spacing.sm },
+  // Wraps the row before a word has to break.
+  largeTextColumn: { minWidth: 176 },
   text: { maxWidth: '100%' },
 });

@@ -1,5 +1,5 @@
 import { type ReactNode, useRef } from 'react';
-import { type LayoutChangeEvent, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, TextInput, View } from 'react-native';
 
 import { spacing } from '../theme/tokens';
 
@@ -29,13 +29,9 @@ export function SheetContent({ isKeyboardOpen, children }: SheetContentProps): R
       keyboardShouldPersistTaps="handled"
       onLayout={revealFocusedField}
     >
-      <View ref={contentRef} style={styles.content}>
+      <View ref={contentRef} collapsable={false}>
         {children}
       </View>
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
-});

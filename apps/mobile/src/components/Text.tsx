@@ -15,7 +15,7 @@ export const TextColorContext = createContext<TextColors>({
   secondary: colors.textSecondary,
 });
 
-const MAX_SCALED_FONT_SIZE = 48;
+const MAX_SCALED_FONT_SIZE = 36;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;

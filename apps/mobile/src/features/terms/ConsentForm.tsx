@@ -12,6 +12,7 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { TitleHeader } from '../../components/TitleHeader';
 import { joinCaption } from '../../lib/text';
+import { useLayout } from '../../lib/useLayout';
 import { spacing } from '../../theme/tokens';
 
 import { DocumentBody } from './DocumentBody';
@@ -27,6 +28,7 @@ interface ConsentFormProps {
 export function ConsentForm({ document, onDecline }: ConsentFormProps): ReactNode {
   const { t } = useTranslation('terms');
   const bottomPadding = useBottomPadding();
+  const { isLargeText } = useLayout();
   const createConsent = useCreateConsent();
   const [hasReachedEnd, setHasReachedEnd] = useState(false);
   const [isChecked, setIsChecked] = useState(false);
@@ -37,6 +39,15 @@ export function ConsentForm({ document, onDecline }: ConsentFormProps): ReactNod
     if (isScrolledToEnd(metrics.current)) setHasReachedEnd(true);
   }
 
+  // With large text it scrolls, or the footer would leave the document no room.
+  const checkbox = (
+    <Checkbox
+      label={t('checkbox')}
+      isChecked={isChecked}
+      disabled={!hasReachedEnd}
+      onChange={setIsChecked}
+    />
+  );
   const title = t(`title.${document.kind}`);
   return (
     <>
@@ -58,20 +69,16 @@ export function ConsentForm({ document, onDecline }: ConsentFormProps): ReactNod
         <Card>
           <DocumentBody body={document.body} />
         </Card>
+        {isLargeText && checkbox}
       </ScrollView>
       <Stack gap="xs" style={[styles.footer, { paddingBottom: bottomPadding }]}>
         <ErrorNotice error={createConsent.error} />
         <Text variant="label" tone="secondary">
           {t('scrollHint')}
         </Text>
-        <Checkbox
-          label={t('checkbox')}
-          isChecked={isChecked}
-          disabled={!hasReachedEnd}
-          onChange={setIsChecked}
-        />
+        {!isLargeText && checkbox}
         <Row>
-          <Button variant="secondary" label={t('decline')} onPress={onDecline} />
+          <Button grow={isLargeText} variant="secondary" label={t('decline')} onPress={onDecline} />
           <Button
             grow
             label={t('agree')}
