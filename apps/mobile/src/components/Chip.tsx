@@ -18,6 +18,8 @@ interface ChipProps {
   accessibilityLabel?: string;
   /** Shares the width of a row with its siblings. */
   grow?: boolean;
+  /** Truncates a longer label to one line. */
+  maxWidth?: number;
 }
 
 export function Chip(props: ChipProps): ReactNode {
@@ -31,10 +33,21 @@ export function Chip(props: ChipProps): ReactNode {
       aria-checked={role === 'radio' || role === 'checkbox' ? isSelected : undefined}
       aria-selected={role === 'tab' ? isSelected : undefined}
       onPress={onPress}
-      style={[styles.chip, isSelected && styles.selected, grow && growStyle]}
+      style={[
+        styles.chip,
+        isSelected && styles.selected,
+        grow && growStyle,
+        { maxWidth: props.maxWidth ?? '100%' },
+      ]}
     >
       {icon && <Icon name={icon} size={18} color={color} />}
-      <Text variant="label" color={color} align="center" style={styles.label}>
+      <Text
+        variant="label"
+        color={color}
+        align="center"
+        numberOfLines={props.maxWidth === undefined ? undefined : 1}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
@@ -48,7 +61,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    maxWidth: '100%',
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.full,

@@ -1,11 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
 import type { GroupSummary } from '../api/generated/endpoints.schemas';
 
 import { Chip } from './Chip';
 import { Row } from './Stack';
+
+/** A long name must not hide the other groups. */
+const MAX_CHIP_WIDTH = 200;
 
 interface GroupPickerProps {
   groups: GroupSummary[];
@@ -16,6 +19,7 @@ interface GroupPickerProps {
 /** Renders nothing unless there are several groups. */
 export function GroupPicker({ groups, selectedId, onSelect }: GroupPickerProps): ReactNode {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   if (groups.length < 2) return null;
   return (
     <ScrollView
@@ -29,6 +33,7 @@ export function GroupPicker({ groups, selectedId, onSelect }: GroupPickerProps):
             key={id}
             role="radio"
             label={name}
+            maxWidth={MAX_CHIP_WIDTH * fontScale}
             isSelected={id === selectedId}
             onPress={() => onSelect(id)}
           />

@@ -15,6 +15,8 @@ export interface TitleHeaderProps {
   title: string;
   overline?: string;
   actions?: ReactNode;
+  /** Truncates the title and the overline. */
+  maxLineCount?: number;
   variant?: Extract<TextVariant, 'screenTitle' | 'stackTitle' | 'compactTitle'>;
 }
 
@@ -23,6 +25,7 @@ export function TitleHeader({
   title,
   overline,
   actions,
+  maxLineCount,
   variant = 'screenTitle',
 }: TitleHeaderProps): ReactNode {
   const availableWidth = useWindowDimensions().width - RESERVED_WIDTH;
@@ -31,11 +34,15 @@ export function TitleHeader({
     <Row gap="sm">
       <Stack grow gap="none">
         {overline !== undefined && (
-          <Text variant="overline" tone="secondary">
+          <Text variant="overline" tone="secondary" numberOfLines={maxLineCount}>
             {overline}
           </Text>
         )}
-        <Text variant={titleWidth <= availableWidth ? variant : 'compactTitle'} role="heading">
+        <Text
+          variant={titleWidth <= availableWidth ? variant : 'compactTitle'}
+          role="heading"
+          numberOfLines={maxLineCount}
+        >
           {title}
         </Text>
       </Stack>

@@ -25,6 +25,7 @@ function FeedHeader({ groupName }: { groupName?: string }): ReactNode {
     <TitleHeader
       title={t('title')}
       overline={joinCaption(groupName, t('overline'))}
+      maxLineCount={2}
       actions={<NotificationsButton />}
     />
   );

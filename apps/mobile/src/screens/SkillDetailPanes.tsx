@@ -43,9 +43,11 @@ function RecentRecords({ skillId }: { skillId: string }): ReactNode {
 function LearnerActions({ skillId }: { skillId: string }): ReactNode {
   const { t } = useTranslation(['common', 'quiz', 'goals']);
   const { navigate } = useNavigation();
+  const { isWide, isExtraWide, isLandscape } = useLayout();
+  const hasRoomForQuiz = isLandscape ? isExtraWide : isWide;
   return (
     <Row wrap gap="sm">
-      {useLayout().isExtraWide && (
+      {hasRoomForQuiz && (
         <Button
           variant="secondary"
           label={t('quiz:title')}

@@ -27,7 +27,7 @@ export function NotificationContent({
     <Row>
       <Thumbnail source={skill?.clip.thumbnailUrl} />
       <Stack grow gap="none">
-        <Text variant={readAt === null ? 'bodyStrong' : 'body'} numberOfLines={3}>
+        <Text variant={readAt === null ? 'bodyStrong' : 'body'}>
           {t(`kind.${kind}.title`, { name: actorName })}
         </Text>
         {text !== null && (
