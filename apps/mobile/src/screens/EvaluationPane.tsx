@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
@@ -16,13 +16,17 @@ import { Row, Stack } from '../components/Stack';
 import { EvaluatedRecord } from '../features/evaluations/EvaluatedRecord';
 import { EvaluatedSkill } from '../features/evaluations/EvaluatedSkill';
 import { AdviceFields, RatingField } from '../features/evaluations/EvaluationFields';
+import { PhraseBar, PhraseList } from '../features/evaluations/PhraseList';
+import { RecordModeration } from '../features/evaluations/RecordModeration';
 import { useEvaluationEditor } from '../features/evaluations/useEvaluationEditor';
+import { useRecordPlaybacks } from '../features/evaluations/useRecordPlaybacks';
 import { PainNotice } from '../features/learnerOverview/PainNotice';
 import { useSkillsById } from '../state/skills';
 import { sizes } from '../theme/tokens';
 
-/** Below this height above the keyboard, a pinned rating would leave the content too little room. */
+// Below these heights, divided by the font scale, the footer would cover most of the record.
 const MIN_HEIGHT_FOR_PINNED_RATING = 560;
+const MIN_HEIGHT_FOR_PINNED_PHRASES = 640;
 
 interface EvaluationPaneProps extends ReviewItem {
   learner: DashboardLearner | undefined;
@@ -41,13 +45,20 @@ export function EvaluationPane(props: EvaluationPaneProps): ReactNode {
   const skill = useSkillsById().get(record.skillId);
   const editor = useEvaluationEditor(record.id, evaluation, onSaved);
   const { validationError } = editor;
-  const visibleHeight = useWindowDimensions().height - useKeyboardState((state) => state.height);
+  const playbacks = useRecordPlaybacks(record, editor.draft.moment);
+  const [isHidden, setIsHidden] = useState(record.isHidden);
+  const { height, fontScale } = useWindowDimensions();
+  const visibleHeight = (height - useKeyboardState((state) => state.height)) / fontScale;
   const isRatingPinned = visibleHeight >= MIN_HEIGHT_FOR_PINNED_RATING;
+  // In one column, a video pushes the list of phrases off the screen.
+  const hasPhraseBar =
+    !isSideBySide && playbacks.size > 0 && height / fontScale >= MIN_HEIGHT_FOR_PINNED_PHRASES;
+  const isPhraseBarVisible = hasPhraseBar && visibleHeight >= MIN_HEIGHT_FOR_PINNED_PHRASES;
 
   const recordContent = (
     <>
       <PainNotice learner={learner} />
-      <EvaluatedRecord record={record} editor={editor}>
+      <EvaluatedRecord record={record} playbacks={playbacks} editor={editor}>
         <EvaluatedSkill record={record} editor={editor} isSkillAchieved={isSkillAchieved} />
       </EvaluatedRecord>
     </>
@@ -56,6 +67,7 @@ export function EvaluationPane(props: EvaluationPaneProps): ReactNode {
     <>
       <FieldError message={validationError && t(`validation.${validationError}`)} />
       <ErrorNotice error={editor.saveError} />
+      {isPhraseBarVisible && <PhraseBar skill={skill} editor={editor} />}
       {isRatingPinned && <RatingField editor={editor} />}
       <Row gap="sm">
         {props.secondaryAction}
@@ -80,8 +92,12 @@ export function EvaluationPane(props: EvaluationPaneProps): ReactNode {
       <Stack grow gap="none" style={isSideBySide && styles.formColumn}>
         <ScrollPane footer={footer}>
           {!isSideBySide && recordContent}
-          <AdviceFields editor={editor} skill={skill} />
+          <AdviceFields
+            editor={editor}
+            phrases={!hasPhraseBar && <PhraseList skill={skill} editor={editor} />}
+          />
           {!isRatingPinned && <RatingField editor={editor} />}
+          <RecordModeration record={{ ...record, isHidden }} onChange={setIsHidden} />
         </ScrollPane>
       </Stack>
     </Row>

@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 
 import { getToday } from '../lib/dates';
 import { buildMediaEntry, buildPage, buildRecord } from '../testing/builders';
@@ -31,6 +32,12 @@ async function evaluateWithPhrase() {
   return listRequests('put', '/evaluations').at(-1);
 }
 
+function setWindowSize(width, height) {
+  act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
+}
+
+beforeEach(() => setWindowSize(390, 844));
+
 it('evaluates a record in three taps', async () => {
   await openQueue();
 
@@ -39,13 +46,21 @@ it('evaluates a record in three taps', async () => {
   expect(body).toMatchObject({ recordId: hanaRecord.id, rating: 4, advice: 'Kick up.' });
 });
 
-it('opens the next record with a blank form and no further request', async () => {
+it('opens the next record with a blank form', async () => {
   await openQueue();
 
   await evaluateWithPhrase();
 
   await screen.findByRole('heading', { name: 'Ren' });
   expect(screen.getByLabelText('Advice')).toHaveDisplayValue('');
+});
+
+it('opens the next record without a further request', async () => {
+  await openQueue();
+
+  await evaluateWithPhrase();
+
+  await screen.findByRole('heading', { name: 'Ren' });
   expect(listRequests('get', QUEUE_PATH)).toHaveLength(1);
 });
 
@@ -93,6 +108,35 @@ it('points the advice at the current frame', async () => {
 
   const { body } = await evaluateWithPhrase();
   expect(body).toMatchObject({ mediaId: 'media-1', videoTimeSec: 1 / 30 });
+});
+
+it('keeps the position of the video when a tablet is rotated', async () => {
+  setWindowSize(820, 1180);
+  await openQueue(buildQueuePage([buildRecord({ entries: [buildMediaEntry()] })]));
+  await pressButton('Next frame');
+
+  setWindowSize(1180, 820);
+  await pressButton('Point here');
+
+  expect((await evaluateWithPhrase()).body.videoTimeSec).toBe(1 / 30);
+});
+
+it('continues below the record that was chosen in the list', async () => {
+  setWindowSize(820, 1180);
+  await openQueue(buildQueuePage([hanaRecord, renRecord, buildRecord({ ownerName: 'Yui' })]));
+  await pressButton('Ren');
+
+  await evaluateWithPhrase();
+
+  expect(await screen.findByRole('heading', { name: 'Yui' })).toBeOnTheScreen();
+});
+
+it('hides the open record from the group', async () => {
+  await openQueue(buildQueuePage([buildRecord({ visibility: 'group', groupIds: ['group-a'] })]));
+
+  await pressButton('Hide from group');
+
+  expect(await screen.findByRole('button', { name: 'Show to group again' })).toBeOnTheScreen();
 });
 
 it('resends the same evaluation after a failed save', async () => {

@@ -15,6 +15,15 @@ import {
 
 import { EvaluatedVideo } from './EvaluatedVideo';
 import type { EvaluationEditor } from './useEvaluationEditor';
+import type { RecordPlaybacks } from './useRecordPlaybacks';
+
+/** Phases with a video come first, so that a phone shows the player without scrolling. */
+function listPhases({ entries }: RecordResponse): Phase[] {
+  const videoPhases = Object.values(Phase).filter((phase) =>
+    entries.some((entry) => entry.phase === phase && entry.kind === 'video'),
+  );
+  return [...new Set([...videoPhases, ...Object.values(Phase)])];
+}
 
 function AudioClip({ entry }: { entry: MediaEntry }): ReactNode {
   return <ClipPlayer {...useClipPlayerProps(entry)} />;
@@ -22,19 +31,30 @@ function AudioClip({ entry }: { entry: MediaEntry }): ReactNode {
 
 interface EvaluatedRecordProps {
   record: RecordResponse;
+  playbacks: RecordPlaybacks;
   editor: EvaluationEditor;
   /** The header of the card. */
   children: ReactNode;
 }
 
 /** A whole record in one card, which leaves room for the phrases on a phone. */
-export function EvaluatedRecord({ record, editor, children }: EvaluatedRecordProps): ReactNode {
+export function EvaluatedRecord(props: EvaluatedRecordProps): ReactNode {
+  const { record, playbacks, editor, children } = props;
   const { t } = useTranslation();
 
   function renderEntry(entry: LocalEntry): ReactNode {
     if (entry.kind === 'text') return <Text key={entry.id}>{entry.text}</Text>;
-    if (entry.kind === 'audio') return <AudioClip key={entry.id} entry={entry} />;
-    return <EvaluatedVideo key={entry.id} entry={entry} editor={editor} skillId={record.skillId} />;
+    const videoPlayback = playbacks.get(entry.id);
+    if (!videoPlayback) return <AudioClip key={entry.id} entry={entry} />;
+    return (
+      <EvaluatedVideo
+        key={entry.id}
+        entry={entry}
+        playback={videoPlayback}
+        editor={editor}
+        skillId={record.skillId}
+      />
+    );
   }
 
   function renderPhase(phase: Phase): ReactNode {
@@ -53,7 +73,7 @@ export function EvaluatedRecord({ record, editor, children }: EvaluatedRecordPro
   return (
     <Card>
       {children}
-      {Object.values(Phase).map(renderPhase)}
+      {listPhases(record).map(renderPhase)}
     </Card>
   );
 }

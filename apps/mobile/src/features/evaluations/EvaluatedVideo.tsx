@@ -1,11 +1,12 @@
-import { type ReactNode, useEffect } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
 import { Row } from '../../components/Stack';
 import { ClipPlayer } from '../../components/media/ClipPlayer';
 import { CompareButton } from '../../components/media/CompareButton';
-import { usePlayback } from '../../components/player/usePlayback';
+import type { Playback } from '../../components/player/playbackStore';
+import { usePauseOnBlur } from '../../components/player/usePlayback';
 import { useClipPlayerProps } from '../../state/media/useClipPlayerProps';
 import type { MediaEntry } from '../../state/records/localEntry';
 
@@ -13,23 +14,21 @@ import type { EvaluationEditor } from './useEvaluationEditor';
 
 interface EvaluatedVideoProps {
   entry: MediaEntry;
+  playback: Playback;
   editor: EvaluationEditor;
   skillId: string;
 }
 
 /** A learner's video, with a button that points the advice at the current position. */
-export function EvaluatedVideo({ entry, editor, skillId }: EvaluatedVideoProps): ReactNode {
+export function EvaluatedVideo(props: EvaluatedVideoProps): ReactNode {
+  const { entry, playback, editor, skillId } = props;
   const { t } = useTranslation('evaluations');
-  const playback = usePlayback();
   const { moment } = editor.draft;
-  const momentTimeSec = moment?.mediaId === entry.mediaId ? moment.videoTimeSec : undefined;
-  const time = momentTimeSec?.toFixed(1);
-
-  useEffect(() => {
-    if (momentTimeSec !== undefined) playback.getState().seekTo(momentTimeSec);
-  }, [playback, momentTimeSec]);
+  const time = moment?.mediaId === entry.mediaId ? moment.videoTimeSec.toFixed(1) : undefined;
+  usePauseOnBlur(playback);
 
   function attachMoment(): void {
+    playback.getState().pause();
     const { timeSec } = playback.getState();
     editor.updateDraft({ moment: { mediaId: entry.mediaId, videoTimeSec: timeSec } });
   }

@@ -1,12 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 import { MAX_ADVICE_LENGTH } from '../../api/limits';
 import { RatingScale } from '../../components/RatingScale';
 import { TextField } from '../../components/TextField';
 
-import { PhraseList } from './PhraseList';
 import type { EvaluationEditor } from './useEvaluationEditor';
 
 export function RatingField({ editor }: { editor: EvaluationEditor }): ReactNode {
@@ -24,14 +22,12 @@ export function RatingField({ editor }: { editor: EvaluationEditor }): ReactNode
 
 interface AdviceFieldsProps {
   editor: EvaluationEditor;
-  skill: SkillResponse | undefined;
+  phrases: ReactNode;
 }
 
-export function AdviceFields({ editor, skill }: AdviceFieldsProps): ReactNode {
+export function AdviceFields({ editor, phrases }: AdviceFieldsProps): ReactNode {
   const { draft, updateDraft } = editor;
   const { t } = useTranslation('evaluations');
-  const changeAdvice = (advice: string): void => updateDraft({ advice });
-  const phrases = <PhraseList skill={skill} advice={draft.advice} onChangeAdvice={changeAdvice} />;
   // A correction starts from the existing text, so its field comes first.
   return (
     <>
@@ -42,7 +38,7 @@ export function AdviceFields({ editor, skill }: AdviceFieldsProps): ReactNode {
         placeholder={t('advicePlaceholder')}
         maxLength={MAX_ADVICE_LENGTH}
         value={draft.advice}
-        onChangeText={changeAdvice}
+        onChangeText={(advice) => updateDraft({ advice })}
       />
       {editor.isCorrection && phrases}
     </>

@@ -1,63 +1,97 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
 
 import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 import { Icon } from '../../components/Icon';
-import { Stack } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 
 import { togglePhrase } from './evaluationDraft';
+import type { EvaluationEditor } from './useEvaluationEditor';
 
-interface PhraseListProps {
+interface PhrasesProps {
   skill: SkillResponse | undefined;
-  advice: string;
-  onChangeAdvice: (advice: string) => void;
+  editor: EvaluationEditor;
+}
+
+interface PhraseOptionsProps extends PhrasesProps {
+  maxLineCount?: number;
+  optionStyle?: ViewStyle;
 }
 
 /** The skill's key points and corrections, which write the advice without the keyboard. */
-export function PhraseList({ skill, advice, onChangeAdvice }: PhraseListProps): ReactNode {
+function PhraseOptions(props: PhraseOptionsProps): ReactNode {
+  const { skill, editor, maxLineCount, optionStyle } = props;
+  const { advice } = editor.draft;
   const { t } = useTranslation('evaluations');
   const phrases = new Set([
     ...(skill?.keyPoints ?? []),
     ...(skill?.commonMistakes.map(({ correction }) => correction) ?? []),
     ...t('generalPhrases', { returnObjects: true }),
   ]);
+  return [...phrases].map((phrase) => {
+    const isUsed = advice.includes(phrase);
+    return (
+      <Touchable
+        key={phrase}
+        role="checkbox"
+        aria-label={phrase}
+        aria-checked={isUsed}
+        onPress={() => editor.updateDraft({ advice: togglePhrase(advice, phrase) })}
+        style={[styles.option, optionStyle, isUsed && styles.usedOption]}
+      >
+        <Icon
+          name={isUsed ? 'checkmark' : 'add'}
+          size={18}
+          color={isUsed ? colors.background : colors.primaryLight}
+        />
+        <Text
+          variant="label"
+          numberOfLines={maxLineCount}
+          color={isUsed ? colors.background : colors.textPrimary}
+        >
+          {phrase}
+        </Text>
+      </Touchable>
+    );
+  });
+}
+
+export function PhraseList(props: PhrasesProps): ReactNode {
+  const { t } = useTranslation('evaluations');
   return (
     <Stack gap="sm" role="group" aria-label={t('phrases')}>
       <Text variant="overline" tone="secondary" aria-hidden>
         {t('phrases')}
       </Text>
-      {[...phrases].map((phrase) => {
-        const isUsed = advice.includes(phrase);
-        return (
-          <Touchable
-            key={phrase}
-            role="checkbox"
-            aria-label={phrase}
-            aria-checked={isUsed}
-            onPress={() => onChangeAdvice(togglePhrase(advice, phrase))}
-            style={[styles.phrase, isUsed && styles.usedPhrase]}
-          >
-            <Icon
-              name={isUsed ? 'checkmark' : 'add'}
-              size={18}
-              color={isUsed ? colors.background : colors.primaryLight}
-            />
-            <Text grow variant="label" color={isUsed ? colors.background : colors.textPrimary}>
-              {phrase}
-            </Text>
-          </Touchable>
-        );
-      })}
+      <PhraseOptions {...props} />
     </Stack>
   );
 }
 
+/** The phrases in one horizontally scrolling row, for a screen's footer. */
+export function PhraseBar(props: PhrasesProps): ReactNode {
+  const { t } = useTranslation('evaluations');
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.barContent}
+    >
+      <Row gap="sm" align="stretch" role="group" aria-label={t('phrases')}>
+        <PhraseOptions {...props} maxLineCount={2} optionStyle={styles.barOption} />
+      </Row>
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
-  phrase: {
+  option: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
@@ -68,5 +102,8 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.outline,
   },
-  usedPhrase: { borderColor: colors.inverse, backgroundColor: colors.inverse },
+  usedOption: { borderColor: colors.inverse, backgroundColor: colors.inverse },
+  bar: { flexGrow: 0, marginHorizontal: -spacing.xl },
+  barContent: { paddingHorizontal: spacing.xl },
+  barOption: { width: 290 },
 });

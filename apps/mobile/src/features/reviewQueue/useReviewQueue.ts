@@ -57,8 +57,15 @@ export function useReviewQueue(groupId: string): ReviewQueue {
     ? Math.max(0, (pages.data?.pages[0]?.totalCount ?? 0) - loadedItems.length)
     : 0;
 
+  // The review continues below the open item, then wraps around to the items above it.
+  const currentIndex = loadedItems.findIndex(({ record }) => record.id === currentItem?.record.id);
+  const otherItems = pendingItems.filter((item) => item !== loadedItems[currentIndex]);
+  const nextItem =
+    otherItems.find((item) => loadedItems.indexOf(item) > currentIndex) ?? otherItems[0];
+
   // The open item is stored, so that a record that arrives does not replace it.
-  if (!currentItem && pendingItems[0]) setCurrentItem(pendingItems[0]);
+  const hasOpenItem = currentItem !== undefined && !savedIds.includes(currentItem.record.id);
+  if (!hasOpenItem && currentItem !== nextItem) setCurrentItem(nextItem);
 
   const { fetchNextPage } = pages;
   const shouldPrefetch =
@@ -70,16 +77,12 @@ export function useReviewQueue(groupId: string): ReviewQueue {
     if (shouldPrefetch) void fetchNextPage();
   }, [shouldPrefetch, fetchNextPage]);
 
-  function closeItem(recordId: string): void {
-    setCurrentItem((item) => (item?.record.id === recordId ? undefined : item));
-  }
-
   return {
     query,
     filters,
     items,
     currentItem,
-    nextItem: pendingItems.find(({ record }) => record.id !== currentItem?.record.id),
+    nextItem,
     skippedIds: items.map(({ record }) => record.id).filter((id) => skippedIds.includes(id)),
     savedCount: savedIds.length,
     remainingCount: pendingItems.length + unloadedCount,
@@ -88,13 +91,10 @@ export function useReviewQueue(groupId: string): ReviewQueue {
       setCurrentItem(undefined);
     },
     selectItem: setCurrentItem,
-    markSaved(recordId) {
-      setSavedIds((ids) => [...ids, recordId]);
-      closeItem(recordId);
-    },
+    markSaved: (recordId) => setSavedIds((ids) => [...ids, recordId]),
     markSkipped(recordId) {
       setSkippedIds((ids) => [...ids, recordId]);
-      closeItem(recordId);
+      setCurrentItem(nextItem);
     },
     restoreSkipped: () => setSkippedIds([]),
   };
