@@ -6,8 +6,8 @@ import type { EvaluationResponse, RecordResponse } from '../api/generated/endpoi
 import { CompactHeader } from '../components/CompactHeader';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { useToast } from '../components/ToastProvider';
-import { getSkillState } from '../features/learnerOverview/SkillSection';
 import { useLearnerOverview } from '../features/learnerOverview/queries';
+import { getSkillState } from '../features/learnerOverview/skillState';
 import { useLayout } from '../lib/useLayout';
 
 import { EvaluationPane } from './EvaluationPane';

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import type { DashboardLearner } from '../api/generated/endpoints.schemas';
 import { ScreenFrame } from '../components/ScreenFrame';
 import type { OverviewSection } from '../features/learnerOverview/SectionTabs';
+import { sizes } from '../theme/tokens';
 
 import { LearnerOverviewPane } from './LearnerOverviewPane';
 
@@ -16,7 +17,7 @@ export function LearnerOverviewScreen({ route }: LearnerOverviewScreenProps): Re
   const { learner, initialSection } = route.params;
   const [section, setSection] = useState(initialSection);
   return (
-    <ScreenFrame>
+    <ScreenFrame maxWidth={sizes.readingWidth}>
       <LearnerOverviewPane learner={learner} section={section} onSelectSection={setSection} />
     </ScreenFrame>
   );

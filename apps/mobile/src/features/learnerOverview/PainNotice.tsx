@@ -9,12 +9,12 @@ import { useDayFormatter } from '../../lib/useToday';
 
 /** Renders nothing unless the learner has a pain flag. */
 export function PainNotice({ learner }: { learner: DashboardLearner | undefined }): ReactNode {
-  const { t } = useTranslation('learnerOverview');
+  const { t } = useTranslation(['learnerOverview', 'dashboard']);
   const formatDay = useDayFormatter(formatShortDate);
   if (!learner?.pain || !learner.painDate) return null;
   const message = joinCaption(
     t('painNotice', { day: formatDay(learner.painDate), pain: learner.pain }),
-    learner.painNote && t('note', { note: learner.painNote }),
+    learner.painNote && t('dashboard:note', { note: learner.painNote }),
   );
   return <Notice tone="warning" icon="medkit-outline" message={message} />;
 }

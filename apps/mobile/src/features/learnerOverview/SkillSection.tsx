@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   Apparatus,
   type LearnerOverview,
-  type ProgressState,
   type SkillResponse,
 } from '../../api/generated/endpoints.schemas';
 import type { BottomSheetHandle } from '../../components/BottomSheet';
@@ -20,10 +19,7 @@ import { useCreateAchievements } from '../../state/instructor/achievements';
 import { useSkills } from '../../state/skills';
 
 import { AchievementRow } from './AchievementRow';
-
-export function getSkillState(overview: LearnerOverview, skillId: string): ProgressState {
-  return overview.progress.find((item) => item.skillId === skillId)?.state ?? 'notStarted';
-}
+import { getSkillState } from './skillState';
 
 /** The achieved count, then each skill that the learner has started or checked. */
 function ApparatusProgress(props: { overview: LearnerOverview; apparatus: Apparatus }): ReactNode {
@@ -81,20 +77,23 @@ export function SkillSection({ overview }: { overview: LearnerOverview }): React
 
   return (
     <Stack gap="xl">
-      <Text variant="label" tone="secondary">
-        {t('skillsHint')}
-      </Text>
+      <Stack gap="sm">
+        <Text variant="label" tone="secondary">
+          {t('skillsHint')}
+        </Text>
+        <Button
+          isCompact
+          variant="container"
+          icon="ribbon-outline"
+          label={t('markAnother')}
+          isLoading={creation.isPending}
+          onPress={() => sheetRef.current?.open()}
+        />
+        <ErrorNotice error={creation.error} />
+      </Stack>
       {Object.values(Apparatus).map((apparatus) => (
         <ApparatusProgress key={apparatus} overview={overview} apparatus={apparatus} />
       ))}
-      <ErrorNotice error={creation.error} />
-      <Button
-        variant="secondary"
-        icon="ribbon-outline"
-        label={t('markAnother')}
-        isLoading={creation.isPending}
-        onPress={() => sheetRef.current?.open()}
-      />
       <SkillPickerSheet
         ref={sheetRef}
         skills={skills.filter(({ id }) => getSkillState(overview, id) !== 'achieved')}

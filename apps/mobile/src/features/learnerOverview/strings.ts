@@ -24,7 +24,6 @@ export const learnerOverviewStrings = {
   scaleLegend: '1 = {{min}}, 5 = {{max}}',
   chartValue: '{{date}}: {{value}}',
   notes: 'Notes',
-  note: '“{{note}}”',
   scaleValue: '{{scale}} {{value}}',
   achievedCount: '{{achievedCount}} of {{totalCount}} skills achieved',
   checked: 'Learner ticked “I can do this”',
