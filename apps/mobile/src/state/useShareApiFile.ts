@@ -5,7 +5,8 @@ import { getTimeZone } from '../lib/dates';
 
 import { useAccount } from './account';
 
-const RESERVED_FILE_NAME_CHARACTERS = /[\s/\\:*?"<>|#%]+/g;
+/** The characters that a file system or a `file:` URI rejects. */
+const RESERVED_FILE_NAME_CHARACTERS = /[\s/\\:*?"<>|#%[\]{}^`]+/g;
 
 interface ApiFile {
   /** The path of a GET route, with its query string. */

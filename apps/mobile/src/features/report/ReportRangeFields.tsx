@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 
-import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
 import { DateField } from '../../components/DateField';
 import { FieldError } from '../../components/FieldError';
@@ -20,7 +19,7 @@ export function ReportRangeFields({ range, onChange }: ReportRangeFieldsProps): 
   const today = useToday();
   const validationError = validateRange(range);
   return (
-    <Card>
+    <>
       <ChipGroup
         label={t('period')}
         options={REPORT_PRESETS}
@@ -41,6 +40,6 @@ export function ReportRangeFields({ range, onChange }: ReportRangeFieldsProps): 
         onChange={(toDate) => onChange({ ...range, toDate })}
       />
       <FieldError message={validationError && t(`validation.${validationError}`)} />
-    </Card>
+    </>
   );
 }
