@@ -11,6 +11,7 @@ import { TitleHeader } from '../components/TitleHeader';
 import { LearnerList } from '../features/dashboard/LearnerList';
 import { useDashboard } from '../features/dashboard/useDashboard';
 import type { OverviewSection } from '../features/learnerOverview/SectionTabs';
+import { EmptyGroupMessage } from '../features/manage/groups/EmptyGroupMessage';
 import { useLayout } from '../lib/useLayout';
 import { useSelectedGroup } from '../state/instructor/useSelectedGroup';
 
@@ -18,21 +19,23 @@ import { LearnerOverviewPane } from './LearnerOverviewPane';
 import { NoGroupScreen } from './NoGroupScreen';
 import { SettingsButton } from './SettingsButton';
 
-/** In a narrower window, a group name in the large size wraps beside the two buttons. */
+// Beyond these limits, a group name in the large size wraps beside the two buttons.
 const MIN_WIDTH_FOR_LARGE_TITLE = 360;
+const MAX_LARGE_TITLE_LENGTH = 8;
 
 function DashboardHeader(props: { group: GroupSummary; learnerCount?: number }): ReactNode {
   const { group, learnerCount: count } = props;
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation(['dashboard', 'groups']);
   const navigation = useNavigation();
   const { groups, selectGroup } = useSelectedGroup();
   const { width } = useWindowDimensions();
+  const isLarge = width >= MIN_WIDTH_FOR_LARGE_TITLE && group.name.length <= MAX_LARGE_TITLE_LENGTH;
   return (
     <>
       <TitleHeader
-        variant={width < MIN_WIDTH_FOR_LARGE_TITLE ? 'compactTitle' : 'screenTitle'}
+        variant={isLarge ? 'screenTitle' : 'compactTitle'}
         title={group.name}
-        overline={count === undefined ? t('learners') : t('learnerCount', { count })}
+        overline={count === undefined ? t('learners') : t('groups:learnerCount', { count })}
         actions={
           <>
             <IconButton
@@ -84,6 +87,7 @@ function GroupDashboard({ group }: { group: GroupSummary }): ReactNode {
     >
       <LearnerList
         dashboard={dashboard}
+        emptyState={<EmptyGroupMessage groupName={group.name} />}
         header={<DashboardHeader group={group} learnerCount={dashboard.data?.length} />}
         selectedId={detailLearner?.id}
         onOpenLearner={openLearner}

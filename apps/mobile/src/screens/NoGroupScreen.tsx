@@ -24,7 +24,7 @@ export function NoGroupScreen({ title }: { title: string }): ReactNode {
       <StatusMessage
         illustration="vault"
         title={t('noGroupTitle')}
-        message={t('noGroupMessage')}
+        message={t(role === 'admin' ? 'adminNoGroupMessage' : 'noGroupMessage')}
         action={role === 'admin' ? managementAction : undefined}
       />
     </ScrollScreen>

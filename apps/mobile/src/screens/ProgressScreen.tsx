@@ -10,8 +10,8 @@ import { QueryBoundary } from '../components/QueryBoundary';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollPane } from '../components/ScrollScreen';
 import { Row, Stack } from '../components/Stack';
-import { StatusMessage } from '../components/StatusMessage';
 import { TitleHeader } from '../components/TitleHeader';
+import { EmptyGroupMessage } from '../features/manage/groups/EmptyGroupMessage';
 import { ProgressGrid } from '../features/progressGrid/ProgressGrid';
 import { TaskGroupPicker } from '../features/progressGrid/TaskGroupPicker';
 import { findMostPractisedTaskGroup } from '../features/progressGrid/taskGroups';
@@ -23,13 +23,11 @@ import { spacing } from '../theme/tokens';
 
 import { NoGroupScreen } from './NoGroupScreen';
 
-/** On a phone the grid needs the height, so the group is chosen on the Learners tab only. */
 function ProgressHeader(props: { group: GroupSummary; children: ReactNode }): ReactNode {
   const { group, children } = props;
   const { t } = useTranslation(['progressGrid', 'report']);
   const navigation = useNavigation();
   const { isWide } = useLayout();
-  const { groups, selectGroup } = useSelectedGroup();
   return (
     <Stack gap="sm" style={styles.header}>
       <TitleHeader
@@ -46,16 +44,14 @@ function ProgressHeader(props: { group: GroupSummary; children: ReactNode }): Re
           />
         }
       />
-      <Row gap="sm">
-        {children}
-        {isWide && <GroupPicker groups={groups} selectedId={group.id} onSelect={selectGroup} />}
-      </Row>
+      <Row gap="sm">{children}</Row>
     </Stack>
   );
 }
 
 function GroupProgress({ group }: { group: GroupSummary }): ReactNode {
-  const { t } = useTranslation('dashboard');
+  const { isWide } = useLayout();
+  const { groups, selectGroup } = useSelectedGroup();
   const curriculum = useSkills();
   const progress = useGroupProgress(group.id);
   const { data: skills = [] } = curriculum;
@@ -67,12 +63,18 @@ function GroupProgress({ group }: { group: GroupSummary }): ReactNode {
     selectedTaskGroup ?? (progress.data && findMostPractisedTaskGroup(skills, learners));
   if (taskGroup !== selectedTaskGroup) setSelectedTaskGroup(taskGroup);
 
+  // On a phone the grid needs the height, so the group is chosen in the sheet.
+  const groupPicker = <GroupPicker groups={groups} selectedId={group.id} onSelect={selectGroup} />;
+
   return (
     <ScreenFrame>
       <ProgressHeader group={group}>
         {taskGroup !== undefined && (
-          <TaskGroupPicker skills={skills} value={taskGroup} onSelect={setSelectedTaskGroup} />
+          <TaskGroupPicker skills={skills} value={taskGroup} onSelect={setSelectedTaskGroup}>
+            {!isWide && groupPicker}
+          </TaskGroupPicker>
         )}
+        {isWide && groupPicker}
       </ProgressHeader>
       {taskGroup !== undefined && learners.length > 0 ? (
         <ProgressGrid
@@ -87,13 +89,7 @@ function GroupProgress({ group }: { group: GroupSummary }): ReactNode {
             query={progress.data ? curriculum : progress}
             skeleton={['card', 'row', 'row', 'row']}
           >
-            {() => (
-              <StatusMessage
-                illustration="cartwheel"
-                title={t('emptyTitle')}
-                message={t('emptyMessage')}
-              />
-            )}
+            {() => <EmptyGroupMessage groupName={group.name} />}
           </QueryBoundary>
         </ScrollPane>
       )}

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import type { DashboardLearner } from '../../api/generated/endpoints.schemas';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CountHeadline } from '../../components/CountHeadline';
 import { Notice } from '../../components/Notice';
-import { Row, Stack } from '../../components/Stack';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 
 interface BacklogCardProps {
@@ -14,7 +15,7 @@ interface BacklogCardProps {
 }
 
 export function BacklogCard({ learners, onStartReview }: BacklogCardProps): ReactNode {
-  const { t } = useTranslation('dashboard');
+  const { t } = useTranslation(['dashboard', 'groups']);
   const counts = learners.map((learner) => learner.unevaluatedRecordCount).filter(Boolean);
   const recordCount = counts.reduce((sum, count) => sum + count, 0);
 
@@ -24,17 +25,15 @@ export function BacklogCard({ learners, onStartReview }: BacklogCardProps): Reac
   }
   return (
     <Card variant="primary" gap="sm">
-      <Stack accessible gap="none">
+      <Stack gap="none">
         <Text variant="overline">{t('awaitingEvaluation')}</Text>
-        <Row gap="sm" align="baseline">
-          <Text variant="largeNumber">{recordCount}</Text>
-          <Text grow variant="bodyStrong">
-            {t('backlog', {
-              count: recordCount,
-              learners: t('learnerCount', { count: counts.length }),
-            })}
-          </Text>
-        </Row>
+        <CountHeadline
+          count={recordCount}
+          label={t('backlog', {
+            count: recordCount,
+            learners: t('groups:learnerCount', { count: counts.length }),
+          })}
+        />
       </Stack>
       <Button variant="dark" label={t('startReview')} onPress={onStartReview} />
     </Card>

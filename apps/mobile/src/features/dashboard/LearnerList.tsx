@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -19,13 +19,15 @@ import { listFlaggedLearners, sortLearners, type SortOrder } from './learnerOrde
 interface LearnerListProps {
   dashboard: QueryState<DashboardLearner[]>;
   header: ReactNode;
+  /** Shown while the group has no learners. */
+  emptyState: ReactElement;
   selectedId: string | undefined;
   onOpenLearner: (learner: DashboardLearner, isPainReport: boolean) => void;
   onStartReview: () => void;
 }
 
 export function LearnerList(props: LearnerListProps): ReactNode {
-  const { dashboard, header, selectedId, onOpenLearner, onStartReview } = props;
+  const { dashboard, header, emptyState, selectedId, onOpenLearner, onStartReview } = props;
   const { t } = useTranslation('dashboard');
   const [search, setSearch] = useState('');
   const [order, setOrder] = useState<SortOrder>('name');
@@ -38,6 +40,7 @@ export function LearnerList(props: LearnerListProps): ReactNode {
       ),
     [dashboard.data, order, search],
   );
+  const hasLearners = Boolean(dashboard.data?.length);
   const flaggedLearners = listFlaggedLearners(learners);
   const singlePage: PagedQueryState<DashboardLearner> = {
     ...replaceQueryData(dashboard, dashboard.data),
@@ -56,7 +59,7 @@ export function LearnerList(props: LearnerListProps): ReactNode {
       ))}
     </>
   );
-  const controls = Boolean(dashboard.data?.length) && (
+  const controls = hasLearners && (
     <>
       <SectionHeading
         title={joinCaption(t('learners'), order !== 'name' && t(`sortOrder.${order}`))}
@@ -91,11 +94,15 @@ export function LearnerList(props: LearnerListProps): ReactNode {
         />
       )}
       emptyState={
-        <StatusMessage
-          illustration="cartwheel"
-          title={t(search ? 'noMatchTitle' : 'emptyTitle')}
-          message={t(search ? 'noMatchMessage' : 'emptyMessage')}
-        />
+        hasLearners ? (
+          <StatusMessage
+            illustration="roll"
+            title={t('noMatchTitle')}
+            message={t('noMatchMessage')}
+          />
+        ) : (
+          emptyState
+        )
       }
     />
   );

@@ -1,7 +1,5 @@
 export const dashboardStrings = {
   learners: 'Learners',
-  learnerCount_one: '{{count}} learner',
-  learnerCount_other: '{{count}} learners',
   awaitingEvaluation: 'Awaiting evaluation',
   backlog_one: 'record from {{learners}}',
   backlog_other: 'records from {{learners}}',
@@ -26,10 +24,9 @@ export const dashboardStrings = {
   },
   noMatchTitle: 'No learner matches',
   noMatchMessage: 'Try another name or login ID.',
-  emptyTitle: 'No learners in this group',
-  emptyMessage: 'An admin of your club or school can add them.',
   noGroupTitle: 'You have no group yet',
   noGroupMessage: 'An admin of your club or school can add you to a group as its coach.',
+  adminNoGroupMessage: 'Import a class list, or add yourself to a group as its coach.',
   openManagement: 'Set up a group',
   manageGroup: 'Manage group',
 } as const;

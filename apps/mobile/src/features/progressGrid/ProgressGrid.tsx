@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { type ReactNode, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
@@ -34,7 +34,10 @@ export function ProgressGrid({ learners, skills, refetch }: ProgressGridProps): 
   const scrollX = useSharedValue(0);
   const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
 
-  function renderLine(heading: ReactNode, renderCell: (skill: SkillResponse) => ReactNode) {
+  function renderLine(
+    heading: ReactNode,
+    renderCell: (skill: SkillResponse) => ReactNode,
+  ): ReactElement {
     return (
       <GridLine scrollX={scrollX} heading={heading}>
         {skills.map((skill) => (
@@ -44,7 +47,7 @@ export function ProgressGrid({ learners, skills, refetch }: ProgressGridProps): 
     );
   }
 
-  function renderLearner({ item: learner }: { item: LearnerProgress }) {
+  function renderLearner({ item: learner }: { item: LearnerProgress }): ReactElement {
     const name = (
       <Text variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3}>
         {learner.displayName}

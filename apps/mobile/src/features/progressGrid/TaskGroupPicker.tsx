@@ -14,9 +14,12 @@ interface TaskGroupPickerProps {
   skills: SkillResponse[];
   value: string;
   onSelect: (taskGroup: string) => void;
+  /** Shown in the sheet, above the task groups. */
+  children: ReactNode;
 }
 
-export function TaskGroupPicker({ skills, value, onSelect }: TaskGroupPickerProps): ReactNode {
+export function TaskGroupPicker(props: TaskGroupPickerProps): ReactNode {
+  const { skills, value, onSelect, children } = props;
   const { t } = useTranslation('progressGrid');
   const sheetRef = useRef<BottomSheetHandle>(null);
   const [apparatus, setApparatus] = useState<Apparatus>(
@@ -38,6 +41,7 @@ export function TaskGroupPicker({ skills, value, onSelect }: TaskGroupPickerProp
         onPress={() => sheetRef.current?.open()}
       />
       <BottomSheet ref={sheetRef} title={t('chooseTaskGroup')}>
+        {children}
         <ApparatusTabs value={apparatus} onSelect={setApparatus} />
         <Stack gap="none" role="radiogroup" aria-label={t('chooseTaskGroup')}>
           {[...groupBy(apparatusSkills, (skill) => skill.taskGroup)].map(([name, groupSkills]) => (

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
 
-import { listRequests, mockServer } from '../../testing/mockServer';
-import { buildCardBatch, buildUser, openManageTab } from '../../testing/openManage';
+import { createDeferred, listRequests, mockServer } from '../../testing/mockServer';
+import { buildCardBatch, buildUser, GROUP, openManageTab } from '../../testing/openManage';
 import { fillField, pressButton } from '../../testing/renderApp';
 
 function mockPreview(errors = []) {
@@ -48,6 +48,38 @@ it('keeps the pasted rows without a connection', async () => {
 
   expect(await screen.findByText(/cannot connect/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Or paste rows')).toHaveDisplayValue('001,Hana');
+});
+
+it('goes back from the preview to the pasted rows', async () => {
+  mockPreview();
+  await checkPastedRoster();
+
+  await pressButton('Back');
+
+  expect(await screen.findByLabelText('Or paste rows')).toHaveDisplayValue('001,Hana');
+});
+
+it('shows the cards although Back is pressed during the import', async () => {
+  const response = createDeferred();
+  mockPreview();
+  mockServer.onPost('/admin/rosters/import').reply(() => response.promise);
+  await checkPastedRoster();
+  await pressButton('Import 1 person');
+
+  await pressButton('Back');
+  response.resolve([200, buildCardBatch()]);
+
+  expect(await screen.findByText('kmtw34dfha')).toBeOnTheScreen();
+});
+
+it('preselects the empty group from which the import is opened', async () => {
+  const { responses } = await openManageTab();
+  responses['/groups/group-a'] = { ...GROUP, learnerCount: 0, learners: [] };
+  await pressButton('Class A');
+
+  await pressButton('Import learners');
+
+  expect(await screen.findByLabelText('Group for rows without one')).toHaveDisplayValue('Class A');
 });
 
 it('refuses a file over 2 MB without reading it', async () => {

@@ -1,8 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { RosterImport } from '../../features/manage/roster/RosterImport';
 
-export function ImportRosterScreen(): ReactNode {
-  return <RosterImport onDone={useNavigation().goBack} />;
+type ImportRosterScreenProps = StaticScreenProps<{ groupName: string } | undefined>;
+
+export function ImportRosterScreen({ route }: ImportRosterScreenProps): ReactNode {
+  const navigation = useNavigation();
+  return <RosterImport initialGroupName={route.params?.groupName} onDone={navigation.goBack} />;
 }

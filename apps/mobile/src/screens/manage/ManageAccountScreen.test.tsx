@@ -1,6 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildErrorReply, listRequests, mockServer } from '../../testing/mockServer';
+import {
+  buildErrorReply,
+  createDeferred,
+  listRequests,
+  mockServer,
+} from '../../testing/mockServer';
 import { buildCardBatch, buildUser, openManageTab } from '../../testing/openManage';
 import { fillField, pressButton, pressControl } from '../../testing/renderApp';
 
@@ -39,6 +44,13 @@ it('shows the generated password of a new account', async () => {
   await submitNewAccount();
 
   expect(await screen.findByText('kmtw34dfha')).toBeOnTheScreen();
+});
+
+it('sends a null password when the field is empty', async () => {
+  await openAccounts();
+
+  await submitNewAccount();
+
   expect(listRequests('post', '/admin/users')[0].body.password).toBeNull();
 });
 
@@ -60,20 +72,52 @@ it('keeps the form when the login ID is taken', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hana');
 });
 
-it('saves a changed role and groups', async () => {
+it('restores the groups when a role change is undone', async () => {
+  await openAccounts();
+  await pressButton('Hana');
+  await pressButton('Edit account');
+
+  await pressControl('radio', 'Coach');
+  await pressControl('radio', 'Learner');
+
+  expect(await screen.findByRole('checkbox', { name: 'Class A' })).toBeChecked();
+});
+
+it('removes a learner who becomes an instructor from their groups', async () => {
   mockServer.onPatch('/admin/users/user-hana').reply(200, buildUser());
   await openAccounts();
   await pressButton('Hana');
   await pressButton('Edit account');
 
   await pressControl('radio', 'Coach');
-  await pressControl('checkbox', 'Class A');
   await pressButton('Save account');
 
   await screen.findByText('Account saved');
   expect(listRequests('patch', '/admin')[0].body).toMatchObject({
     role: 'instructor',
     groupIds: [],
+  });
+});
+
+it('keeps a group that was added while the account was being edited', async () => {
+  mockServer.onPatch('/admin/users/user-hana').reply(200, buildUser());
+  const response = createDeferred();
+  mockServer.onGet('/admin/users/user-hana').reply(() => response.promise);
+  await openAccounts();
+  await pressButton('Hana');
+  await pressButton('Disable account');
+  await pressButton(/^Disable$/);
+  await pressButton('Edit account');
+  await fillField('Name', 'Hanako');
+
+  response.resolve([200, buildUser({ groups: [{ id: 'group-six', name: 'Year 6' }] })]);
+  await screen.findByRole('checkbox', { name: 'Year 6', checked: true });
+  await pressButton('Save account');
+
+  await screen.findByText('Account saved');
+  expect(listRequests('patch', '/admin').at(-1).body).toMatchObject({
+    displayName: 'Hanako',
+    groupIds: ['group-six'],
   });
 });
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
@@ -12,19 +13,38 @@ import { Touchable } from '../../components/Touchable';
 import { useProfile } from '../../state/profile';
 import { SettingsButton } from '../SettingsButton';
 
+function ImportCard(): ReactNode {
+  const { t } = useTranslation(['manage', 'roster']);
+  const navigation = useNavigation();
+  return (
+    <Touchable onPress={() => navigation.navigate('ImportRoster')}>
+      <Card variant="primary">
+        <Row>
+          <Stack grow gap="none">
+            <Text variant="cardTitle">{t('roster:title')}</Text>
+            <Text variant="label">{t('importHint')}</Text>
+          </Stack>
+          <Icon name="arrow-forward-circle" size={48} />
+        </Row>
+      </Card>
+    </Touchable>
+  );
+}
+
 interface ManageHeaderProps {
   createLabel: string;
   onCreate: () => void;
 }
 
 export function ManageHeader({ createLabel, onCreate }: ManageHeaderProps): ReactNode {
-  const { t } = useTranslation(['manage', 'roster', 'common']);
-  const navigation = useNavigation();
+  const { t } = useTranslation();
   const { organisationName } = useProfile();
+  // Without the card, the account search and its results fit above the keyboard.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   return (
     <>
       <TitleHeader
-        title={t('common:tabs.Manage')}
+        title={t('tabs.Manage')}
         overline={organisationName}
         actions={
           <>
@@ -33,17 +53,7 @@ export function ManageHeader({ createLabel, onCreate }: ManageHeaderProps): Reac
           </>
         }
       />
-      <Touchable onPress={() => navigation.navigate('ImportRoster')}>
-        <Card variant="primary">
-          <Row>
-            <Stack grow gap="none">
-              <Text variant="cardTitle">{t('roster:title')}</Text>
-              <Text variant="label">{t('importHint')}</Text>
-            </Stack>
-            <Icon name="arrow-forward-circle" size={48} />
-          </Row>
-        </Card>
-      </Touchable>
+      {!isKeyboardVisible && <ImportCard />}
     </>
   );
 }

@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { type GroupResponse, Role } from '../../../api/generated/endpoints.schemas';
+import {
+  type GroupResponse,
+  Role,
+  type UserResponse,
+} from '../../../api/generated/endpoints.schemas';
 import { Card } from '../../../components/Card';
 import { Chip } from '../../../components/Chip';
 import { ChipGroup } from '../../../components/ChipGroup';
@@ -15,19 +19,32 @@ import { toggleId } from '../selection';
 
 import type { AccountFormValues } from './accountSchema';
 
+function isStaffRole(role: Role): boolean {
+  return role !== 'learner';
+}
+
 interface AccessFieldsProps {
   control: Control<AccountFormValues>;
-  savedRole?: Role;
+  /** Omitted for a new account. */
+  user?: UserResponse;
 }
 
 /** The role and the groups of an account. */
-export function AccessFields({ control, savedRole }: AccessFieldsProps): ReactNode {
+export function AccessFields({ control, user }: AccessFieldsProps): ReactNode {
   const { t } = useTranslation(['accounts', 'settings']);
   const groupsQuery = useCurrentGroups();
   const { value: role, onChange: setRole } = useController({ control, name: 'role' }).field;
   const {
     field: { value: groupIds, onChange: setGroupIds },
   } = useController({ control, name: 'groupIds' });
+
+  // A learner who becomes an instructor would otherwise see their peers' private records.
+  function selectRole(newRole: Role): void {
+    setRole(newRole);
+    if (!user || isStaffRole(newRole) === isStaffRole(role)) return;
+    const isReverted = isStaffRole(newRole) === isStaffRole(user.role);
+    setGroupIds(isReverted ? user.groups.map(({ id }) => id) : []);
+  }
 
   function renderGroups(groups: GroupResponse[]): ReactNode {
     if (groups.length === 0) return <Text tone="secondary">{t('noGroupsYet')}</Text>;
@@ -55,12 +72,12 @@ export function AccessFields({ control, savedRole }: AccessFieldsProps): ReactNo
           options={Object.values(Role)}
           value={role}
           getOptionLabel={(option) => t(`settings:role.${option}`)}
-          onSelect={(option) => setRole(option)}
+          onSelect={selectRole}
         />
         <Text variant="label" tone="secondary">
           {t(`roleHelp.${role}`)}
         </Text>
-        {savedRole !== undefined && role !== savedRole && (
+        {user && role !== user.role && (
           <Notice tone="warning" icon="log-out-outline" message={t('roleChangeNotice')} />
         )}
       </Card>

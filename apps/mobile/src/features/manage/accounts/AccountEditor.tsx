@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getFailureCode } from '../../../api/errors';
 import type { UserResponse } from '../../../api/generated/endpoints.schemas';
 import {
   MAX_DISPLAY_NAME_LENGTH,
@@ -11,11 +12,11 @@ import {
   MAX_PASSWORD_LENGTH,
 } from '../../../api/limits';
 import { Button } from '../../../components/Button';
+import { Columns } from '../../../components/Columns';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { FormTextField } from '../../../components/FormTextField';
 import { ScrollScreen } from '../../../components/ScrollScreen';
 import { StackHeader } from '../../../components/StackHeader';
-import { sizes } from '../../../theme/tokens';
 import { DiscardConfirmation } from '../DiscardConfirmation';
 
 import { AccessFields } from './AccessFields';
@@ -27,6 +28,10 @@ const VERBATIM_INPUT_PROPS = {
   autoComplete: 'off',
 } as const;
 
+function isLoginIdTaken(error: Error | null): boolean {
+  return getFailureCode(error) === 'login_id_taken';
+}
+
 interface AccountEditorProps {
   /** Omitted for a new account. */
   user?: UserResponse;
@@ -35,9 +40,12 @@ interface AccountEditorProps {
 
 export function AccountEditor({ user, save }: AccountEditorProps): ReactNode {
   const { t } = useTranslation(['accounts', 'auth']);
-  const { control, handleSubmit, formState } = useForm<AccountFormValues>({
+  const { t: translateError } = useTranslation('errors');
+  const { control, handleSubmit, formState, setError } = useForm<AccountFormValues>({
     resolver: zodResolver(buildAccountSchema(t)),
-    defaultValues: {
+    // Untouched fields follow a refetched `user`, so that saving does not restore cached values.
+    resetOptions: { keepDirtyValues: true },
+    values: {
       displayName: user?.displayName ?? '',
       loginId: user?.loginId ?? '',
       role: user?.role ?? 'learner',
@@ -46,20 +54,24 @@ export function AccountEditor({ user, save }: AccountEditorProps): ReactNode {
     },
   });
 
+  function handleSaveError(error: Error): void {
+    if (!isLoginIdTaken(error)) return;
+    setError('loginId', { message: translateError('login_id_taken') }, { shouldFocus: true });
+  }
+
   const footer = (
     <>
-      <ErrorNotice error={save.error} />
+      {!isLoginIdTaken(save.error) && <ErrorNotice error={save.error} />}
       <Button
         label={t(user ? 'save' : 'create')}
         isLoading={save.isPending}
-        onPress={handleSubmit((values) => save.mutate(values))}
+        onPress={handleSubmit((values) => save.mutate(values, { onError: handleSaveError }))}
       />
     </>
   );
 
-  return (
-    <ScrollScreen maxWidth={sizes.readingWidth} footer={footer}>
-      <StackHeader isEditor title={t(user ? 'editTitle' : 'newTitle')} />
+  const identityFields = (
+    <>
       <FormTextField
         {...VERBATIM_INPUT_PROPS}
         autoCapitalize="words"
@@ -85,7 +97,13 @@ export function AccountEditor({ user, save }: AccountEditorProps): ReactNode {
           maxLength={MAX_PASSWORD_LENGTH}
         />
       )}
-      <AccessFields control={control} savedRole={user?.role} />
+    </>
+  );
+
+  return (
+    <ScrollScreen footer={footer}>
+      <StackHeader isEditor title={t(user ? 'editTitle' : 'newTitle')} />
+      <Columns start={identityFields} end={<AccessFields control={control} user={user} />} />
       <DiscardConfirmation hasUnsavedInput={formState.isDirty && !save.isSuccess} />
     </ScrollScreen>
   );

@@ -33,7 +33,8 @@ export const accountsStrings = {
     instructor: 'Sees every record of the learners in their groups, and gives advice.',
     admin: 'Manages all accounts and groups, and is a coach in their own groups.',
   },
-  roleChangeNotice: 'Changing the role signs this person out.',
+  roleChangeNotice:
+    'Changing the role signs this person out. Check their groups: a coach sees the private records of every learner in them.',
   noGroupsYet: 'There are no groups yet. You can add this person to one later.',
   create: 'Create account',
   save: 'Save account',

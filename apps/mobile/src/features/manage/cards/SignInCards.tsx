@@ -6,6 +6,8 @@ import { StyleSheet } from 'react-native';
 import type { SignInCard, SignInCardBatch } from '../../../api/generated/endpoints.schemas';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Columns } from '../../../components/Columns';
+import { CountHeadline } from '../../../components/CountHeadline';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { LeaveConfirmation } from '../../../components/LeaveConfirmation';
 import { ScrollScreen } from '../../../components/ScrollScreen';
@@ -14,8 +16,7 @@ import { Row, Stack } from '../../../components/Stack';
 import { StackHeader } from '../../../components/StackHeader';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../device/DeviceServices';
-import { colors, radii, sizes, spacing } from '../../../theme/tokens';
-import { CountHeadline } from '../CountHeadline';
+import { colors, radii, spacing } from '../../../theme/tokens';
 import { IncrementalList } from '../IncrementalList';
 
 import { buildCardsHtml } from './cardsHtml';
@@ -31,7 +32,7 @@ function CardRow({ user, password }: SignInCard): ReactElement {
           {t('loginId', { loginId: user.loginId })}
         </Text>
       </Stack>
-      <Text selectable variant="bodyStrong" style={styles.password}>
+      <Text selectable variant="cardTitle" style={styles.password}>
         {password}
       </Text>
     </Row>
@@ -67,14 +68,16 @@ export function SignInCards({ batch, overline, onDone }: SignInCardsProps): Reac
     </>
   );
 
-  return (
-    <ScrollScreen maxWidth={sizes.readingWidth} footer={footer}>
-      <StackHeader isEditor title={t('title', { count })} overline={overline} />
-      <Card variant="inverse" gap="xs" overline={batch.organisationName}>
-        <CountHeadline count={count} label={t('ready', { count })} />
-        <Text variant="cardTitle">{t('clubCodeValue', { clubCode: batch.clubCode })}</Text>
-        <Text tone="secondary">{t('shownOnce', { count })}</Text>
-      </Card>
+  const summary = (
+    <Card variant="inverse" gap="xs" overline={batch.organisationName}>
+      <CountHeadline count={count} label={t('ready', { count })} />
+      <Text variant="cardTitle">{t('clubCodeValue', { clubCode: batch.clubCode })}</Text>
+      <Text tone="secondary">{t('shownOnce', { count })}</Text>
+    </Card>
+  );
+
+  const cardList = (
+    <>
       <Row justify="flex-end">
         <SectionHeading title={t('password')} />
       </Row>
@@ -82,6 +85,13 @@ export function SignInCards({ batch, overline, onDone }: SignInCardsProps): Reac
         items={batch.cards}
         renderItem={(card) => <CardRow key={card.user.id} {...card} />}
       />
+    </>
+  );
+
+  return (
+    <ScrollScreen footer={footer}>
+      <StackHeader isEditor title={t('title', { count })} overline={overline} />
+      <Columns start={summary} end={cardList} />
       <LeaveConfirmation
         hasUnsavedInput
         title={t('leaveTitle')}

@@ -5,11 +5,11 @@ import type { UserSummary } from '../../../api/generated/endpoints.schemas';
 import { Notice } from '../../../components/Notice';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Row } from '../../../components/Stack';
-import { StatusMessage } from '../../../components/StatusMessage';
 import { useProfile } from '../../../state/profile';
 import { IncrementalList } from '../IncrementalList';
 
 import { AddMembersButton } from './AddMembersButton';
+import { EmptyGroupMessage } from './EmptyGroupMessage';
 import type { GroupProps } from './GroupActions';
 import { MemberRow } from './MemberRow';
 
@@ -30,7 +30,7 @@ export function GroupMembers(props: GroupProps): ReactNode {
         {canAddMembers && <AddMembersButton isStaff group={group} />}
       </Row>
       {group.instructors.map(renderMember)}
-      {group.instructors.length === 0 && (
+      {group.instructors.length === 0 && !group.isArchived && (
         <Notice tone="warning" icon="warning" message={t('noInstructorNotice')} />
       )}
 
@@ -39,12 +39,8 @@ export function GroupMembers(props: GroupProps): ReactNode {
         {canAddMembers && <AddMembersButton isStaff={false} group={group} />}
       </Row>
       <IncrementalList items={group.learners} renderItem={renderMember} />
-      {group.learnerCount === 0 && (
-        <StatusMessage
-          illustration="vault"
-          title={t('noLearners')}
-          message={t(isAdmin ? 'addLearnersHint' : 'adminAddsLearners')}
-        />
+      {group.learnerCount === 0 && !group.isArchived && (
+        <EmptyGroupMessage groupName={group.name} />
       )}
     </>
   );

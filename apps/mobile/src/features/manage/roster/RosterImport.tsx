@@ -18,11 +18,7 @@ import { RosterPreviewStep } from './RosterPreviewStep';
 import { RosterSourceStep } from './RosterSourceStep';
 import { buildRosterRequest, isSourceEmpty, type RosterSource } from './rosterSource';
 
-interface RosterImportProps {
-  onDone: () => void;
-}
-
-function ResultStep({ batch, onDone }: RosterImportProps & { batch: SignInCardBatch }): ReactNode {
+function ResultStep({ batch, onDone }: { batch: SignInCardBatch; onDone: () => void }): ReactNode {
   const { t } = useTranslation(['roster', 'cards']);
   const overline = t('step', { step: 3 });
   if (batch.cards.length > 0) {
@@ -43,10 +39,16 @@ function ResultStep({ batch, onDone }: RosterImportProps & { batch: SignInCardBa
   );
 }
 
+interface RosterImportProps {
+  /** The group for rows without one. */
+  initialGroupName?: string;
+  onDone: () => void;
+}
+
 /** Three steps: choose a roster, check its preview, print the new accounts' cards. */
-export function RosterImport({ onDone }: RosterImportProps): ReactNode {
+export function RosterImport({ initialGroupName = '', onDone }: RosterImportProps): ReactNode {
   const { api } = useAccount();
-  const [source, setSource] = useState<RosterSource>({ text: '', groupName: '' });
+  const [source, setSource] = useState<RosterSource>({ text: '', groupName: initialGroupName });
   const check = useMutation({
     async mutationFn() {
       const request = await buildRosterRequest(source);
@@ -68,13 +70,10 @@ export function RosterImport({ onDone }: RosterImportProps): ReactNode {
   }
 
   if (save.data) return <ResultStep batch={save.data} onDone={onDone} />;
+  if (check.data) return <RosterPreviewStep {...check.data} save={save} onBack={returnToSource} />;
   return (
     <>
-      {check.data ? (
-        <RosterPreviewStep {...check.data} save={save} onBack={returnToSource} />
-      ) : (
-        <RosterSourceStep source={source} onChange={changeSource} check={check} />
-      )}
+      <RosterSourceStep source={source} onChange={changeSource} check={check} />
       <DiscardConfirmation hasUnsavedInput={!isSourceEmpty(source)} />
     </>
   );

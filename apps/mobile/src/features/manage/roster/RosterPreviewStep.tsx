@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { UseMutationResult } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,13 +6,12 @@ import { useTranslation } from 'react-i18next';
 import type { RosterPreview, RosterRequest } from '../../../api/generated/endpoints.schemas';
 import { Button } from '../../../components/Button';
 import { Checkbox } from '../../../components/Checkbox';
+import { Columns } from '../../../components/Columns';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { Notice } from '../../../components/Notice';
 import { ScrollScreen } from '../../../components/ScrollScreen';
-import { Row } from '../../../components/Stack';
 import { StackHeader } from '../../../components/StackHeader';
 import { Text } from '../../../components/Text';
-import { sizes } from '../../../theme/tokens';
 import { IncrementalList } from '../IncrementalList';
 
 import { RosterRowItem } from './RosterRowItem';
@@ -26,38 +26,30 @@ interface RosterPreviewStepProps {
 
 export function RosterPreviewStep(props: RosterPreviewStepProps): ReactNode {
   const { request, preview, save, onBack } = props;
-  const { t } = useTranslation(['roster', 'common']);
+  const { t } = useTranslation('roster');
   const [shouldInstructNewGroups, setShouldInstructNewGroups] = useState(true);
   const invalidRows = preview.rows.filter((row) => row.errors.length > 0);
   const isValid = invalidRows.length === 0;
   const newGroupCount = preview.newGroupNames.length;
 
+  // Back returns to the previous step. Leaving during the import would lose its sign-in cards.
+  usePreventRemove(true, () => {
+    if (!save.isPending) onBack();
+  });
+
   const importActions = (
     <>
       <ErrorNotice error={save.error} />
-      <Row>
-        <Button
-          variant="secondary"
-          label={t('common:back')}
-          disabled={save.isPending}
-          onPress={onBack}
-        />
-        <Button
-          grow
-          label={t('import', { count: preview.rows.length })}
-          isLoading={save.isPending}
-          onPress={() => save.mutate({ ...request, shouldInstructNewGroups })}
-        />
-      </Row>
+      <Button
+        label={t('import', { count: preview.rows.length })}
+        isLoading={save.isPending}
+        onPress={() => save.mutate({ ...request, shouldInstructNewGroups })}
+      />
     </>
   );
 
-  return (
-    <ScrollScreen
-      maxWidth={sizes.readingWidth}
-      footer={isValid ? importActions : <Button label={t('changeRoster')} onPress={onBack} />}
-    >
-      <StackHeader isEditor title={t('check')} overline={t('step', { step: 2 })} />
+  const summary = (
+    <>
       {isValid ? (
         <RosterSummary preview={preview} />
       ) : (
@@ -79,9 +71,24 @@ export function RosterPreviewStep(props: RosterPreviewStepProps): ReactNode {
           {t('encodingHint')}
         </Text>
       )}
-      <IncrementalList
-        items={isValid ? preview.rows : invalidRows}
-        renderItem={(row) => <RosterRowItem key={`${row.sheetName}/${row.rowNumber}`} row={row} />}
+    </>
+  );
+
+  return (
+    <ScrollScreen
+      footer={isValid ? importActions : <Button label={t('changeRoster')} onPress={onBack} />}
+    >
+      <StackHeader title={t('check')} overline={t('step', { step: 2 })} />
+      <Columns
+        start={summary}
+        end={
+          <IncrementalList
+            items={isValid ? preview.rows : invalidRows}
+            renderItem={(row) => (
+              <RosterRowItem key={`${row.sheetName}/${row.rowNumber}`} row={row} />
+            )}
+          />
+        }
       />
     </ScrollScreen>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_GROUP_NAME_LENGTH } from '../../../api/limits';
 import { Button } from '../../../components/Button';
+import { Columns } from '../../../components/Columns';
 import { ErrorNotice } from '../../../components/ErrorNotice';
 import { FieldError } from '../../../components/FieldError';
 import { IconButton } from '../../../components/IconButton';
@@ -15,7 +16,6 @@ import { TextField } from '../../../components/TextField';
 import { Thumbnail } from '../../../components/Thumbnail';
 import { useDevice } from '../../../device/DeviceServices';
 import { countCharacters } from '../../../lib/text';
-import { sizes } from '../../../theme/tokens';
 import { GroupSuggestions } from '../groups/GroupSuggestions';
 
 import { RosterFormatCard } from './RosterFormatCard';
@@ -95,10 +95,8 @@ export function RosterSourceStep({ source, onChange, check }: RosterSourceStepPr
     </>
   );
 
-  return (
-    <ScrollScreen maxWidth={sizes.readingWidth} footer={footer}>
-      <StackHeader isEditor title={t('title')} overline={t('step', { step: 1 })} />
-      <RosterFormatCard />
+  const fields = (
+    <>
       <ContentFields source={source} onChange={onChange} />
       <TextField
         label={t('defaultGroup')}
@@ -111,6 +109,13 @@ export function RosterSourceStep({ source, onChange, check }: RosterSourceStepPr
         typedName={source.groupName}
         onSelect={(groupName) => onChange({ groupName })}
       />
+    </>
+  );
+
+  return (
+    <ScrollScreen footer={footer}>
+      <StackHeader isEditor title={t('title')} overline={t('step', { step: 1 })} />
+      <Columns start={<RosterFormatCard />} end={fields} />
     </ScrollScreen>
   );
 }

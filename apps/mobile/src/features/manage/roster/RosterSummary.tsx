@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { RosterPreview } from '../../../api/generated/endpoints.schemas';
 import { Card } from '../../../components/Card';
+import { CountHeadline } from '../../../components/CountHeadline';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
-import { CountHeadline } from '../CountHeadline';
 
 /** What importing a roster without errors will do, and what it leaves out. */
 export function RosterSummary({ preview }: { preview: RosterPreview }): ReactNode {

@@ -45,18 +45,19 @@ export const rosterStrings = {
   import_one: 'Import {{count}} person',
   import_other: 'Import {{count}} people',
   noNewAccountsTitle: 'Everyone already has an account',
-  noNewAccountsMessage: 'They are now in the groups on the roster. No password has changed.',
+  noNewAccountsMessage:
+    'They are now in the groups on the roster. No password has changed. If their cards are missing, open their group and press “Replace unused cards”.',
   rowError: {
     missingLoginId: 'The login ID is missing.',
     invalidLoginId: 'The login ID has a space or is too long.',
     duplicateLoginId: 'An earlier row has the same login ID.',
     missingName: 'The name is missing.',
-    invalidName: 'The name is too long or has a hidden character.',
+    invalidName: 'The name has no letters, is too long or has a hidden character.',
     unknownRole: 'The role must be Learner, Coach or Admin.',
     invalidGroupName: 'The group name is too long or has a hidden character.',
     extraCells: 'There are more cells than headings. Put a name with a comma in "quotes".',
     convertedValue:
-      'The spreadsheet turned a cell into a date, a rounded number or an error. Format it as text and type it again.',
+      'The spreadsheet changed a cell: it became a date, a rounded number or an error, an ID’s leading zeros differ from the account’s, or a letter became “?”. Format it as text, type it again and save as .xlsx.',
     nameMismatch: 'This login ID already belongs to {{existingName}}.',
     roleMismatch: 'This account has a different role. Change it under Accounts first.',
   } satisfies Record<RowError, string>,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
-import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
+import { Row } from './Stack';
+import { Text } from './Text';
 
 export function CountHeadline({ count, label }: { count: number; label: string }): ReactNode {
   return (
