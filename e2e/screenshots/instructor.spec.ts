@@ -52,6 +52,15 @@ test('review queue', async ({ page, demoClub }) => {
   await captureScreen(page, 'queue-save-failed');
 });
 
+test('review queue with a video', async ({ page, demoClub }) => {
+  await signIn(page, demoClub, 'instructor');
+  await getButton(page, 'Start reviewing').click();
+  await page.setViewportSize({ width: 820, height: 2800 });
+  await getButton(page, /^Hana Suzuki.*Cartwheel/).click();
+  await expect(getButton(page, 'Point here')).toBeVisible();
+  await captureScreen(page, 'queue-video');
+});
+
 test('end of the queue, evaluated record and hidden record', async ({ page, club }) => {
   await createRecord(await createApiClient(club, 'learner'), { visibility: 'group' });
   await signIn(page, club, 'instructor');
