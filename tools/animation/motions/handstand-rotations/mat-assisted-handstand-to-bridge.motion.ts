@@ -90,8 +90,8 @@ function createSpotter(position: 'far' | 'near'): Partner {
 
 export default {
   scene: [{ type: 'mat', start: -0.5, end: 3, halfWidth: 1 }],
-  views: ['side', 'oblique'],
-  azimuths: { oblique: 55, side: 25 },
+  views: ['oblique', 'side'],
+  azimuths: { oblique: 48, side: 25 },
   poster: 'arch',
   sequence: ['handstand', 'arch', 'bridge'],
   keyframes: createHandstandToBridge(1.7),

@@ -2,7 +2,7 @@ import type { Motion, Pose } from '../../src/motion';
 import { FINISH, HAND_SUPPORT, STAND_ARMS_UP, STRETCH } from '../shared/poses';
 import { createStandingStart, holdKeyframe } from '../shared/sequences';
 
-const WHEEL: Pose = { ...HAND_SUPPORT, neck: -18, armSpread: 10 };
+const INVERTED: Pose = { ...HAND_SUPPORT, neck: -18, armSpread: 10 };
 
 export default {
   scene: [{ type: 'mat', start: -0.55, end: 3.65 }],
@@ -46,7 +46,7 @@ export default {
       duration: 0.18,
       contacts: ['ballL', { type: 'handL', x: 1.42, z: -0.06, heading: -90 }],
       pose: {
-        ...WHEEL,
+        ...INVERTED,
         pitch: 114,
         twist: 50,
         spineTwist: 30,
@@ -64,7 +64,7 @@ export default {
       duration: 0.22,
       contacts: ['handL', { type: 'handR', x: 1.86, z: -0.06, heading: -90 }],
       pose: {
-        ...WHEEL,
+        ...INVERTED,
         pitch: 156,
         twist: 82,
         spineTwist: 8,
@@ -80,13 +80,13 @@ export default {
       label: 'side handstand',
       duration: 0.1,
       contacts: ['hand'],
-      pose: { ...WHEEL, pitch: 181, twist: 90, hip: 3, legSpread: 52, legTurn: 25 },
+      pose: { ...INVERTED, pitch: 181, twist: 90, hip: 3, legSpread: 52, legTurn: 25 },
     },
     {
       duration: 0.1,
       contacts: ['hand'],
       pose: {
-        ...WHEEL,
+        ...INVERTED,
         pitch: 204,
         twist: 98,
         spineTwist: -8,
@@ -103,7 +103,7 @@ export default {
       duration: 0.22,
       contacts: ['handR', { type: 'ballR', x: 2.38, z: 0 }],
       pose: {
-        ...WHEEL,
+        ...INVERTED,
         pitch: 246,
         twist: 130,
         spineTwist: -30,

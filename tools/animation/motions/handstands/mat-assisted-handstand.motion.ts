@@ -4,10 +4,21 @@ import { STAND } from '../shared/poses';
 
 const SPOTTER: Pose = { ...STAND, yaw: 90, pitch: 4, hip: 10, knee: 12, ankle: -6, legSpread: 10 };
 const READY: Pose = { ...SPOTTER, shoulder: 25, elbow: 105, armSpread: 22, armTurn: 25 };
-const HOLDING: Pose = { ...SPOTTER, shoulder: 75, elbow: 55, neck: -10 };
-const HOLDING_CONTACTS: ContactSpec[] = [
+const HOLDING: Pose = { ...SPOTTER, shoulder: [84, 70], elbow: [25, 62], neck: -10 };
+const CATCHING: Pose = {
+  ...HOLDING,
+  shoulder: [84, 25],
+  elbow: [25, 115],
+  armSpread: [0, 20],
+  armTurn: [0, 25],
+};
+/** The left hand stops the leading leg before it passes the vertical. */
+const CATCHING_CONTACTS: ContactSpec[] = [
   'foot',
-  { type: 'spotL', target: 'thighL', face: 'back', along: 0.3 },
+  { type: 'spotL', target: 'thighR', face: 'back', along: 0.3 },
+];
+const HOLDING_CONTACTS: ContactSpec[] = [
+  ...CATCHING_CONTACTS,
   { type: 'spotR', target: 'thighL', face: 'front', along: 0.3 },
 ];
 
@@ -27,26 +38,20 @@ export default {
       keyframes: [
         {
           at: 0,
-          contacts: [{ type: 'footL', x: 1.6, z: -0.43 }, 'footR'],
+          contacts: [{ type: 'footL', x: 1.6, z: -0.37 }, 'footR'],
           balance: true,
           pose: { ...READY, neckTurn: 50 },
         },
-        { at: 'hands down', contacts: ['foot'], balance: true, pose: { ...READY, neckTurn: 35 } },
         {
-          at: 'split',
+          at: 'hands down',
           contacts: ['foot'],
           balance: true,
-          pose: {
-            ...HOLDING,
-            shoulder: [75, 35],
-            elbow: [55, 110],
-            armSpread: 18,
-            armTurn: [0, 20],
-          },
+          pose: { ...CATCHING, neckTurn: 35 },
         },
+        { at: 'split', contacts: CATCHING_CONTACTS, balance: true, pose: CATCHING },
         { at: 'straight line', contacts: HOLDING_CONTACTS, balance: true, pose: HOLDING },
         { at: 'hold', contacts: HOLDING_CONTACTS, balance: true, pose: HOLDING },
-        { at: 4.05, contacts: ['foot'], balance: true, pose: READY },
+        { at: 'leg lowers', contacts: CATCHING_CONTACTS, balance: true, pose: CATCHING },
         { at: 'finish', contacts: ['foot'], balance: true, pose: { ...SPOTTER, neckTurn: 45 } },
       ],
     },

@@ -1,7 +1,7 @@
 import type { ContactSpec, Keyframe, Motion, Pose } from '../../src/motion';
 import { holdKeyframe } from '../shared/sequences';
 
-const BALL: Pose = {
+const TIGHT_TUCK: Pose = {
   spine: 56,
   neck: 55,
   hip: 112,
@@ -14,17 +14,17 @@ const BALL: Pose = {
   pronation: -70,
   fingers: 35,
 };
-const SITTING: Pose = { ...BALL, pitch: -34, ankle: 14 };
+const SITTING: Pose = { ...TIGHT_TUCK, pitch: -34, ankle: 14 };
 const HOLD_SHINS: ContactSpec = { type: 'hold', target: 'shin', face: 'outer', along: 0.1 };
 const ON_SHOULDERS: Keyframe = {
   duration: 0.45,
   contacts: ['trunk', HOLD_SHINS],
-  pose: { ...BALL, pitch: -158 },
+  pose: { ...TIGHT_TUCK, pitch: -158 },
 };
 const ON_BACK: Keyframe = {
   duration: 0.45,
   contacts: ['trunk', HOLD_SHINS],
-  pose: { ...BALL, pitch: -96 },
+  pose: { ...TIGHT_TUCK, pitch: -96 },
 };
 const ON_FEET: Keyframe = { duration: 0.5, contacts: ['seat', 'foot', HOLD_SHINS], pose: SITTING };
 

@@ -69,7 +69,7 @@ export const BRIDGE_EXIT: Keyframe[] = [
   }),
 ];
 
-export const STRAIGHT_ARM_BRIDGE: Assertion = {
+export const BRIDGE_ARMS_ASSERTION: Assertion = {
   description: 'Arms are straight in the bridge',
   at: 'bridge',
   measure: 'elbow',

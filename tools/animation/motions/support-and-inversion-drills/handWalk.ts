@@ -63,7 +63,7 @@ export function createHandWalk(gait: Gait): Keyframe[] {
   return STEPS.flatMap((step) => createStepKeyframes(gait, step));
 }
 
-export const STRAIGHT_SUPPORT_ARM: Assertion = {
+export const SUPPORT_ARM_ASSERTION: Assertion = {
   description: 'The supporting arm is straight',
   at: ['step 0', 'step 1'],
   measure: 'elbowL',

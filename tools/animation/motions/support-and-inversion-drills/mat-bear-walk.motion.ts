@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
 
-import { createHandWalk, STRAIGHT_SUPPORT_ARM } from './handWalk';
+import { createHandWalk, SUPPORT_ARM_ASSERTION } from './handWalk';
 
 const STEP_LENGTH_M = 0.22;
 const HAND_TO_FOOT_M = 0.58;
@@ -42,7 +42,7 @@ export default {
     },
   }),
   assertions: [
-    STRAIGHT_SUPPORT_ARM,
+    SUPPORT_ARM_ASSERTION,
     {
       description: 'Hips stay above the shoulders',
       at: ['step 0', 'step 6'],

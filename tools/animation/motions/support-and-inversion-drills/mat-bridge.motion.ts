@@ -7,7 +7,7 @@ import {
   BRIDGE_LENGTH_M,
   createHeadClearanceAssertion,
   HALF_BRIDGE,
-  STRAIGHT_ARM_BRIDGE,
+  BRIDGE_ARMS_ASSERTION,
   SUPINE,
 } from './bridge';
 
@@ -40,7 +40,7 @@ export default {
       measure: ({ wrist, head }) => Math.abs(wrist.x - head.x),
       max: 0.1,
     },
-    STRAIGHT_ARM_BRIDGE,
+    BRIDGE_ARMS_ASSERTION,
     createHeadClearanceAssertion('bridge'),
     { description: 'Eyes are on the hands', at: 'bridge', measure: 'neck', max: -45 },
     { description: 'The chin tucks on the way down', at: 'lower', measure: 'neck', min: 15 },

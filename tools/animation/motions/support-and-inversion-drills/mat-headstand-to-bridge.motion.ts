@@ -7,7 +7,7 @@ import {
   BRIDGE_EXIT,
   createBridgeLanding,
   createHeadClearanceAssertion,
-  STRAIGHT_ARM_BRIDGE,
+  BRIDGE_ARMS_ASSERTION,
 } from './bridge';
 
 export default {
@@ -68,6 +68,6 @@ export default {
       min: -20,
     },
     createHeadClearanceAssertion(['head lifts', 'bridge']),
-    STRAIGHT_ARM_BRIDGE,
+    BRIDGE_ARMS_ASSERTION,
   ],
 } satisfies Motion;

@@ -18,7 +18,7 @@ const REACH: Pose = {
   shoulder: 150,
   wrist: 30,
 };
-const LOW_WHEEL: Pose = {
+const PIKED_SUPPORT: Pose = {
   ...HAND_SUPPORT,
   yaw: -90,
   pitch: 152,
@@ -30,7 +30,7 @@ const LOW_WHEEL: Pose = {
   armSpread: 5,
 };
 const ONE_HAND: Pose = {
-  ...LOW_WHEEL,
+  ...PIKED_SUPPORT,
   yaw: -46,
   pitch: 112,
   spine: 20,
@@ -45,7 +45,7 @@ const ONE_HAND: Pose = {
   wrist: [80, 55],
 };
 const TWO_HANDS: Pose = {
-  ...LOW_WHEEL,
+  ...PIKED_SUPPORT,
   yaw: -68,
   pitch: 140,
   spineTwist: 14,
@@ -62,7 +62,9 @@ function reflectPose(pose: Pose): Pose {
 
 export default {
   scene: [{ type: 'mat', start: -0.5, end: 2.7, halfWidth: 0.8 }],
-  views: ['side'],
+  // From the side, the legs point at the camera and the low arc resembles a straddled handstand.
+  views: ['oblique'],
+  azimuths: { oblique: 24 },
   poster: 'second hand',
   sequence: ['step in', 'first hand', 'legs across', 'first foot', 'finish'],
   keyframes: [
@@ -91,7 +93,7 @@ export default {
       contacts: ['handL', { type: 'handR', x: 1.26, z: -0.5, heading: -90 }],
       pose: TWO_HANDS,
     },
-    { label: 'legs across', duration: 0.15, contacts: ['hand'], pose: LOW_WHEEL },
+    { label: 'legs across', duration: 0.15, contacts: ['hand'], pose: PIKED_SUPPORT },
     { duration: 0.15, contacts: ['hand'], pose: reflectPose(TWO_HANDS) },
     {
       label: 'first foot',

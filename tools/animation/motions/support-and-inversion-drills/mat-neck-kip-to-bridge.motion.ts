@@ -6,7 +6,7 @@ import {
   BRIDGE_EXIT,
   createBridgeLanding,
   createHeadClearanceAssertion,
-  STRAIGHT_ARM_BRIDGE,
+  BRIDGE_ARMS_ASSERTION,
 } from './bridge';
 
 const PIKE: Pose = {
@@ -72,6 +72,6 @@ export default {
     },
     { description: 'Legs flick straight', at: ['pike', 'flick'], measure: 'knee', max: 5 },
     createHeadClearanceAssertion(['push', 'bridge']),
-    STRAIGHT_ARM_BRIDGE,
+    BRIDGE_ARMS_ASSERTION,
   ],
 } satisfies Motion;

@@ -1,6 +1,6 @@
 import type { ContactSpec, Motion, Pose } from '../../src/motion';
 
-import { createHandWalk, STRAIGHT_SUPPORT_ARM } from './handWalk';
+import { createHandWalk, SUPPORT_ARM_ASSERTION } from './handWalk';
 
 const SEAL: Pose = { pitch: 70, spine: -20, neck: -20, hip: -7, ankle: 62, armSpread: 2 };
 const DRAGGED_FEET: ContactSpec[] = [{ type: 'ball', slide: true }];
@@ -17,7 +17,7 @@ export default {
     getFootContacts: () => ({ swing: DRAGGED_FEET, stance: DRAGGED_FEET }),
   }),
   assertions: [
-    STRAIGHT_SUPPORT_ARM,
+    SUPPORT_ARM_ASSERTION,
     { description: 'Legs trail straight', at: ['step 0', 'step 6'], measure: 'knee', max: 5 },
     {
       description: 'Shoulders stay over the hands',

@@ -1,6 +1,6 @@
 import type { ContactSpec, Motion, PartnerKeyframe, Pose } from '../../src/motion';
 
-import { createHandWalk, orientPose, type Step, STEPS, STRAIGHT_SUPPORT_ARM } from './handWalk';
+import { createHandWalk, orientPose, type Step, STEPS, SUPPORT_ARM_ASSERTION } from './handWalk';
 
 const STEP_LENGTH_M = 0.2;
 const HAND_TO_PARTNER_FOOT_M = 1.1;
@@ -55,7 +55,7 @@ export default {
   }),
   partners: [{ keyframes: STEPS.flatMap(createPartnerStep) }],
   assertions: [
-    STRAIGHT_SUPPORT_ARM,
+    SUPPORT_ARM_ASSERTION,
     { description: 'The back does not sag', at: ['step 0', 'step 6'], measure: 'spine', min: 0 },
     {
       description: 'Legs are in line with the trunk',
