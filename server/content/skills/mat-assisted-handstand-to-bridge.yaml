@@ -4,12 +4,14 @@ japaneseReading: ほじょとうりつぶりっじ
 taskGroup: handstand-rotations
 position: 1
 stage: elementary-3-4
+preparatorySkillIds: [mat-wall-handstand, mat-candlestick, mat-wall-walk, mat-bridge]
 explanation: >-
   Two helpers kneel facing each other, with a gap for you between them. Kick up to a handstand in
   that gap and feel their hands meet your back. Keep looking at the mat and let your toes travel on
   over your head. The helpers carry some of your weight, so everything happens in slow motion. Use
   that time to notice your armpits opening and your whole back curving. Your arms stay straight
-  until both feet are down and you are holding a bridge.
+  until both feet are down and you are holding a bridge. To get down, tuck your chin and let the
+  helpers lower you onto your shoulders.
 keyPoints:
   - text: Kick right up to a handstand between your helpers.
     keyframe: handstand
@@ -28,8 +30,9 @@ commonMistakes:
     correction: Watch the space between your thumbs and lift your belly button.
     remedialSkillId: mat-bridge
 safetyNote: >-
-  Your coach must be one of the helpers or show them exactly how to hold. Be able to push up into a
-  bridge first.
+  Be able to push up into a bridge first. Your coach must be one of the helpers or show them
+  exactly how to hold. Helpers keep their faces away from your legs and hold on until you are lying
+  down.
 requiresInstructor: true
 quiz:
   - prompt: Where do the helpers hold you?

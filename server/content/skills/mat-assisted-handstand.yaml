@@ -4,12 +4,13 @@ japaneseReading: ほじょとうりつ
 taskGroup: handstands
 position: 3
 stage: elementary-5-6
+preparatorySkillIds: [mat-wall-handstand, mat-wall-walk]
 explanation: >-
   Your partner stands beside the spot where your hands will go and tells you when they are ready.
-  Lunge, plant your hands under your shoulders and swing your back leg up. The other leg follows,
-  and your partner catches you just above the knees. Because they look after the balance, you can
-  think about your shape. Push tall, watch your hands and squeeze your legs together. Stacked in
-  one line, your body feels light. Come down one foot at a time.
+  Lunge, plant your hands under your shoulders and swing your back leg up. Your partner catches it
+  by the thigh, and your other leg joins it. Because they look after the balance, you can think
+  about your shape. Push tall, watch your hands and squeeze your legs together. Stacked in one
+  line, your body feels light. Come down one foot at a time.
 keyPoints:
   - text: Lunge with your arms beside your ears.
     keyframe: lunge
@@ -25,8 +26,10 @@ feelCues: [Toes grow to the ceiling, Stiff as a pencil, Fingers grip the mat]
 commonMistakes:
   - symptom: Your back sags into a banana shape.
     correction: Pull your ribs in, squeeze your bottom and push your shoulders up to your ears.
+    remedialSkillId: mat-wall-walk
   - symptom: Your legs fall back before your partner can reach them.
     correction: Take a longer lunge and straighten your front knee strongly.
+    remedialSkillId: mat-wall-handstand
 safetyNote: Your partner stands at your side, away from your kick. Start only when they say ready.
 requiresInstructor: true
 quiz:

@@ -26,8 +26,8 @@ commonMistakes:
 safetyNote: Leave a big gap behind the bear in front, so no heel can catch your face.
 requiresInstructor: false
 quiz:
-  - prompt: Which part of a bear is highest?
-    options: [The bottom, The head, The shoulders]
+  - prompt: Which part of you is highest in a bear walk?
+    options: [Your bottom, Your head, Your shoulders]
     correctIndex: 0
     reason: High hips put weight onto your arms.
   - prompt: Your right hand steps. What steps with it?

@@ -11,7 +11,7 @@ explanation: >-
   real bridge is strong because it curves evenly from end to end, and so are you. Keep breathing
   while you hold it. Then tuck your chin and sink slowly onto your shoulders.
 keyPoints:
-  - text: Set your palms by your ears, fingers towards your feet.
+  - text: Set your palms by your ears, fingers towards your shoulders.
     keyframe: palms by ears
   - text: Press through your hands and feet at the same time.
     keyframe: push
@@ -29,8 +29,8 @@ safetyNote: >-
   stop if your back hurts.
 requiresInstructor: true
 quiz:
-  - prompt: Which way do your fingers point?
-    options: [Away from your body, Outwards, At your feet]
+  - prompt: Which way do your fingers point before you push up?
+    options: [Away from your body, Outwards, At your shoulders]
     correctIndex: 2
     reason: That way round, your arms can push you straight up.
   - prompt: What touches the mat at the top?

@@ -4,6 +4,7 @@ japaneseReading: せしじとうりつ
 taskGroup: support-and-inversion-drills
 position: 1
 stage: elementary-1-2
+preparatorySkillIds: [mat-rock-and-roll]
 explanation: >-
   Your body is the candle and your toes are the flame. Sit with your knees bent, then roll back
   until your hips lift off the mat. Press your elbows down and put your hands on your lower back,

@@ -4,6 +4,7 @@ japaneseReading: そくほうとうりつかいてん
 taskGroup: handstand-rotations
 position: 2
 stage: elementary-3-4
+preparatorySkillIds: [mat-wall-handstand, mat-wall-walk, mat-side-bunny-hop, mat-mini-cartwheel]
 explanation: >-
   Face the way you want to go, with your arms by your ears. Take a long step and bend your front
   knee. As your chest goes down, your back leg swings up like the other end of a see-saw. Turn
@@ -23,11 +24,12 @@ feelCues: ['Hand, hand, foot, foot', Big like a star, Push the floor away]
 commonMistakes:
   - symptom: Your legs swing round the side instead of over the top.
     correction: Kick your back leg straight up behind you and watch the mat between your hands.
-    remedialSkillId: mat-assisted-handstand
+    remedialSkillId: mat-wall-handstand
   - symptom: You land in a crouch with your hands still on the mat.
     correction: Land your first foot nearer your hands, and push hard with the second hand.
+    remedialSkillId: mat-mini-cartwheel
 safetyNote: Check that nobody is near your legs before you start, and keep your elbows straight.
-requiresInstructor: false
+requiresInstructor: true
 quiz:
   - prompt: What is the rhythm of a cartwheel?
     options: ['Hand, foot, hand, foot', 'Both hands, both feet', 'Hand, hand, foot, foot']

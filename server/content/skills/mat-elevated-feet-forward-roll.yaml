@@ -4,6 +4,7 @@ japaneseReading: だいにあしをおいたぜんてん
 taskGroup: support-and-inversion-drills
 position: 14
 stage: elementary-5-6
+preparatorySkillIds: [mat-simple-forward-roll, mat-wall-walk]
 explanation: >-
   Rolling out of a handstand means coming down from high up, and a box lets you practise just that
   part. Put your feet on the box and your hands on the mat. Walk your hands in until your hips are

@@ -4,7 +4,15 @@ japaneseReading: ぜんてん
 taskGroup: forward-rolls
 position: 1
 stage: elementary-3-4
-preparatorySkillIds: [mat-rock-and-roll]
+preparatorySkillIds:
+  [
+    mat-rock-and-roll,
+    mat-log-roll,
+    mat-tucked-circle-roll,
+    mat-simple-forward-roll,
+    mat-bear-walk,
+    mat-frog-stand,
+  ]
 explanation: >-
   Squat down and put both hands flat on the mat. Push with your feet so that your hips rise
   higher than your head. Your arms hold your weight while you look at your tummy, so the back of
@@ -24,11 +32,12 @@ feelCues: [Eyes on my tummy, Round like a ball, 'Slow, then quick heels']
 commonMistakes:
   - symptom: The top of your head sticks on the mat and you flop over.
     correction: Lift your hips higher and look back between your knees before you tip.
+    remedialSkillId: mat-simple-forward-roll
   - symptom: You finish sitting down and need your hands to get up.
     correction: Snap your heels close to your bottom and reach for something in front of you.
     remedialSkillId: mat-rock-and-roll
 safetyNote: Take your weight on your hands, never on the top of your head. Stop if your neck hurts.
-requiresInstructor: false
+requiresInstructor: true
 quiz:
   - prompt: How do your hands go on the mat?
     options: [On the fingertips, Flat with fingers spread, In two tight fists]

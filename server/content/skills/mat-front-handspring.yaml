@@ -4,6 +4,7 @@ japaneseReading: ぜんぽうとうりつかいてんとび
 taskGroup: handstand-rotations
 position: 6
 stage: elementary-5-6
+preparatorySkillIds: [mat-handstand-to-bridge, mat-front-walkover]
 explanation: >-
   Run a few steps, hop with your arms up and stretch into a long lunge. Reach your hands far in
   front and whip your back leg up as fast as you can. That kick makes you turn. As you pass
@@ -23,6 +24,7 @@ feelCues: [Whip my heel over, The mat is hot, Long in the air]
 commonMistakes:
   - symptom: You curl up in the air and land on your bottom.
     correction: Keep watching your hands and press your hips up until your feet land.
+    remedialSkillId: mat-handstand-to-bridge
   - symptom: Your shoulders slide past your hands and you do not fly.
     correction: Keep your arms by your ears and reach further in front of your foot.
     remedialSkillId: mat-assisted-handstand

@@ -4,6 +4,7 @@ japaneseReading: ぜんぽうとうりつかいてん
 taskGroup: handstand-rotations
 position: 5
 stage: elementary-5-6
+preparatorySkillIds: [mat-handstand-to-bridge]
 explanation: >-
   A walkover is one giant step taken upside down. Kick up with your legs wide apart, one in front
   and one behind, and keep them that way. Your leading leg arches over until its foot lands close

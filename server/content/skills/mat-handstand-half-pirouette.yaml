@@ -4,6 +4,7 @@ japaneseReading: とうりつひねり
 taskGroup: handstands
 position: 5
 stage: secondary
+preparatorySkillIds: [mat-handstand]
 explanation: >-
   This is a handstand that turns to face the other way in two hand steps. Get completely straight
   first, since a straight pole spins more easily than a bent one. Lean a little onto one arm and

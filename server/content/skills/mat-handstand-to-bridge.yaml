@@ -4,12 +4,14 @@ japaneseReading: とうりつぶりっじ
 taskGroup: handstand-rotations
 position: 3
 stage: elementary-5-6
+preparatorySkillIds: [mat-assisted-handstand-to-bridge, mat-wall-walk, mat-bridge]
 explanation: >-
   Think of a see-saw with your hands as its middle. From a handstand, your legs lean over one way,
   so something must lean the other way or you will crash down. That is the job of your shoulders.
   Press them back towards the place you started from, and keep watching your hands. Now your legs
   can sink slowly while your back makes a long, even curve. Bend your knees near the end, set your
-  feet down quietly and stay up in the bridge.
+  feet down quietly and stay up in the bridge. Once you are still, tuck your chin, bend your arms
+  and lower your shoulders to the mat.
 keyPoints:
   - text: Stretch tall with your legs joined before you tip.
     keyframe: handstand
@@ -48,7 +50,7 @@ quiz:
     options: [Your legs were joined, Your arms were too straight, You fell too fast]
     correctIndex: 2
     reason: Feet land quietly when your shoulders hold the fall back.
-  - prompt: How do you finish?
-    options: [Up in a bridge, Flat on your back, Sitting up]
+  - prompt: You have held the bridge. How do you get down?
+    options: ['Chin in, then lower', Rest on your head first, Let your arms go]
     correctIndex: 0
-    reason: Holding the bridge shows that you stayed in control.
+    reason: Tucking your chin moves your head out of the way of the mat.

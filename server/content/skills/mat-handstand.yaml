@@ -4,6 +4,7 @@ japaneseReading: とうりつ
 taskGroup: handstands
 position: 4
 stage: elementary-5-6
+preparatorySkillIds: [mat-assisted-handstand]
 explanation: >-
   Now nobody is holding you, so your hands do the balancing. Kick just hard enough to arrive at the
   top and stop there. Build a tower: shoulders over wrists, hips over shoulders, ankles over hips.
@@ -33,8 +34,8 @@ commonMistakes:
     correction: Spread your fingers and squeeze the mat as soon as you feel a wobble.
     remedialSkillId: mat-frog-stand
 safetyNote: >-
-  Before you try alone, your coach must teach you to turn or roll out of a fall. Keep a body-length
-  of empty mat ahead.
+  Before you try without a partner, your coach must teach you to turn or roll out of a fall. Keep a
+  body-length of empty mat ahead.
 requiresInstructor: true
 quiz:
   - prompt: You start tipping over towards your back. What helps?

@@ -4,6 +4,7 @@ japaneseReading: あたまはねおき
 taskGroup: springs
 position: 2
 stage: elementary-5-6
+preparatorySkillIds: [mat-neckspring, mat-headstand, mat-headstand-to-bridge]
 explanation: >-
   Put your hands down and rest your head just in front of them, where your hair begins. Lift your
   hips but leave your straight legs hanging low. Your hips will drift past your head, and you will

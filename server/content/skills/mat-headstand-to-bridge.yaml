@@ -4,6 +4,7 @@ japaneseReading: とうとうりつからぶりっじ
 taskGroup: support-and-inversion-drills
 position: 13
 stage: elementary-5-6
+preparatorySkillIds: [mat-neck-kip-to-bridge]
 explanation: >-
   This is a headspring with the jump taken out. Begin in a steady headstand. Let your hips drift
   just past your head while your feet wait behind. As soon as you feel the tip, send your legs over

@@ -4,12 +4,14 @@ japaneseReading: とうとうりつ
 taskGroup: handstands
 position: 2
 stage: elementary-3-4
+preparatorySkillIds: [mat-candlestick, mat-frog-stand]
 explanation: >-
   A stool with three legs does not wobble, and neither does a good headstand. Kneel, put your hands
-  down, and place your head in front of them to make a triangle. Straighten your knees and tiptoe
-  in until your hips are over your shoulders. Your feet will feel so light that they lift without a
-  jump. Balance in a tuck first, then slowly grow your legs upwards. Keep pressing on your hands,
-  because they share the load with your neck. To finish, tuck again and lower your feet.
+  down, and place your head in front of them to make a triangle. Rest it just above where your hair
+  begins. Straighten your knees and tiptoe in until your hips are over your shoulders. Your feet
+  will feel so light that they lift without a jump. Balance in a tuck first, then slowly grow your
+  legs upwards. Keep pressing on your hands, because they share the load with your neck. To finish,
+  tuck again, lower your feet and kneel before you lift your head.
 keyPoints:
   - text: Make a triangle, with your head ahead of both hands.
     keyframe: triangle
@@ -29,7 +31,8 @@ commonMistakes:
     remedialSkillId: mat-candlestick
 safetyNote: >-
   A coach must stand by, with clear mat behind your back. Never jump into it or turn your head, and
-  come down at once if your neck hurts.
+  come down at once if your neck hurts. If you tip over, push hard with your hands, tuck your chin
+  and roll.
 requiresInstructor: true
 quiz:
   - prompt: What pattern do your head and hands make?

@@ -4,6 +4,7 @@ japaneseReading: うでたてよことびこし
 taskGroup: support-and-inversion-drills
 position: 10
 stage: elementary-1-2
+preparatorySkillIds: [mat-side-bunny-hop]
 explanation: >-
   This cartwheel stays low, so your legs go round the side instead of over the top. Step forward
   and reach down beside your front foot. Put down the hand on that side, then the other one, with
@@ -38,6 +39,6 @@ quiz:
     correctIndex: 0
     reason: A low path lets you learn the rhythm without going fully upside down.
   - prompt: How do you land?
-    options: [On your knees, On both feet, 'One foot, then the other']
+    options: [On your knees, With both feet at the same time, 'One foot, then the other']
     correctIndex: 2
     reason: Landing in turn is the rhythm you will need for a big cartwheel.

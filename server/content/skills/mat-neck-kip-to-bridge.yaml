@@ -4,6 +4,7 @@ japaneseReading: はねてぶりっじ
 taskGroup: support-and-inversion-drills
 position: 12
 stage: elementary-3-4
+preparatorySkillIds: [mat-candlestick, mat-bridge]
 explanation: >-
   This drill teaches the flick of a neckspring without having to stand up. Lie on your shoulders
   with your hips high and your straight legs over your face. Put your palms by your ears. Let your

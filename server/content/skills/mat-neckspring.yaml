@@ -4,7 +4,8 @@ japaneseReading: くびはねおき
 taskGroup: springs
 position: 1
 stage: elementary-3-4
-preparatorySkillIds: [mat-forward-roll]
+preparatorySkillIds:
+  [mat-forward-roll, mat-candlestick, mat-wall-walk, mat-bridge, mat-neck-kip-to-bridge]
 explanation: >-
   Begin like a slow forward roll, but leave your straight legs low behind you. You are now folded
   on your shoulders like a bent ruler, with your hands flat by your ears. Wait until your hips
@@ -27,7 +28,10 @@ commonMistakes:
     remedialSkillId: mat-forward-roll
   - symptom: You sit up in the air and land sitting.
     correction: Look back towards your hands and keep your hips pushed up.
-safetyNote: Your coach supports your back. Rest on your shoulders and hands, and stop at any neck pain.
+    remedialSkillId: mat-neck-kip-to-bridge
+safetyNote: >-
+  Your coach supports your back. Rest on your shoulders and hands, and stop at any neck pain. Your
+  first landings will be lower than in the video, so bend your knees.
 requiresInstructor: true
 quiz:
   - prompt: What holds your weight in the fold?
@@ -43,7 +47,7 @@ quiz:
     correctIndex: 1
     reason: Tipping hips send the spring forward onto your feet.
   - prompt: What do your hands do in the spring?
-    options: [Grab your knees, Push the mat, Stay still]
+    options: [Grab your knees, Push the mat, Go floppy]
     correctIndex: 1
     reason: The push lifts your head and shoulders clear.
   - prompt: What shape are you in the air?

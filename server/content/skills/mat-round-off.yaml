@@ -50,6 +50,6 @@ quiz:
     correctIndex: 1
     reason: A quick push gives you a short flight from hands to feet.
   - prompt: How is the landing different from a cartwheel?
-    options: [It is on both feet, It is on your knees, It is much slower]
+    options: [Both feet land at once, You land on your knees, You land much more slowly]
     correctIndex: 0
     reason: A cartwheel lands foot by foot, but a round-off makes one sound.

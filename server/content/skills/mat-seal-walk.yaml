@@ -4,6 +4,7 @@ japaneseReading: あざらしあるき
 taskGroup: support-and-inversion-drills
 position: 3
 stage: elementary-1-2
+preparatorySkillIds: [mat-bear-walk]
 explanation: >-
   A seal has no legs to walk on, so its flippers do all the work. Lie on your tummy and push up
   until your arms are straight. Point your toes so the tops of your feet rest on the mat. Reach one

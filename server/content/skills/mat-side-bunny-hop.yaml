@@ -4,6 +4,7 @@ japaneseReading: しじでのかわとび
 taskGroup: support-and-inversion-drills
 position: 9
 stage: elementary-1-2
+preparatorySkillIds: [mat-frog-foot-clap]
 explanation: >-
   Pretend a narrow mat is a river, and your feet must not get wet. Crouch on one bank and put both
   hands in the middle, as if on a stepping stone. Spring off both feet, tuck your knees and carry
@@ -24,7 +25,9 @@ commonMistakes:
   - symptom: Your toes clip the mat on the way across.
     correction: Move your shoulders over your hands and jump up before you think about across.
     remedialSkillId: mat-frog-foot-clap
-safetyNote: Check that the mat cannot slide and that both banks are clear of people and bags.
+safetyNote: >-
+  Check that the mat cannot slide and that both banks are clear of people and bags. Begin with low
+  hops, so that you do not tip over your hands.
 requiresInstructor: false
 quiz:
   - prompt: Where do your hands go?

@@ -4,6 +4,7 @@ japaneseReading: かべとうりつ
 taskGroup: handstands
 position: 1
 stage: elementary-3-4
+preparatorySkillIds: [mat-bear-walk, mat-wheelbarrow-walk, mat-frog-foot-clap, mat-wall-walk]
 explanation: >-
   The wall catches your feet, so you can find out how it feels to stand on your hands. Face it and
   take a long step. Put your hands down a little way from the wall, about the length of your own

@@ -9,7 +9,7 @@ explanation: >-
   put your hands on the mat. Step one foot onto the wall, then the other, and climb until your legs
   are straight. Next, walk your hands towards the wall while your toes slide higher. Each step puts
   more weight on your arms, so you decide how far to go. Stop while you are still leaning on the
-  wall. To get down, walk your hands out and climb back.
+  wall. To get down, walk your hands away from the wall, then step your feet down one at a time.
 keyPoints:
   - text: Crouch facing away from the wall and plant your hands.
     keyframe: crouch
@@ -28,7 +28,7 @@ commonMistakes:
     remedialSkillId: mat-bear-walk
 safetyNote: >-
   Have a coach next to you and save enough strength to climb down. Hands too near the wall can tip
-  you over.
+  you over, so stop further out than the video until your coach says you are ready.
 requiresInstructor: true
 quiz:
   - prompt: What faces the wall at the top?

@@ -4,6 +4,7 @@ japaneseReading: ておしぐるま
 taskGroup: support-and-inversion-drills
 position: 4
 stage: elementary-3-4
+preparatorySkillIds: [mat-bear-walk]
 explanation: >-
   You are the wheelbarrow and your arms are the wheel. Start on your hands while a partner stands
   between your feet and lifts your legs, holding them just below the knees. Make your body as firm
