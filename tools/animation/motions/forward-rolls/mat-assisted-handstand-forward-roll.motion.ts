@@ -5,6 +5,12 @@ import { createHandstandRoll, HANDSTAND_ROLL_ASSERTIONS } from './handstandRoll'
 
 const STANCE: Pose = { ...STAND, yaw: 90, pitch: 5, hip: 14, knee: 16, ankle: -7, legSpread: 12 };
 const ARMS_READY: Pose = { shoulder: 20, elbow: 110, armSpread: 24, armTurn: 30 };
+const HOLDING: Pose = { spineTwist: 20, shoulder: 78, elbow: 45 };
+const LEADING_THIGH_HOLD: ContactSpec[] = [
+  'foot',
+  { type: 'spotL', target: 'thighR', face: 'back', along: 0.32 },
+];
+/** Both hands hold the near thigh, because an arm across both legs would block the roll. */
 const THIGH_HOLD: ContactSpec[] = [
   'foot',
   { type: 'spotL', target: 'thighL', face: 'back', along: 0.32 },
@@ -33,15 +39,21 @@ export default {
           'footR',
         ]),
         createSpotterKeyframe('hands down', { ...ARMS_READY, neckTurn: 40 }),
-        createSpotterKeyframe('split', {
-          spineTwist: 15,
-          shoulder: [68, 35],
-          elbow: [55, 110],
-          armSpread: 18,
-          armTurn: [0, 20],
-        }),
-        createSpotterKeyframe('handstand', { spineTwist: 20, shoulder: 78, elbow: 45 }, THIGH_HOLD),
-        createSpotterKeyframe('hold', { spineTwist: 20, shoulder: 78, elbow: 45 }, THIGH_HOLD),
+        createSpotterKeyframe(
+          'split',
+          {
+            pitch: 9,
+            hip: 18,
+            spineTwist: 38,
+            shoulder: [100, 25],
+            elbow: [15, 110],
+            armSpread: [0, 18],
+            armTurn: [0, 20],
+          },
+          LEADING_THIGH_HOLD,
+        ),
+        createSpotterKeyframe('handstand', HOLDING, THIGH_HOLD),
+        createSpotterKeyframe('hold', HOLDING, THIGH_HOLD),
         createSpotterKeyframe('tip', { shoulder: 72, elbow: 58 }, THIGH_HOLD),
         createSpotterKeyframe(
           'shoulders down',
