@@ -4,6 +4,8 @@ japaneseReading: ほじょとうりつぜんてん
 taskGroup: forward-rolls
 position: 4
 stage: elementary-5-6
+preparatorySkillIds:
+  [mat-forward-roll, mat-assisted-handstand, mat-wall-walk, mat-elevated-feet-forward-roll]
 explanation: >-
   This joins a handstand to a forward roll, with a partner as your brake. Kick up and let them
   catch you from the side. Stretch tall, then say that you are ready and lean your toes a little

@@ -4,6 +4,7 @@ japaneseReading: こうてんとうりつ
 taskGroup: backward-rolls
 position: 4
 stage: elementary-5-6
+preparatorySkillIds: [mat-pike-backward-roll, mat-assisted-handstand]
 explanation: >-
   Here a backward roll turns upwards and grows into a handstand. Fold, sit back with straight legs
   and roll fast. Watch your toes. When your palms are down and your toes are above your face,

@@ -4,8 +4,10 @@ japaneseReading: こうてん
 taskGroup: backward-rolls
 position: 1
 stage: elementary-3-4
+preparatorySkillIds:
+  [mat-rock-and-roll, mat-tucked-circle-roll, mat-simple-backward-roll, mat-frog-stand]
 explanation: >-
-  Squat with your back to the mat and hold your hands by your ears, as if you were carrying two
+  Squat with plenty of mat behind you and hold your hands by your ears, as if you were carrying two
   pizzas. Look at your knees, sit back and roll quickly along a curved spine. Your palms land flat
   beside your head, fingers pointing at your shoulders. As your hips pass over your face, push the
   mat away hard. That push lifts your body and makes a gap for your head to slip through. Land on
@@ -18,7 +20,7 @@ keyPoints:
   - text: Set both palms flat beside your head.
     keyframe: hands plant
   - text: Push hard as your hips go over, to free your head.
-    keyframe: push
+    keyframe: hips over
   - text: Arrive on your feet with your knees off the mat.
     keyframe: squat
 feelCues: [Carry two pizzas, Squash the pizzas, 'Hips over, then push']
@@ -31,7 +33,7 @@ commonMistakes:
     remedialSkillId: mat-simple-backward-roll
   - symptom: You come down on your knees.
     correction: Go on pushing until your arms are straight, and aim your toes at the mat.
-    remedialSkillId: mat-bunny-hop
+    remedialSkillId: mat-frog-foot-clap
 safetyNote: Your arms must lift you over your neck. If you get stuck, rock forward again and never let anyone push you over.
 requiresInstructor: true
 quiz:

@@ -4,6 +4,7 @@ japaneseReading: とびぜんてん
 taskGroup: forward-rolls
 position: 7
 stage: elementary-5-6
+preparatorySkillIds: [mat-forward-roll, mat-assisted-handstand-forward-roll]
 explanation: >-
   A dive roll is a forward roll with a moment of flying in it. Jog a few steps, bring both feet
   together and spring up and forward with your arms reaching ahead. In the air your body makes a

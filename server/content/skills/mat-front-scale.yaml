@@ -4,6 +4,7 @@ japaneseReading: かたあししょうめんすいへいだち
 taskGroup: one-leg-balances
 position: 2
 stage: secondary
+preparatorySkillIds: [mat-one-leg-balance]
 explanation: >-
   Think of your body as a seesaw resting on one straight leg. Spread your arms and start by
   lifting the other leg behind you. Let that leg tip your chest forward, so that one end goes down

@@ -4,6 +4,7 @@ japaneseReading: とうりつぜんてん
 taskGroup: forward-rolls
 position: 6
 stage: elementary-5-6
+preparatorySkillIds: [mat-assisted-handstand-forward-roll]
 explanation: >-
   Now you are your own brake. Lunge, kick up and show a straight handstand for a moment. Let your
   whole body start to lean, like a tall tree beginning to fall. Only then bend your arms and tuck
@@ -32,7 +33,9 @@ commonMistakes:
   - symptom: You curl up before you ever reach a handstand.
     correction: Finish the kick and join your legs above your hands first.
     remedialSkillId: mat-assisted-handstand
-safetyNote: Try it alone only when your coach agrees. If the kick is too small, step down instead of rolling.
+safetyNote: >-
+  Try it without a partner only when your coach agrees and is watching. If the kick is too small,
+  step down instead of rolling.
 requiresInstructor: true
 quiz:
   - prompt: When do your arms begin to bend?

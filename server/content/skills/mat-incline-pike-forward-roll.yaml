@@ -4,6 +4,7 @@ japaneseReading: やさしいばでのしんしつぜんてん
 taskGroup: forward-rolls
 position: 5
 stage: elementary-5-6
+preparatorySkillIds: [mat-straddle-forward-roll]
 explanation: >-
   Pike means folded at the hips with straight legs. In this roll your knees never bend to help you
   up, so the slope helps instead. Roll down with your legs long and stuck together. As your heels

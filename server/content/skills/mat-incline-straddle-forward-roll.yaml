@@ -4,6 +4,7 @@ japaneseReading: やさしいばでのかいきゃくぜんてん
 taskGroup: forward-rolls
 position: 2
 stage: elementary-3-4
+preparatorySkillIds: [mat-forward-roll]
 explanation: >-
   A slope lends you speed, so you have time to think about your legs. Squat at the top, place your
   hands on the slope and roll with long legs pressed together. Near the bottom, open them wide.

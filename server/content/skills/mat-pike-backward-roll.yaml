@@ -4,6 +4,7 @@ japaneseReading: しんしつこうてん
 taskGroup: backward-rolls
 position: 3
 stage: elementary-5-6
+preparatorySkillIds: [mat-straddle-backward-roll, mat-pike-rock-and-roll]
 explanation: >-
   Your knees stay locked from the first moment to the last. Stand tall, bow deeply and let your
   hips drift backwards. Reach your hands down beside your legs so that they catch you before your
@@ -29,7 +30,9 @@ commonMistakes:
   - symptom: Your feet slide away and you end up in a plank.
     correction: Start pushing before your toes land, and pull them in towards your hands.
     remedialSkillId: mat-straddle-backward-roll
-safetyNote: Point your fingers towards your toes when you catch yourself, so that your elbows can bend safely.
+safetyNote: >-
+  Point your fingers towards your toes when you catch yourself, so that your elbows can bend
+  safely. Get both palms down by your ears before any weight reaches your neck.
 requiresInstructor: true
 quiz:
   - prompt: What do you do before you sit back?

@@ -4,6 +4,7 @@ japaneseReading: しんしつぜんてん
 taskGroup: forward-rolls
 position: 8
 stage: secondary
+preparatorySkillIds: [mat-incline-pike-forward-roll]
 explanation: >-
   Standing up with locked knees on a flat mat is all about timing. Start a big roll and keep your
   legs far from your chest as they pass over you. That open shape leaves room for a fast fold.
@@ -23,12 +24,12 @@ feelCues: ['Open, then snap shut', Shove the mat behind me, Chest chases my toes
 commonMistakes:
   - symptom: You are folded tight from the start and run out of speed.
     correction: Send your toes up towards the ceiling first, and save the fold for the landing.
-    remedialSkillId: mat-elevated-feet-forward-roll
+    remedialSkillId: mat-candlestick
   - symptom: Your hands land behind your hips and you cannot lift off.
     correction: Reach further along your legs, almost to your knees, before you push.
     remedialSkillId: mat-incline-pike-forward-roll
 safetyNote: Stretch the backs of your legs beforehand, and place your heels down without slamming them.
-requiresInstructor: false
+requiresInstructor: true
 quiz:
   - prompt: Where are your legs in the middle of the roll?
     options: [Close to your nose, Far from your chest, Spread out to the sides]

@@ -4,6 +4,7 @@ japaneseReading: あしをのばしたゆりかご
 taskGroup: rolling-drills
 position: 6
 stage: elementary-3-4
+preparatorySkillIds: [mat-rock-and-roll]
 explanation: >-
   Sit with your legs straight out in front and your toes pointed. Round your back and rock
   backwards, letting your legs swing up and over your face. At the same time, pat the mat beside

@@ -4,6 +4,7 @@ japaneseReading: かたあしそくめんすいへいだち
 taskGroup: one-leg-balances
 position: 3
 stage: secondary
+preparatorySkillIds: [mat-front-scale]
 explanation: >-
   In a side scale you make a capital T while facing the front. Reach one arm up beside your ear
   and stand on the leg below it. Slide the other leg out sideways and keep lifting it while your

@@ -4,6 +4,7 @@ japaneseReading: うしろころがり
 taskGroup: rolling-drills
 position: 5
 stage: elementary-1-2
+preparatorySkillIds: [mat-rock-and-roll]
 explanation: >-
   Going over backwards feels strange at first, because you cannot see where you are heading. Start
   low, sitting in a tuck with your hands beside your ears like a rabbit's. Rock back briskly and

@@ -4,6 +4,7 @@ japaneseReading: まえころがり
 taskGroup: rolling-drills
 position: 4
 stage: elementary-1-2
+preparatorySkillIds: [mat-rock-and-roll]
 explanation: >-
   This is your first trip all the way over. Crouch, spread your hands on the mat and lift your
   bottom until you can peep backwards between your legs. Keep peeping and bend your arms slowly.

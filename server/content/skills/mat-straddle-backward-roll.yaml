@@ -4,6 +4,7 @@ japaneseReading: かいきゃくこうてん
 taskGroup: backward-rolls
 position: 2
 stage: elementary-3-4
+preparatorySkillIds: [mat-backward-roll, mat-pike-rock-and-roll, mat-frog-stand]
 explanation: >-
   This roll starts small and ends wide. Sit back from a squat with your palms ready by your ears.
   While your back is rolling, stretch your knees, and as your legs pass over your face, open them

@@ -4,6 +4,7 @@ japaneseReading: かいきゃくぜんてん
 taskGroup: forward-rolls
 position: 3
 stage: elementary-5-6
+preparatorySkillIds: [mat-forward-roll, mat-incline-straddle-forward-roll]
 explanation: >-
   On a flat mat you have to make your own speed. Push hard with your feet and send straight legs
   over the top in one big circle. Keep them together for as long as you dare, then open them just
@@ -33,7 +34,7 @@ commonMistakes:
     correction: Make the straddle wider and lean further, so straight legs can do the job.
     remedialSkillId: mat-pike-rock-and-roll
 safetyNote: Warm up the insides of your legs first, and use a mat wide enough for both heels.
-requiresInstructor: false
+requiresInstructor: true
 quiz:
   - prompt: When do your legs split apart?
     options: [As you push off, While your head is on the mat, Just before your heels land]

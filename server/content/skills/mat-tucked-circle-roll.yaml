@@ -4,6 +4,7 @@ japaneseReading: だるまころがり
 taskGroup: rolling-drills
 position: 3
 stage: elementary-1-2
+preparatorySkillIds: [mat-rock-and-roll]
 explanation: >-
   A daruma is a round Japanese doll that always bobs back up when you knock it over. Sit with your
   knees bent and hold the outsides of your shins. Lean sideways until you topple, then keep going

@@ -4,6 +4,7 @@ japaneseReading: わいじばらんす
 taskGroup: one-leg-balances
 position: 4
 stage: secondary
+preparatorySkillIds: [mat-one-leg-balance]
 explanation: >-
   This balance needs bendy legs as well as a steady foot. Lift one knee out to the side and take
   hold of that heel from the inside, using the hand on the same side. Get steady first. Then press
@@ -26,7 +27,7 @@ commonMistakes:
     remedialSkillId: mat-one-leg-balance
   - symptom: Your leg swings round in front and pulls you over.
     correction: Point your knee out sideways before you begin to straighten it.
-    remedialSkillId: mat-side-scale
+    remedialSkillId: mat-one-leg-balance
 safetyNote: Do this only when your legs are warm. Never yank your foot higher or let a friend lift it.
 requiresInstructor: false
 quiz:
