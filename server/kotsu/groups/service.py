@@ -31,6 +31,14 @@ def select_member_ids(group_ids: Collection[UUID] | Select[UUID]) -> Select[UUID
     return select(Membership.user_id).where(Membership.group_id.in_(group_ids))
 
 
+def select_instructor_ids(learner_ids: Collection[UUID] | Select[UUID]) -> Select[UUID]:
+    """The inverse of `select_instructed_learner_ids`. A promoted learner has no instructors."""
+    group_ids = select(Membership.group_id).where(
+        Membership.user_id.in_(learner_ids), ~Membership.is_instructor
+    )
+    return select_member_ids(group_ids).where(Membership.is_instructor)
+
+
 async def require_membership(session: AsyncSession, user_id: UUID, group_id: UUID) -> None:
     """Raise `not_found` unless `user_id` is a learner or an instructor of `group_id`."""
     if not await session.scalar(MEMBERSHIP_STATEMENT, {"user_id": user_id, "group_id": group_id}):

@@ -10,7 +10,7 @@ from kotsu.errors import ApiError, ErrorCode
 from kotsu.pagination import build_page_statement, execute_page_statement
 from kotsu.records.models import FeelRecord, RecordEntry, RecordShare
 from kotsu.records.schemas import RecordPage, RecordQuery, RecordResponse
-from kotsu.records.visibility import build_readable_condition
+from kotsu.records.visibility import build_owner_or_instructor_condition, build_readable_condition
 from kotsu.rows import AnySelect, RowDict, fetch_rows
 from kotsu.skills.models import Skill
 from kotsu.users.models import User
@@ -21,7 +21,9 @@ READABLE_RECORDS_STATEMENT = (
     .join_from(FeelRecord, User, User.id == FeelRecord.user_id)
     .where(build_readable_condition(bindparam("viewer_id")))
 )
-RECORD_STATEMENT = READABLE_RECORDS_STATEMENT.where(FeelRecord.id == bindparam("record_id"))
+RECORD_STATEMENT = READABLE_RECORDS_STATEMENT.add_columns(
+    build_owner_or_instructor_condition(bindparam("viewer_id")).label("can_read_evaluations")
+).where(FeelRecord.id == bindparam("record_id"))
 RECORD_PAGE_STATEMENT = build_page_statement(
     READABLE_RECORDS_STATEMENT.where(FeelRecord.user_id == bindparam("owner_id")),
     (FeelRecord.practiced_at, FeelRecord.id),
@@ -96,4 +98,6 @@ async def get_record(session: AsyncSession, viewer_id: UUID, record_id: UUID) ->
     if not rows:
         raise ApiError(ErrorCode.NOT_FOUND, f"Record {record_id} not found")
     [record] = await build_record_responses(session, rows)
+    if not rows[0]["can_read_evaluations"]:
+        record.is_evaluated = False
     return record

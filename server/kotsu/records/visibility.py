@@ -6,8 +6,12 @@ from sqlalchemy import ColumnElement, CompoundSelect, Select, exists, or_, selec
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.errors import ApiError, ErrorCode
-from kotsu.groups.models import Membership
-from kotsu.groups.service import select_group_ids, select_instructed_learner_ids, select_member_ids
+from kotsu.groups.service import (
+    select_group_ids,
+    select_instructed_learner_ids,
+    select_instructor_ids,
+    select_member_ids,
+)
 from kotsu.records.models import FeelRecord, RecordShare
 from kotsu.rows import IdParameter
 
@@ -39,10 +43,9 @@ def select_shared_group_ids(record_id: UUID) -> Select[UUID]:
 def select_reader_ids(record_id: UUID) -> CompoundSelect[UUID]:
     """Select the users for whom `build_readable_condition` is true of `record_id`."""
     owner_ids = select(FeelRecord.user_id).where(FeelRecord.id == record_id)
-    owner_group_ids = select(Membership.group_id).where(Membership.user_id.in_(owner_ids))
     return union(
         owner_ids,
-        select_member_ids(owner_group_ids).where(Membership.is_instructor),
+        select_instructor_ids(owner_ids),
         select_member_ids(select_shared_group_ids(record_id)),
     )
 

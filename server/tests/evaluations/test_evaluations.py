@@ -51,6 +51,18 @@ async def test_peer_cannot_list_the_evaluations_of_a_shared_record(learner, peer
     assert get_error(response) == (404, "not_found")
 
 
+async def test_only_the_peer_is_not_told_that_a_record_is_evaluated(learner, peer, instructor):
+    record = await share_record(learner)
+    await create_evaluation(instructor, record)
+
+    copies = [
+        await get_json(account, f"/records/{record['id']}")
+        for account in (learner, instructor, peer)
+    ]
+
+    assert [copy["isEvaluated"] for copy in copies] == [True, True, False]
+
+
 async def test_learner_is_notified_with_the_advice(learner, instructor, record):
     await create_evaluation(instructor, record)
 

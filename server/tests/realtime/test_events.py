@@ -1,5 +1,7 @@
 import pytest
+from sqlalchemy import update
 
+from kotsu.groups.models import Membership
 from kotsu.realtime.publisher import publish_event
 from kotsu.realtime.schemas import EventType, RealtimeEvent
 from kotsu.transactions import open_unit_of_work
@@ -150,6 +152,17 @@ async def test_deleted_record_is_withdrawn_from_its_group(learner, collect_event
     event_types = await collect_event_types(delete_record(learner, await share_record(learner)))
 
     assert list_recipients(event_types, "record.unshared") == ["hana", "ren", "mori"]
+
+
+async def test_record_of_a_promoted_learner_causes_no_event_for_other_instructors(
+    club, learner, collect_event_types
+):
+    record = await create_record(learner)
+    await club.execute_statement(
+        update(Membership).filter_by(user_id=learner.id).values(is_instructor=True)
+    )
+
+    assert list(await collect_event_types(delete_record(learner, record))) == ["hana"]
 
 
 async def test_rolled_back_save_sends_no_event(learner, collect_event_types):
