@@ -7,11 +7,11 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.server.accounts import add_member, create_user
 from kotsu.auth.passwords import hash_password
-from kotsu.groups.service import add_member, create_group
+from kotsu.groups.service import create_group
 from kotsu.terms.service import create_consent, list_current_documents
 from kotsu.users.models import Role, User
-from kotsu.users.service import create_user
 
 ACCOUNTS_FILE = json.loads((Path(__file__).parents[2] / "accounts.json").read_text())
 CLUB_CODE: str = ACCOUNTS_FILE["clubCode"]

@@ -1,17 +1,17 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Select, Uuid, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.errors import ApiError, ErrorCode
 from kotsu.groups.models import Group, Membership
 from kotsu.groups.schemas import GroupSummary
 from kotsu.rows import IdParameter
-from kotsu.users.models import Role, User
 
+# A foreign key has no type until the table that it references is imported.
 MEMBERSHIP_STATEMENT = select(Membership.user_id).filter_by(
-    user_id=bindparam("user_id"), group_id=bindparam("group_id")
+    user_id=bindparam("user_id", type_=Uuid), group_id=bindparam("group_id")
 )
 
 
@@ -50,12 +50,6 @@ async def create_group(session: AsyncSession, org_id: UUID, name: str) -> Group:
     session.add(group)
     await session.flush()
     return group
-
-
-async def add_member(session: AsyncSession, group_id: UUID, user: User) -> None:
-    is_instructor = user.role is not Role.LEARNER
-    session.add(Membership(group_id=group_id, user_id=user.id, is_instructor=is_instructor))
-    await session.flush()
 
 
 async def list_user_groups(session: AsyncSession, user_id: UUID) -> list[GroupSummary]:

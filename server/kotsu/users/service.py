@@ -7,31 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kotsu.groups.service import list_user_groups
 from kotsu.organisations.models import Organisation
 from kotsu.terms.service import build_missing_consent_condition
-from kotsu.users.models import Role, User
+from kotsu.users.models import User
 from kotsu.users.schemas import Profile
-
-
-async def create_user(
-    session: AsyncSession,
-    org_id: UUID,
-    *,
-    login_id: str,
-    display_name: str,
-    role: Role,
-    password_hash: str,
-    must_change_password: bool = True,
-) -> User:
-    user = User(
-        org_id=org_id,
-        login_id=login_id,
-        display_name=display_name,
-        role=role,
-        password_hash=password_hash,
-        must_change_password=must_change_password,
-    )
-    session.add(user)
-    await session.flush()
-    return user
 
 
 async def lock_users(

@@ -3,13 +3,12 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import event
 
+from dev.server.accounts import add_member, create_user
 from kotsu.dates import get_utc_now
-from kotsu.groups.service import add_member
 from kotsu.records.schemas import SaveRecordRequest
 from kotsu.records.service import save_record
 from kotsu.transactions import open_transaction
 from kotsu.users.models import Role
-from kotsu.users.service import create_user
 from tests.support.api import build_record
 
 

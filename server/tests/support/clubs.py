@@ -6,15 +6,15 @@ from uuid import UUID
 from httpx import AsyncClient
 from sqlalchemy import delete, update
 
+from dev.server.accounts import add_member, create_user
 from dev.server.demo.members import consent_to_current_terms
 from kotsu.auth.passwords import PASSWORD_CONTEXT
 from kotsu.auth.service import create_device_session
 from kotsu.groups.models import Membership
-from kotsu.groups.service import add_member, create_group
+from kotsu.groups.service import create_group
 from kotsu.organisations.service import create_organisation
 from kotsu.transactions import open_transaction
 from kotsu.users.models import Role, User
-from kotsu.users.service import create_user
 
 PASSWORD = "correct-password"
 PASSWORD_HASH = PASSWORD_CONTEXT.hash(PASSWORD)
