@@ -95,6 +95,21 @@ it('refuses a file over 2 MB without reading it', async () => {
   expect(file.readBase64).not.toHaveBeenCalled();
 });
 
+it('asks for the file again after its rows had errors', async () => {
+  mockPreview(['missingName']);
+  const { device } = await openManageTab();
+  const file = { name: 'class.csv', sizeBytes: 3, readBase64: async () => 'MDAx' };
+  device.documents.pickFile.mockResolvedValue(file);
+  await pressButton('Import roster');
+  await pressButton('Choose a file');
+  await screen.findByText('class.csv');
+  await pressButton('Check roster');
+
+  await pressButton('Change roster');
+
+  expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+});
+
 it('imports the rows that were previewed', async () => {
   await importPastedRoster();
 

@@ -65,7 +65,9 @@ export function RosterImport({ initialGroupName = '', onDone }: RosterImportProp
   }
 
   function returnToSource(): void {
-    check.reset();
+    // A picked file is a copy, so it must be picked again after the original is corrected.
+    const hasRowErrors = check.data?.preview.rows.some(({ errors }) => errors.length > 0);
+    changeSource(hasRowErrors ? { file: undefined } : {});
     save.reset();
   }
 
