@@ -127,8 +127,15 @@ test('progress grid and term report', async ({ page, demoClub }) => {
   await captureScreen(page, 'grid-revert-dialog');
   await getButton(page, 'Cancel').click();
   await getButton(page, /^Choose skills/).click();
+  await openTab(page, 'Mat');
   await captureScreen(page, 'grid-task-group-sheet');
-  await getButton(page.getByRole('dialog'), 'Close').click();
+  await page.getByRole('radio', { name: /^Arm and upside-down drills/ }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  await page
+    .getByRole('checkbox', { name: /^Akari Miura/ })
+    .last()
+    .scrollIntoViewIfNeeded();
+  await captureScreen(page, 'grid-scrolled');
   await getButton(page, 'Term report').click();
   await captureScreen(page, 'term-report');
 });

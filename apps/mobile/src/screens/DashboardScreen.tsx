@@ -35,6 +35,7 @@ function DashboardHeader(props: { group: GroupSummary; learnerCount?: number }):
       <TitleHeader
         variant={isLarge ? 'screenTitle' : 'compactTitle'}
         title={group.name}
+        maxLineCount={2}
         overline={count === undefined ? t('learners') : t('groups:learnerCount', { count })}
         actions={
           <>

@@ -33,6 +33,7 @@ function ProgressHeader(props: { group: GroupSummary; children: ReactNode }): Re
       <TitleHeader
         variant={isWide ? 'screenTitle' : 'compactTitle'}
         overline={group.name}
+        maxLineCount={2}
         title={t('title')}
         actions={
           <Button
