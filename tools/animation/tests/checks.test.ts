@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createBarScene, HIGH_BAR_HEIGHT_M, OVERGRIP } from '../motions/shared/bar';
-import { SQUAT, STAND } from '../motions/shared/poses';
-import { createStandingStart, holdKeyframe } from '../motions/shared/sequences';
+import { createBarScene, HIGH_BAR_HEIGHT_M, OVERGRIP } from '../motions/common/bar';
+import { SQUAT, STAND } from '../motions/common/poses';
+import { createStandingStart, holdKeyframe } from '../motions/common/sequences';
 import { AXIAL_INDEX, LIMB_INDEX } from '../src/body/channels';
 import { loadMotion } from '../src/catalog';
 import { checkMotion } from '../src/checks/checkMotion';

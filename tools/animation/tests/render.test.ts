@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { STAND } from '../motions/shared/poses';
+import { STAND } from '../motions/common/poses';
 import { computeMotionHash, loadMotion } from '../src/catalog';
 import { VIEWS } from '../src/motion';
 import { writeClip } from '../src/output/clip';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createBarScene, HIGH_BAR_HEIGHT_M } from '../motions/shared/bar';
-import { STAND } from '../motions/shared/poses';
+import { createBarScene, HIGH_BAR_HEIGHT_M } from '../motions/common/bar';
+import { STAND } from '../motions/common/poses';
 import { Skeleton } from '../src/body/Skeleton';
 import { solveLeastSquares } from '../src/math/leastSquares';
 import { spaceEvenly } from '../src/math/numbers';

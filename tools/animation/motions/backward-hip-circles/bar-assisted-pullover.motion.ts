@@ -1,6 +1,6 @@
 import type { Motion } from '../../src/motion';
-import { createBarScene, OVERGRIP } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene, OVERGRIP } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 import { PULLOVER_EXIT } from './pullover';
 

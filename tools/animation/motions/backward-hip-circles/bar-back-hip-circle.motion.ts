@@ -1,5 +1,5 @@
 import type { ContactSpec, Motion } from '../../src/motion';
-import { createBarScene, createFrontSupport, OVERGRIP } from '../shared/bar';
+import { createBarScene, createFrontSupport, OVERGRIP } from '../common/bar';
 import { createBarDistanceMeasure } from '../support-drills/measures';
 
 const BAR_IN_HIP_FOLD: ContactSpec[] = ['grip', { type: 'barHips', along: 0.04 }];

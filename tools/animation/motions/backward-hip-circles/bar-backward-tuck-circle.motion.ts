@@ -1,10 +1,10 @@
 import type { Motion } from '../../src/motion';
+import { createFrontSupport, createThickMatBarScene, FRONT_SUPPORT, OVERGRIP } from '../common/bar';
 import {
   createThighHold,
   createThighHoldAssertions,
   HAND_TRANSFER,
 } from '../forward-hip-circles/tuckCircle';
-import { createFrontSupport, createThickMatBarScene, FRONT_SUPPORT, OVERGRIP } from '../shared/bar';
 
 const BAR_HEIGHT_M = 1.23;
 

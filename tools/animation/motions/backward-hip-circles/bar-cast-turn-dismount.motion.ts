@@ -1,7 +1,7 @@
 import type { Motion } from '../../src/motion';
-import { createFrontSupport } from '../shared/bar';
-import { LANDING, TOUCHDOWN } from '../shared/poses';
-import { createFinish } from '../shared/sequences';
+import { createFrontSupport } from '../common/bar';
+import { LANDING, TOUCHDOWN } from '../common/poses';
+import { createFinish } from '../common/sequences';
 import { CAST, LEGS_FORWARD } from '../support-drills/cast';
 import { measureAnkleGap } from '../support-drills/measures';
 

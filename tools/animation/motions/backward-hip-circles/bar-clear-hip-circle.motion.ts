@@ -1,5 +1,5 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createFrontSupport, createThickMatBarScene, OVERGRIP } from '../shared/bar';
+import { createFrontSupport, createThickMatBarScene, OVERGRIP } from '../common/bar';
 import { CAST, CAST_ENTRY } from '../support-drills/cast';
 import { createBarDistanceMeasure } from '../support-drills/measures';
 

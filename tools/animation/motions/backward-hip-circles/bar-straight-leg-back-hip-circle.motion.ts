@@ -1,5 +1,5 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createBarScene, createFrontSupport, OVERGRIP } from '../shared/bar';
+import { createBarScene, createFrontSupport, OVERGRIP } from '../common/bar';
 import { CAST, CAST_ENTRY } from '../support-drills/cast';
 import { createBarDistanceMeasure } from '../support-drills/measures';
 

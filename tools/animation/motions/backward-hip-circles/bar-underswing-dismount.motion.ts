@@ -1,7 +1,7 @@
 import type { Motion } from '../../src/motion';
-import { createThickMatBarScene, OVERGRIP } from '../shared/bar';
-import { LANDING, STRETCH, TOUCHDOWN } from '../shared/poses';
-import { createFinish } from '../shared/sequences';
+import { createThickMatBarScene, OVERGRIP } from '../common/bar';
+import { LANDING, STRETCH, TOUCHDOWN } from '../common/poses';
+import { createFinish } from '../common/sequences';
 import { CAST, CAST_ENTRY } from '../support-drills/cast';
 import { createBarDistanceMeasure } from '../support-drills/measures';
 

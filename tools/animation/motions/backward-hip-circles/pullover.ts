@@ -1,5 +1,5 @@
 import type { Keyframe } from '../../src/motion';
-import { createFrontSupport, OVERGRIP } from '../shared/bar';
+import { createFrontSupport, OVERGRIP } from '../common/bar';
 
 /** From the hips meeting the bar to front support. */
 export const PULLOVER_EXIT: Keyframe[] = [

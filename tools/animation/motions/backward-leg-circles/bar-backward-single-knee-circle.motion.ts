@@ -1,6 +1,6 @@
 import type { Motion } from '../../src/motion';
+import { createBarScene, SINGLE_KNEE_HOOK } from '../common/bar';
 import { createStrideSupport } from '../forward-leg-circles/strideSupport';
-import { createBarScene, SINGLE_KNEE_HOOK } from '../shared/bar';
 
 export default {
   scene: createBarScene(1.2),

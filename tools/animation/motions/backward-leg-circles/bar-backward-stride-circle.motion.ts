@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
+import { createBarScene, STRIDE_SUPPORT } from '../common/bar';
 import { createStrideSupport } from '../forward-leg-circles/strideSupport';
-import { createBarScene, STRIDE_SUPPORT } from '../shared/bar';
 import { createBarDistanceMeasure } from '../support-drills/measures';
 
 const BAR_HEIGHT_M = 1.2;

@@ -1,8 +1,8 @@
 import type { Motion, Pose } from '../../src/motion';
+import { createBarScene } from '../common/bar';
+import { SQUAT } from '../common/poses';
+import { holdKeyframe } from '../common/sequences';
 import { HANDS_AND_KNEES, KNEE_HANG } from '../hanging-drills/kneeHang';
-import { createBarScene } from '../shared/bar';
-import { SQUAT } from '../shared/poses';
-import { holdKeyframe } from '../shared/sequences';
 
 const ON_HANDS: Pose = {
   ...KNEE_HANG,

@@ -1,4 +1,7 @@
 import type { Motion } from '../../src/motion';
+import { createThickMatBarScene } from '../common/bar';
+import { LANDING, TOUCHDOWN } from '../common/poses';
+import { createFinish } from '../common/sequences';
 import {
   addKneeHangContacts,
   createKneeHang,
@@ -8,9 +11,6 @@ import {
   KNEE_HANG_MIDSWING,
   KNEE_HANG_REACH,
 } from '../hanging-drills/kneeHang';
-import { createThickMatBarScene } from '../shared/bar';
-import { LANDING, TOUCHDOWN } from '../shared/poses';
-import { createFinish } from '../shared/sequences';
 
 export default {
   scene: createThickMatBarScene(KNEE_HANG_BAR_HEIGHT_M),

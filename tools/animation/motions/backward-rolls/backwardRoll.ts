@@ -1,10 +1,10 @@
 /** A backward roll travels toward -x, from pitch 360 to pitch 0. */
 
 import type { Assertion, Keyframe, Pose } from '../../src/motion';
+import { SQUAT, STAND_ARMS_UP } from '../common/poses';
+import { createStandingStart, holdKeyframe } from '../common/sequences';
 import { DEEP_PIKE } from '../forward-rolls/pikeRoll';
 import { TUCK_SIT } from '../forward-rolls/rollExit';
-import { SQUAT, STAND_ARMS_UP } from '../shared/poses';
-import { createStandingStart, holdKeyframe } from '../shared/sequences';
 
 const PALMS_BY_EARS: Pose = { neck: 42, shoulder: 105, elbow: 140, armSpread: 18, wrist: 85 };
 const TUCKED_LEGS: Pose = { hip: 112, knee: 132 };

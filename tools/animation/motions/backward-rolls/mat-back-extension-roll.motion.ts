@@ -1,7 +1,7 @@
 import type { Motion } from '../../src/motion';
+import { HANDSTAND, HANDSTAND_STEP_DOWN } from '../common/handstand';
+import { holdKeyframe } from '../common/sequences';
 import { BENT_ARM_SUPPORT } from '../forward-rolls/rollEntry';
-import { HANDSTAND, HANDSTAND_STEP_DOWN } from '../shared/handstand';
-import { holdKeyframe } from '../shared/sequences';
 
 import {
   ARM_PUSH,

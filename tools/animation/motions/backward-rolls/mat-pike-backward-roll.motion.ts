@@ -1,5 +1,5 @@
 import type { Motion } from '../../src/motion';
-import { createFinish } from '../shared/sequences';
+import { createFinish } from '../common/sequences';
 
 import {
   ARM_PUSH,

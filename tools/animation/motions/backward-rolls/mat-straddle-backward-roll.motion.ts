@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
+import { createFinish } from '../common/sequences';
 import { STRADDLE_STAND } from '../forward-rolls/straddleRoll';
-import { createFinish } from '../shared/sequences';
 
 import {
   ARM_PUSH,

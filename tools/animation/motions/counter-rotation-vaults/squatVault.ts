@@ -1,5 +1,5 @@
 import type { Keyframe, Pose, Scenery } from '../../src/motion';
-import { RUN_PACE } from '../shared/running';
+import { RUN_PACE } from '../common/running';
 import { createRunningTakeoff, TAKEOFF } from '../vault-drills/phases';
 
 export const TUCKED_SUPPORT: Pose = {

@@ -1,6 +1,6 @@
 import type { Motion } from '../../src/motion';
-import { HAND_SUPPORT, STRETCH } from '../shared/poses';
-import { createVaultScene } from '../shared/vault';
+import { HAND_SUPPORT, STRETCH } from '../common/poses';
+import { createVaultScene } from '../common/vault';
 import {
   createLanding,
   createRunningTakeoff,

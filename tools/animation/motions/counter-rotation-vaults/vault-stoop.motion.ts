@@ -1,5 +1,5 @@
 import type { Motion, Pose } from '../../src/motion';
-import { HAND_SUPPORT } from '../shared/poses';
+import { HAND_SUPPORT } from '../common/poses';
 import {
   createLanding,
   createRunningTakeoff,

@@ -1,6 +1,6 @@
 import type { Motion } from '../../src/motion';
-import { RUN_PACE } from '../shared/running';
-import { createVaultScene } from '../shared/vault';
+import { RUN_PACE } from '../common/running';
+import { createVaultScene } from '../common/vault';
 import {
   createLanding,
   createRunningTakeoff,

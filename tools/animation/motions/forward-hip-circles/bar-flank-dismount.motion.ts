@@ -1,7 +1,7 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createBarScene, LOW_BAR_HEIGHT_M, OVERGRIP } from '../shared/bar';
-import { LANDING, TOUCHDOWN } from '../shared/poses';
-import { createFinish } from '../shared/sequences';
+import { createBarScene, LOW_BAR_HEIGHT_M, OVERGRIP } from '../common/bar';
+import { LANDING, TOUCHDOWN } from '../common/poses';
+import { createFinish } from '../common/sequences';
 import { CAST, CAST_ENTRY } from '../support-drills/cast';
 import { measureAnkleGap } from '../support-drills/measures';
 

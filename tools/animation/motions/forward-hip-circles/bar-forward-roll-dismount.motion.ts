@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createBarScene, createFrontSupport, OVERGRIP } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene, createFrontSupport, OVERGRIP } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 import { measureAnkleGap } from '../support-drills/measures';
 
 const OPEN_TUCK: Pose = {

@@ -1,5 +1,5 @@
 import type { Motion } from '../../src/motion';
-import { createBarScene, createFrontSupport, OVERGRIP } from '../shared/bar';
+import { createBarScene, createFrontSupport, OVERGRIP } from '../common/bar';
 
 import { createThighHold, createThighHoldAssertions, HAND_TRANSFER } from './tuckCircle';
 

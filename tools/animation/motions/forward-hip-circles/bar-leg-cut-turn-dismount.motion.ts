@@ -1,6 +1,6 @@
 import type { Motion } from '../../src/motion';
+import { createBarScene, LOW_BAR_HEIGHT_M, OVERGRIP, STRIDE_SUPPORT } from '../common/bar';
 import { createStrideSupport } from '../forward-leg-circles/strideSupport';
-import { createBarScene, LOW_BAR_HEIGHT_M, OVERGRIP, STRIDE_SUPPORT } from '../shared/bar';
 
 import { SIDE_LANDING, SIDE_LANDING_ASSERTIONS } from './sideLanding';
 

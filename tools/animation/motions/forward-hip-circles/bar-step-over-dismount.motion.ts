@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createBarScene, FRONT_SUPPORT, LOW_BAR_HEIGHT_M, OVERGRIP } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene, FRONT_SUPPORT, LOW_BAR_HEIGHT_M, OVERGRIP } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 import { SIDE_LANDING, SIDE_LANDING_ASSERTIONS } from './sideLanding';
 

@@ -1,5 +1,5 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createBarScene, createFrontSupport, OVERGRIP } from '../shared/bar';
+import { createBarScene, createFrontSupport, OVERGRIP } from '../common/bar';
 
 import {
   CIRCLE_BAR_HEIGHT_M,

@@ -1,5 +1,5 @@
 import type { Assertion, Keyframe } from '../../src/motion';
-import { createFrontSupport, FRONT_SUPPORT } from '../shared/bar';
+import { createFrontSupport, FRONT_SUPPORT } from '../common/bar';
 import { createBarDistanceMeasure } from '../support-drills/measures';
 
 export const CIRCLE_BAR_HEIGHT_M = 1.2;

@@ -1,6 +1,6 @@
 import type { Assertion, Keyframe, Pose } from '../../src/motion';
-import { LANDING, TOUCHDOWN } from '../shared/poses';
-import { holdKeyframe } from '../shared/sequences';
+import { LANDING, TOUCHDOWN } from '../common/poses';
+import { holdKeyframe } from '../common/sequences';
 
 /** Faces +z with the right forearm turned out toward the bar. */
 const SIDE_ON: Pose = { twist: 90, armTurn: [0, 55], pronation: [0, 15] };

@@ -1,5 +1,5 @@
 import type { Assertion, Keyframe, Pose } from '../../src/motion';
-import { OVERGRIP } from '../shared/bar';
+import { OVERGRIP } from '../common/bar';
 import { createBarDistanceMeasure } from '../support-drills/measures';
 
 const THIGH_HOLD: Pose = {

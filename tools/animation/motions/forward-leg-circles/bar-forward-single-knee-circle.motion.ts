@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
+import { createBarScene, SINGLE_KNEE_HOOK, UNDERGRIP } from '../common/bar';
 import { addKneeHookContacts } from '../hanging-drills/singleKneeSwing';
-import { createBarScene, SINGLE_KNEE_HOOK, UNDERGRIP } from '../shared/bar';
 
 import { PULL_IN, WRIST_TURN, WRIST_TURN_CONTACTS } from './kneeHookRise';
 import { createStrideSupport } from './strideSupport';

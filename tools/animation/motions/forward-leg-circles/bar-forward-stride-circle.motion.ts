@@ -1,5 +1,5 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createBarScene, UNDERGRIP } from '../shared/bar';
+import { createBarScene, UNDERGRIP } from '../common/bar';
 
 import { createStrideSupport } from './strideSupport';
 

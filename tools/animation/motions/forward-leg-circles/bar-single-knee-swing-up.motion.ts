@@ -1,4 +1,6 @@
 import type { Motion } from '../../src/motion';
+import { createBarScene } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 import {
   addKneeHookContacts,
   createSingleKneeSwing,
@@ -7,8 +9,6 @@ import {
   FREE_LEG_LEVEL,
   FREE_LEG_UP,
 } from '../hanging-drills/singleKneeSwing';
-import { createBarScene } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
 
 import { PULL_IN, WRIST_TURN, WRIST_TURN_CONTACTS } from './kneeHookRise';
 

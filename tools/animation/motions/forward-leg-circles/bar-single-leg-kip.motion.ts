@@ -1,5 +1,5 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createBarScene, OVERGRIP } from '../shared/bar';
+import { createBarScene, OVERGRIP } from '../common/bar';
 import { createBarDistanceMeasure } from '../support-drills/measures';
 
 import { RUN_UNDER, RUN_UNDER_BAR_HEIGHT_M } from './runUnder';

@@ -1,5 +1,5 @@
 import type { Keyframe, Pose } from '../../src/motion';
-import { SINGLE_KNEE_HOOK } from '../shared/bar';
+import { SINGLE_KNEE_HOOK } from '../common/bar';
 
 /** The body rises behind the bar at about pitch -55. Its contacts are `grip` and `barKneeR`. */
 export const PULL_IN: Pose = {

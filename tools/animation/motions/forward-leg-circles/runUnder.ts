@@ -1,6 +1,6 @@
 import type { Keyframe } from '../../src/motion';
-import { OVERGRIP } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { OVERGRIP } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 export const RUN_UNDER_BAR_HEIGHT_M = 1.5;
 

@@ -1,5 +1,5 @@
 import type { ContactSpec, Motion, PartnerKeyframe, Pose } from '../../src/motion';
-import { STAND } from '../shared/poses';
+import { STAND } from '../common/poses';
 
 import { createHandstandRoll, HANDSTAND_ROLL_ASSERTIONS } from './handstandRoll';
 

@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { STRETCH } from '../shared/poses';
-import { createRunStep, JOG_PACE } from '../shared/running';
+import { STRETCH } from '../common/poses';
+import { createRunStep, JOG_PACE } from '../common/running';
 
 import { BENT_ARM_SUPPORT } from './rollEntry';
 import { TUCKED_ROLL_ASSERTIONS, TUCKED_ROLL_EXIT } from './rollExit';

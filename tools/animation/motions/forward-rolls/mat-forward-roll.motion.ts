@@ -1,6 +1,6 @@
 import type { Motion } from '../../src/motion';
-import { SQUAT, TUCK } from '../shared/poses';
-import { createFinish, FORWARD_ROLL_ENTRY } from '../shared/sequences';
+import { SQUAT, TUCK } from '../common/poses';
+import { createFinish, FORWARD_ROLL_ENTRY } from '../common/sequences';
 
 export default {
   scene: [{ type: 'mat', start: -0.6, end: 2.4 }],

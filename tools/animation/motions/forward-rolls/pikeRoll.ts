@@ -1,5 +1,5 @@
 import type { Assertion, Keyframe, Pose } from '../../src/motion';
-import { createFinish } from '../shared/sequences';
+import { createFinish } from '../common/sequences';
 
 import {
   createStraightLegRoll,

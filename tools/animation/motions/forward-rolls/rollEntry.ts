@@ -1,5 +1,5 @@
 import type { Assertion, Keyframe, Pose, Scenery } from '../../src/motion';
-import { FORWARD_ROLL_ENTRY } from '../shared/sequences';
+import { FORWARD_ROLL_ENTRY } from '../common/sequences';
 
 export const LEVEL_SCENE: Scenery[] = [{ type: 'mat', start: -0.6, end: 3.1, halfWidth: 0.9 }];
 export const INCLINE_DEG = 11;

@@ -1,6 +1,6 @@
 import type { Assertion, Keyframe, Pose } from '../../src/motion';
-import { SQUAT } from '../shared/poses';
-import { createFinish } from '../shared/sequences';
+import { SQUAT } from '../common/poses';
+import { createFinish } from '../common/sequences';
 
 import { OPEN_PIKE } from './rollEntry';
 

@@ -1,5 +1,5 @@
 import type { Assertion, Keyframe } from '../../src/motion';
-import { HANDSTAND, HANDSTAND_ENTRY } from '../shared/handstand';
+import { HANDSTAND, HANDSTAND_ENTRY } from '../common/handstand';
 import {
   createBridgeLanding,
   createHeadClearanceAssertion,

@@ -6,7 +6,7 @@ import {
   type PartnerKeyframe,
   type Pose,
 } from '../../src/motion';
-import { STAND } from '../shared/poses';
+import { STAND } from '../common/poses';
 
 import { createHandstandToBridge, HANDSTAND_TO_BRIDGE_ASSERTIONS } from './handstandToBridge';
 

@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { FINISH, HAND_SUPPORT, STAND_ARMS_UP, STRETCH } from '../shared/poses';
-import { createStandingStart, holdKeyframe } from '../shared/sequences';
+import { FINISH, HAND_SUPPORT, STAND_ARMS_UP, STRETCH } from '../common/poses';
+import { createStandingStart, holdKeyframe } from '../common/sequences';
 
 const INVERTED: Pose = { ...HAND_SUPPORT, neck: -18, armSpread: 10 };
 

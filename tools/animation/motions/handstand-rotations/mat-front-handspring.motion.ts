@@ -1,7 +1,7 @@
 import type { Motion } from '../../src/motion';
-import { HAND_SUPPORT, STRETCH } from '../shared/poses';
-import { TUMBLING_APPROACH } from '../shared/running';
-import { createFinish } from '../shared/sequences';
+import { HAND_SUPPORT, STRETCH } from '../common/poses';
+import { TUMBLING_APPROACH } from '../common/running';
+import { createFinish } from '../common/sequences';
 
 export default {
   scene: [{ type: 'mat', start: -4.5, end: 3.3 }],

@@ -1,7 +1,7 @@
 import type { Motion, Pose } from '../../src/motion';
-import { HANDSTAND, HANDSTAND_ENTRY } from '../shared/handstand';
-import { FINISH, STRETCH } from '../shared/poses';
-import { holdKeyframe } from '../shared/sequences';
+import { HANDSTAND, HANDSTAND_ENTRY } from '../common/handstand';
+import { FINISH, STRETCH } from '../common/poses';
+import { holdKeyframe } from '../common/sequences';
 
 const ARCH: Pose = { ...HANDSTAND, spine: -66, neck: -54, shoulder: 200 };
 

@@ -1,7 +1,7 @@
 import type { Motion, Pose } from '../../src/motion';
-import { HAND_SUPPORT, LANDING, STRETCH } from '../shared/poses';
-import { TUMBLING_APPROACH } from '../shared/running';
-import { createFinish } from '../shared/sequences';
+import { HAND_SUPPORT, LANDING, STRETCH } from '../common/poses';
+import { TUMBLING_APPROACH } from '../common/running';
+import { createFinish } from '../common/sequences';
 
 const INVERTED: Pose = { ...HAND_SUPPORT, neck: -16, armSpread: 5 };
 

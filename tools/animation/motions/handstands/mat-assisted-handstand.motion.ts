@@ -1,6 +1,6 @@
 import type { ContactSpec, Motion, Pose } from '../../src/motion';
-import { HANDSTAND, HANDSTAND_ENTRY, HANDSTAND_STEP_DOWN } from '../shared/handstand';
-import { STAND } from '../shared/poses';
+import { HANDSTAND, HANDSTAND_ENTRY, HANDSTAND_STEP_DOWN } from '../common/handstand';
+import { STAND } from '../common/poses';
 
 const SPOTTER: Pose = { ...STAND, yaw: 90, pitch: 4, hip: 10, knee: 12, ankle: -6, legSpread: 10 };
 const READY: Pose = { ...SPOTTER, shoulder: 25, elbow: 105, armSpread: 22, armTurn: 25 };

@@ -1,5 +1,5 @@
 import type { Keyframe, Motion } from '../../src/motion';
-import { HANDSTAND, HANDSTAND_ENTRY, HANDSTAND_STEP_DOWN } from '../shared/handstand';
+import { HANDSTAND, HANDSTAND_ENTRY, HANDSTAND_STEP_DOWN } from '../common/handstand';
 
 /** Midway between the hands' x before the turn (1.42) and after it (1.56). */
 const TURN_AXIS_X = 1.49;

@@ -1,5 +1,5 @@
 import type { Motion } from '../../src/motion';
-import { HANDSTAND, HANDSTAND_ENTRY, HANDSTAND_STEP_DOWN } from '../shared/handstand';
+import { HANDSTAND, HANDSTAND_ENTRY, HANDSTAND_STEP_DOWN } from '../common/handstand';
 
 const EXTENDED = { ...HANDSTAND, shrug: 0.025 };
 

@@ -1,5 +1,5 @@
 import type { Motion, Pose } from '../../src/motion';
-import { holdKeyframe } from '../shared/sequences';
+import { holdKeyframe } from '../common/sequences';
 
 import { HEADSTAND, TRIPOD_CONTACTS, TUCKED_HEADSTAND } from './headstand';
 

@@ -1,5 +1,5 @@
 import type { Keyframe, Motion } from '../../src/motion';
-import { HANDSTAND, HANDSTAND_ENTRY, HANDSTAND_STEP_DOWN } from '../shared/handstand';
+import { HANDSTAND, HANDSTAND_ENTRY, HANDSTAND_STEP_DOWN } from '../common/handstand';
 
 const WALL_X = 1.68;
 const HEELS_ON_WALL: Keyframe = {

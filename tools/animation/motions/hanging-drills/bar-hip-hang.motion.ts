@@ -1,6 +1,6 @@
 import type { Keyframe, Motion } from '../../src/motion';
-import { createBarScene, createFrontSupport, FRONT_SUPPORT } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene, createFrontSupport, FRONT_SUPPORT } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 import { createBarDistanceMeasure } from '../support-drills/measures';
 
 import { createGrippedHipHang, HANDS_CLEAR, HIP_FOLD } from './hipHang';

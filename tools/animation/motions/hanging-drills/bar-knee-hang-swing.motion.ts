@@ -1,5 +1,5 @@
 import type { Motion } from '../../src/motion';
-import { createThickMatBarScene } from '../shared/bar';
+import { createThickMatBarScene } from '../common/bar';
 
 import {
   createKneeHang,

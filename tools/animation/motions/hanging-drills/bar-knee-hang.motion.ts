@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createThickMatBarScene, OVERGRIP } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createThickMatBarScene, OVERGRIP } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 import {
   createKneeHang,

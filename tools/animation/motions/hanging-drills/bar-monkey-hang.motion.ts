@@ -1,6 +1,6 @@
 import type { Keyframe, Motion, Pose } from '../../src/motion';
-import { createBarScene, OVERGRIP } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene, OVERGRIP } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 const HANG: Pose = { ...OVERGRIP, spine: 4, hip: 46, knee: 105, ankle: 40, shoulder: 172 };
 const STANDING: Omit<Keyframe, 'duration'> = {

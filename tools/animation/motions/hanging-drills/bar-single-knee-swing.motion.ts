@@ -1,5 +1,5 @@
 import type { Motion } from '../../src/motion';
-import { createBarScene } from '../shared/bar';
+import { createBarScene } from '../common/bar';
 
 import {
   createSingleKneeHang,

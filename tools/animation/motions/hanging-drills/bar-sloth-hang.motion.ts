@@ -1,6 +1,6 @@
 import type { ContactSpec, Keyframe, Motion, Pose } from '../../src/motion';
-import { createBarScene } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 const GRIPS: ContactSpec[] = [
   { type: 'gripL', z: -0.32 },

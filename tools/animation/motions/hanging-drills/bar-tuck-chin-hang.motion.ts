@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createBarScene, OVERGRIP } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene, OVERGRIP } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 const BAR_HEIGHT_M = 1.22;
 const READY: Pose = { ...OVERGRIP, hip: 14, knee: 26, ankle: -12, shoulder: 5, elbow: 138 };

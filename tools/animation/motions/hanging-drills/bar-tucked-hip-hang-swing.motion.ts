@@ -1,5 +1,5 @@
 import type { ContactSpec, Keyframe, Motion, Pose } from '../../src/motion';
-import { createBarScene } from '../shared/bar';
+import { createBarScene } from '../common/bar';
 import { createBarDistanceMeasure } from '../support-drills/measures';
 
 import { createGrippedHipHang, HANDS_CLEAR, HIP_FOLD } from './hipHang';

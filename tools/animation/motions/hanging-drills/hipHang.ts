@@ -1,6 +1,6 @@
 import type { Keyframe, Pose } from '../../src/motion';
-import { OVERGRIP } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { OVERGRIP } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 export const HIP_FOLD: Pose = {
   ...OVERGRIP,

@@ -1,6 +1,6 @@
 import type { Keyframe, Pose } from '../../src/motion';
-import { OVERGRIP } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { OVERGRIP } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 /** The fingertips of `KNEE_HANG` just clear a thick mat. */
 export const KNEE_HANG_BAR_HEIGHT_M = 1.68;

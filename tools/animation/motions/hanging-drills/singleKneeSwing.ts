@@ -1,6 +1,6 @@
 import type { Keyframe, Pose } from '../../src/motion';
-import { SINGLE_KNEE_HOOK } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { SINGLE_KNEE_HOOK } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 export const FREE_LEG_UP: Pose = {
   ...SINGLE_KNEE_HOOK,

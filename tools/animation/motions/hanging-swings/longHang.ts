@@ -1,7 +1,7 @@
 import type { Keyframe, Pose, Scenery } from '../../src/motion';
-import { createThickMatBarScene, HIGH_BAR_HEIGHT_M, OVERGRIP } from '../shared/bar';
-import { LANDING, STRETCH, TOUCHDOWN } from '../shared/poses';
-import { createFinish, createStandingStart } from '../shared/sequences';
+import { createThickMatBarScene, HIGH_BAR_HEIGHT_M, OVERGRIP } from '../common/bar';
+import { LANDING, STRETCH, TOUCHDOWN } from '../common/poses';
+import { createFinish, createStandingStart } from '../common/sequences';
 
 export const HIGH_BAR_SCENE: Scenery[] = createThickMatBarScene(HIGH_BAR_HEIGHT_M);
 

@@ -1,6 +1,6 @@
 import type { Assertion, ContactSpec, Keyframe, Pose, Scenery } from '../../src/motion';
-import { STAND } from '../shared/poses';
-import { holdKeyframe } from '../shared/sequences';
+import { STAND } from '../common/poses';
+import { holdKeyframe } from '../common/sequences';
 
 const HOLD_DURATION_SEC = 2;
 

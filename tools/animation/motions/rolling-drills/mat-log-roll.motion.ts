@@ -1,6 +1,6 @@
 import type { Keyframe, Motion } from '../../src/motion';
-import { STRETCH } from '../shared/poses';
-import { holdKeyframe } from '../shared/sequences';
+import { STRETCH } from '../common/poses';
+import { holdKeyframe } from '../common/sequences';
 
 function createLyingKeyframe(label: string, twist: number, duration: number): Keyframe {
   return {

@@ -1,6 +1,6 @@
 import type { Keyframe, Motion } from '../../src/motion';
 import { BACKWARD_ROLL_ASSERTIONS, createRollToHands } from '../backward-rolls/backwardRoll';
-import { holdKeyframe } from '../shared/sequences';
+import { holdKeyframe } from '../common/sequences';
 
 const LONG_SIT: Keyframe = {
   duration: 0.65,

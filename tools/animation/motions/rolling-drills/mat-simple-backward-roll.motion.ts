@@ -6,7 +6,7 @@ import {
   HEAD_CLEARANCE_ASSERTION,
   TUCKED_BACKWARD_ROLL,
 } from '../backward-rolls/backwardRoll';
-import { holdKeyframe } from '../shared/sequences';
+import { holdKeyframe } from '../common/sequences';
 
 export default {
   scene: [{ type: 'mat', start: -2, end: 0.9 }],

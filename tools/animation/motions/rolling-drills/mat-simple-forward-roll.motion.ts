@@ -1,8 +1,8 @@
 import type { Motion } from '../../src/motion';
+import { TUCK } from '../common/poses';
+import { holdKeyframe } from '../common/sequences';
 import { BENT_ARM_SUPPORT, createRollEntry } from '../forward-rolls/rollEntry';
 import { TUCK_SIT } from '../forward-rolls/rollExit';
-import { TUCK } from '../shared/poses';
-import { holdKeyframe } from '../shared/sequences';
 
 export default {
   scene: [{ type: 'mat', start: -0.6, end: 2.5 }],

@@ -1,6 +1,6 @@
 import type { Keyframe, Motion, Pose } from '../../src/motion';
-import { createBarScene, OVERGRIP } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene, OVERGRIP } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 const BAR_HEIGHT_M = 1.3;
 const START_X_M = 0.36;

@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createBarScene, createFrontSupport, OVERGRIP } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene, createFrontSupport, OVERGRIP } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 const GRIPPED_TUCK: Pose = { ...OVERGRIP, spine: 48, neck: 35, hip: 105, knee: 125, armTurn: 8 };
 

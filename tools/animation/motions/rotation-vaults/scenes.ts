@@ -1,5 +1,5 @@
 import type { Scenery } from '../../src/motion';
-import { createVaultScene } from '../shared/vault';
+import { createVaultScene } from '../common/vault';
 
 const ROLL_BOX_LENGTH_M = 1.2;
 

@@ -1,6 +1,6 @@
 import type { Assertion, Keyframe, Pose } from '../../src/motion';
-import { HAND_SUPPORT, LANDING, STRETCH } from '../shared/poses';
-import { createFinish } from '../shared/sequences';
+import { HAND_SUPPORT, LANDING, STRETCH } from '../common/poses';
+import { createFinish } from '../common/sequences';
 import { createJoggingTakeoff } from '../vault-drills/phases';
 
 import { createThickMatScene } from './scenes';

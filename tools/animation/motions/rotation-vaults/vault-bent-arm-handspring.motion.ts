@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { HAND_SUPPORT } from '../shared/poses';
-import { RUN_PACE } from '../shared/running';
+import { HAND_SUPPORT } from '../common/poses';
+import { RUN_PACE } from '../common/running';
 import { createRunningTakeoff, SOFT_LANDING_ASSERTION, TAKEOFF } from '../vault-drills/phases';
 
 import { createThickMatScene } from './scenes';

@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { HAND_SUPPORT, LANDING, STRETCH, TOUCHDOWN } from '../shared/poses';
-import { createFinish } from '../shared/sequences';
+import { HAND_SUPPORT, LANDING, STRETCH, TOUCHDOWN } from '../common/poses';
+import { createFinish } from '../common/sequences';
 import { SOFT_LANDING_ASSERTION, TWO_FOOT_TAKEOFF_ASSERTION } from '../vault-drills/phases';
 
 import { HANDSPRING_SCENE, HANDSPRING_TAKEOFF } from './handspringVault';

@@ -1,8 +1,8 @@
 import type { Motion } from '../../src/motion';
-import { LANDING, TUCK } from '../shared/poses';
-import { JOG_PACE } from '../shared/running';
-import { createFinish } from '../shared/sequences';
-import { createVaultApproach } from '../shared/vault';
+import { LANDING, TUCK } from '../common/poses';
+import { JOG_PACE } from '../common/running';
+import { createFinish } from '../common/sequences';
+import { createVaultApproach } from '../common/vault';
 import { SOFT_LANDING_ASSERTION } from '../vault-drills/phases';
 
 import { createRollScene } from './scenes';

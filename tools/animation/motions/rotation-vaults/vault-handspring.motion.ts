@@ -1,5 +1,5 @@
 import type { Motion } from '../../src/motion';
-import { HAND_SUPPORT, STRETCH } from '../shared/poses';
+import { HAND_SUPPORT, STRETCH } from '../common/poses';
 import { SOFT_LANDING_ASSERTION, TWO_FOOT_TAKEOFF_ASSERTION } from '../vault-drills/phases';
 
 import { HANDSPRING_SCENE, HANDSPRING_TAKEOFF } from './handspringVault';

@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { LANDING, TOUCHDOWN } from '../shared/poses';
-import { createFinish } from '../shared/sequences';
+import { LANDING, TOUCHDOWN } from '../common/poses';
+import { createFinish } from '../common/sequences';
 import { SOFT_LANDING_ASSERTION } from '../vault-drills/phases';
 
 import { createRollScene } from './scenes';

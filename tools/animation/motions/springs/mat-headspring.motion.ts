@@ -1,7 +1,7 @@
 import type { Motion, Pose } from '../../src/motion';
+import { STRETCH } from '../common/poses';
+import { createFinish, FORWARD_ROLL_ENTRY } from '../common/sequences';
 import { HEADSTAND, TRIPOD_CONTACTS } from '../handstands/headstand';
-import { STRETCH } from '../shared/poses';
-import { createFinish, FORWARD_ROLL_ENTRY } from '../shared/sequences';
 
 const PIKE: Pose = { ...HEADSTAND, spine: 22, elbow: 104, armSpread: 16, wrist: 75 };
 const ARCH: Pose = { ...STRETCH, spine: -36, neck: -22, hip: -18, shoulder: 184 };

@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { STRETCH } from '../shared/poses';
-import { createFinish, FORWARD_ROLL_ENTRY } from '../shared/sequences';
+import { STRETCH } from '../common/poses';
+import { createFinish, FORWARD_ROLL_ENTRY } from '../common/sequences';
 
 const NECK_SUPPORT: Pose = {
   spine: 68,

@@ -1,5 +1,5 @@
 import type { Assertion, Keyframe, Pose } from '../../src/motion';
-import { holdKeyframe } from '../shared/sequences';
+import { holdKeyframe } from '../common/sequences';
 
 /** The distance from the hands to the balls of the feet. */
 export const BRIDGE_LENGTH_M = 0.9;

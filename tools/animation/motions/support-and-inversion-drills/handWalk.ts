@@ -6,7 +6,7 @@ import {
   type Pose,
   type Side,
 } from '../../src/motion';
-import { holdKeyframe } from '../shared/sequences';
+import { holdKeyframe } from '../common/sequences';
 
 const HALF_STEP_SEC = 0.3;
 

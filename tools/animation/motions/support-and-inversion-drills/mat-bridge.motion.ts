@@ -1,5 +1,5 @@
 import type { Motion } from '../../src/motion';
-import { holdKeyframe } from '../shared/sequences';
+import { holdKeyframe } from '../common/sequences';
 
 import {
   BRIDGE,

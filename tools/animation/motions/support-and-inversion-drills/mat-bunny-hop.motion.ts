@@ -1,6 +1,6 @@
 import type { Keyframe, Motion } from '../../src/motion';
-import { SQUAT } from '../shared/poses';
-import { holdKeyframe } from '../shared/sequences';
+import { SQUAT } from '../common/poses';
+import { holdKeyframe } from '../common/sequences';
 
 import { CROUCH } from './crouch';
 

@@ -1,7 +1,7 @@
 import type { Motion, Pose } from '../../src/motion';
+import { HAND_SUPPORT, TUCK } from '../common/poses';
+import { holdKeyframe } from '../common/sequences';
 import forwardRoll from '../forward-rolls/mat-forward-roll.motion';
-import { HAND_SUPPORT, TUCK } from '../shared/poses';
-import { holdKeyframe } from '../shared/sequences';
 
 const PIKE: Pose = {
   ...HAND_SUPPORT,

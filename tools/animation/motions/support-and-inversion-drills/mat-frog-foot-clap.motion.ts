@@ -1,5 +1,5 @@
 import type { Keyframe, Motion, Pose } from '../../src/motion';
-import { holdKeyframe } from '../shared/sequences';
+import { holdKeyframe } from '../common/sequences';
 
 import { CROUCH, LEG_PUSH, TUCKED_SUPPORT } from './crouch';
 

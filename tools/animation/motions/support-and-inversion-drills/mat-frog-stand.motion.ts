@@ -1,5 +1,5 @@
 import type { ContactSpec, Keyframe, Motion, Pose } from '../../src/motion';
-import { holdKeyframe } from '../shared/sequences';
+import { holdKeyframe } from '../common/sequences';
 
 import { CROUCH } from './crouch';
 

@@ -1,6 +1,6 @@
 import type { Motion } from '../../src/motion';
+import { holdKeyframe } from '../common/sequences';
 import { HEADSTAND, TRIPOD_CONTACTS, TUCKED_HEADSTAND } from '../handstands/headstand';
-import { holdKeyframe } from '../shared/sequences';
 
 import {
   BRIDGE,

@@ -1,6 +1,6 @@
 import { mirrorPose, type Motion, type Pose } from '../../src/motion';
-import { FINISH, HAND_SUPPORT, STAND_ARMS_UP, STRETCH } from '../shared/poses';
-import { createStandingStart, holdKeyframe } from '../shared/sequences';
+import { FINISH, HAND_SUPPORT, STAND_ARMS_UP, STRETCH } from '../common/poses';
+import { createStandingStart, holdKeyframe } from '../common/sequences';
 
 // The legs travel around the hands rather than over them, so the turn is in yaw, not in twist.
 const LUNGE: Pose = { ...STRETCH, yaw: -5, pitch: 24, hip: [56, 2], knee: [34, 6], ankle: [-2, 0] };

@@ -1,5 +1,5 @@
 import type { Motion, Pose } from '../../src/motion';
-import { holdKeyframe } from '../shared/sequences';
+import { holdKeyframe } from '../common/sequences';
 
 import {
   BRIDGE,

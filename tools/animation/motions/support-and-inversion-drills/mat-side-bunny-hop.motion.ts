@@ -6,7 +6,7 @@ import {
   type Pose,
   type Side,
 } from '../../src/motion';
-import { holdKeyframe } from '../shared/sequences';
+import { holdKeyframe } from '../common/sequences';
 
 import { CROUCH, LEG_PUSH, TUCKED_SUPPORT } from './crouch';
 

@@ -1,7 +1,7 @@
 import type { Motion } from '../../src/motion';
-import { createBarScene, createFrontSupport, FRONT_SUPPORT } from '../shared/bar';
-import { LANDING, TOUCHDOWN } from '../shared/poses';
-import { createFinish } from '../shared/sequences';
+import { createBarScene, createFrontSupport, FRONT_SUPPORT } from '../common/bar';
+import { LANDING, TOUCHDOWN } from '../common/poses';
+import { createFinish } from '../common/sequences';
 
 import { CAST, LEGS_FORWARD } from './cast';
 import { createBarDistanceMeasure } from './measures';

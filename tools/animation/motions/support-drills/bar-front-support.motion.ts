@@ -1,6 +1,6 @@
 import type { Motion } from '../../src/motion';
-import { createBarScene, FRONT_SUPPORT } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene, FRONT_SUPPORT } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 import { measureAnkleGap } from './measures';
 import { JUMP_MOUNT } from './mount';

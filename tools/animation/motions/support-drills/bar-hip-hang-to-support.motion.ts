@@ -1,6 +1,6 @@
 import type { Keyframe, Motion, Pose } from '../../src/motion';
-import { createBarScene, createFrontSupport, OVERGRIP } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene, createFrontSupport, OVERGRIP } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 const HIP_HANG: Pose = { ...OVERGRIP, pitch: 122, spine: 54, neck: 5, hip: 86, shoulder: 172 };
 const GRIPPED_HANG: Pose = {

@@ -1,6 +1,6 @@
 import type { Motion } from '../../src/motion';
-import { createBarScene, createFrontSupport, OVERGRIP } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene, createFrontSupport, OVERGRIP } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 import { createBarDistanceMeasure } from './measures';
 import { DIP_AT_BAR, JUMP_MOUNT, STAND_AT_BAR } from './mount';

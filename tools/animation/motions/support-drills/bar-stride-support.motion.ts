@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { createBarScene, FRONT_SUPPORT, OVERGRIP, STRIDE_SUPPORT } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene, FRONT_SUPPORT, OVERGRIP, STRIDE_SUPPORT } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 const LEFT_ARM_SUPPORT: Pose = {
   ...OVERGRIP,

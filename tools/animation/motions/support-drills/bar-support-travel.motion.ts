@@ -1,6 +1,6 @@
 import { type Keyframe, mirrorPose, type Motion, type Pose, type Side } from '../../src/motion';
-import { createBarScene, createFrontSupport, FRONT_SUPPORT } from '../shared/bar';
-import { holdKeyframe } from '../shared/sequences';
+import { createBarScene, createFrontSupport, FRONT_SUPPORT } from '../common/bar';
+import { holdKeyframe } from '../common/sequences';
 
 const RIGHT_HAND_LIFTED: Pose = {
   ...FRONT_SUPPORT,

@@ -1,5 +1,5 @@
 import type { Keyframe, Pose } from '../../src/motion';
-import { createFrontSupport, OVERGRIP } from '../shared/bar';
+import { createFrontSupport, OVERGRIP } from '../common/bar';
 
 /** The pike that loads a cast. */
 export const LEGS_FORWARD: Keyframe = {

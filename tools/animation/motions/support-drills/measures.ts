@@ -1,5 +1,5 @@
 import type { Landmarks } from '../../src/body/landmarks';
-import { LOW_BAR_HEIGHT_M } from '../shared/bar';
+import { LOW_BAR_HEIGHT_M } from '../common/bar';
 
 /** Returns an assertion measure: the distance in metres from `landmark` to the bar's axis. */
 export function createBarDistanceMeasure(

@@ -1,10 +1,10 @@
 /** Take-offs, landings and assertions that the drills share with both groups of vaults. */
 
 import type { Assertion, Keyframe, Pose } from '../../src/motion';
-import { LANDING, TOUCHDOWN } from '../shared/poses';
-import { JOG_PACE, type Pace } from '../shared/running';
-import { createFinish } from '../shared/sequences';
-import { createVaultApproach } from '../shared/vault';
+import { LANDING, TOUCHDOWN } from '../common/poses';
+import { JOG_PACE, type Pace } from '../common/running';
+import { createFinish } from '../common/sequences';
+import { createVaultApproach } from '../common/vault';
 
 /** 4.3 m/s. */
 export const SPRINT_PACE: Pace = {

@@ -1,7 +1,7 @@
 import type { Motion } from '../../src/motion';
-import { STRETCH, TOUCHDOWN } from '../shared/poses';
-import { JOG_PACE } from '../shared/running';
-import { createVaultApproach } from '../shared/vault';
+import { STRETCH, TOUCHDOWN } from '../common/poses';
+import { JOG_PACE } from '../common/running';
+import { createVaultApproach } from '../common/vault';
 
 import {
   BOARD_COMPRESSION,

@@ -1,6 +1,6 @@
 import type { Motion } from '../../src/motion';
-import { LANDING, SQUAT, STAND, STRETCH, TOUCHDOWN } from '../shared/poses';
-import { createFinish, createStandingStart, holdKeyframe } from '../shared/sequences';
+import { LANDING, SQUAT, STAND, STRETCH, TOUCHDOWN } from '../common/poses';
+import { createFinish, createStandingStart, holdKeyframe } from '../common/sequences';
 
 import { JOINED_LANDING_ASSERTION, SOFT_LANDING_ASSERTION, TAKEOFF } from './phases';
 

@@ -1,7 +1,7 @@
 import type { Motion } from '../../src/motion';
+import { LANDING } from '../common/poses';
+import { createFinish } from '../common/sequences';
 import { createSquatEntry, TUCKED_FLIGHT } from '../counter-rotation-vaults/squatVault';
-import { LANDING } from '../shared/poses';
-import { createFinish } from '../shared/sequences';
 
 import { TWO_FOOT_TAKEOFF_ASSERTION } from './phases';
 

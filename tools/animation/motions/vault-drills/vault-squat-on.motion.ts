@@ -1,8 +1,8 @@
 import type { Motion } from '../../src/motion';
+import { SQUAT } from '../common/poses';
+import { holdKeyframe } from '../common/sequences';
+import { createVaultScene } from '../common/vault';
 import { TUCKED_SUPPORT } from '../counter-rotation-vaults/squatVault';
-import { SQUAT } from '../shared/poses';
-import { holdKeyframe } from '../shared/sequences';
-import { createVaultScene } from '../shared/vault';
 
 import { createJoggingTakeoff, TWO_FOOT_TAKEOFF_ASSERTION } from './phases';
 

@@ -1,7 +1,7 @@
 import type { Motion, Pose } from '../../src/motion';
+import { SQUAT, TUCK } from '../common/poses';
+import { createFinish, createStandingStart } from '../common/sequences';
 import { NECK_SUPPORT } from '../rotation-vaults/springVault';
-import { SQUAT, TUCK } from '../shared/poses';
-import { createFinish, createStandingStart } from '../shared/sequences';
 
 const HANDS_ON_STACK: Pose = {
   pitch: 74,

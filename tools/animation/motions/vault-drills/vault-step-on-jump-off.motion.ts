@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { STRETCH } from '../shared/poses';
-import { createRunStep, JOG_PACE } from '../shared/running';
+import { STRETCH } from '../common/poses';
+import { createRunStep, JOG_PACE } from '../common/running';
 
 import { createLanding, JOINED_LANDING_ASSERTION, SOFT_LANDING_ASSERTION } from './phases';
 

@@ -1,6 +1,6 @@
 import type { Motion, Pose } from '../../src/motion';
-import { TOUCHDOWN } from '../shared/poses';
-import { holdKeyframe } from '../shared/sequences';
+import { TOUCHDOWN } from '../common/poses';
+import { holdKeyframe } from '../common/sequences';
 
 import { createLanding, JOINED_LANDING_ASSERTION, SOFT_LANDING_ASSERTION } from './phases';
 import { STRADDLE_SIT, UPRIGHT_STRADDLE_SIT } from './straddle';

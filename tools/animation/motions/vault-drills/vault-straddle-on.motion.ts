@@ -1,6 +1,6 @@
 import type { Motion } from '../../src/motion';
-import { holdKeyframe } from '../shared/sequences';
-import { createVaultScene } from '../shared/vault';
+import { holdKeyframe } from '../common/sequences';
+import { createVaultScene } from '../common/vault';
 
 import { createJoggingTakeoff, TWO_FOOT_TAKEOFF_ASSERTION } from './phases';
 import { STRADDLE_REACH, STRADDLE_SIT, STRADDLE_SUPPORT, UPRIGHT_STRADDLE_SIT } from './straddle';

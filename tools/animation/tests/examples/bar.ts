@@ -8,7 +8,7 @@ import {
   OVERGRIP,
   STRIDE_SUPPORT,
   UNDERGRIP,
-} from '../../motions/shared/bar';
+} from '../../motions/common/bar';
 import type { Motion } from '../../src/motion';
 
 import { createMotion, createStillMotion } from './support';

@@ -1,7 +1,7 @@
 /** Short movements that exercise the contacts and scenery on the ground. */
 
-import { HANDSTAND } from '../../motions/shared/handstand';
-import { STAND, STRETCH, TUCK } from '../../motions/shared/poses';
+import { HANDSTAND } from '../../motions/common/handstand';
+import { STAND, STRETCH, TUCK } from '../../motions/common/poses';
 import type { Motion, Pose } from '../../src/motion';
 
 import { createMotion, createStillMotion, MAT } from './support';

@@ -1,4 +1,4 @@
-import { holdKeyframe } from '../../motions/shared/sequences';
+import { holdKeyframe } from '../../motions/common/sequences';
 import type { ContactSpec, Keyframe, Motion, Pose, Scenery } from '../../src/motion';
 
 /** Longer than the window of the swing torque check. */
