@@ -28,7 +28,7 @@ export const learnerOverviewStrings = {
   achievedCount: '{{achievedCount}} of {{totalCount}} skills achieved',
   checked: 'Learner ticked “I can do this”',
   achievedLabel: '{{skillName}} achieved',
-  skillsHint: 'Tick a skill to mark it achieved. Untick it to take that back.',
+  skillsHint: 'Tick to mark achieved, untick to take it back. Drills are not in the totals.',
   markAnother: 'Mark another skill',
   marked: '{{skillName}} marked achieved',
   score: '{{score}}/{{total}}',

@@ -6,7 +6,8 @@ import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reani
 import { useLayout } from '../../lib/useLayout';
 import { colors, spacing } from '../../theme/tokens';
 
-const MIN_SKILL_COLUMN_WIDTH = 84;
+/** Fits the longest word of a skill name, and leaves a partial column visible on a phone. */
+const MIN_SKILL_COLUMN_WIDTH = 96;
 const MAX_SKILL_COLUMN_WIDTH = 150;
 
 function useNameColumnWidth(): number {
