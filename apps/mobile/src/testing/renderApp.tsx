@@ -1,5 +1,5 @@
 import { onlineManager } from '@tanstack/react-query';
-import { act, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen, userEvent } from '@testing-library/react-native';
 
 import { App } from '../App';
 import { saveClubCode, saveCredentials } from '../state/credentials';
@@ -50,8 +50,7 @@ export function pressButton(name) {
 }
 
 export async function fillField(label, text) {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent.changeText(field, text));
+  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 export function setOnline(isOnline) {

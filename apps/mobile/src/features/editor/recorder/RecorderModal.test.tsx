@@ -110,17 +110,24 @@ it('shows the progress of the upload in My records', async () => {
   expect(await screen.findByText('Sending 43%')).toBeOnTheScreen();
 });
 
-it('sends the text of a record once its refused clip is removed', async () => {
-  mockUploads().replyToChunk = () => buildErrorReply(413, 'media_too_long');
-  await saveVideoRecord();
-  await pressButton('Failed');
-  expect(await screen.findByRole('alert')).toHaveTextContent(/A clip is too long/);
+describe('a record with a refused clip', () => {
+  beforeEach(async () => {
+    mockUploads().replyToChunk = () => buildErrorReply(413, 'media_too_long');
+    await saveVideoRecord();
+    await pressButton('Failed');
+  });
 
-  await pressButton('Edit record');
-  await pressButton('Remove video');
-  await pressButton('Remove');
-  await pressButton('Save record');
+  it('names the reason', async () => {
+    expect(await screen.findByRole('alert')).toHaveTextContent(/A clip is too long/);
+  });
 
-  await waitFor(() => expect(listRequests('put', '/records')).not.toEqual([]));
-  expect(listRequests('put', '/records')[0].body.entries).toMatchObject([{ text: 'Kick high.' }]);
+  it('sends its text once the clip is removed', async () => {
+    await pressButton('Fix it');
+    await pressButton('Remove video');
+    await pressButton('Remove');
+    await pressButton('Save record');
+
+    await waitFor(() => expect(listRequests('put', '/records')).not.toEqual([]));
+    expect(listRequests('put', '/records')[0].body.entries).toMatchObject([{ text: 'Kick high.' }]);
+  });
 });
