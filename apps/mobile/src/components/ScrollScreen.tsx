@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import { useLayout } from '../lib/useLayout';
+import type { AnchoredScrollProps } from '../lib/useScrollAnchor';
 import { colors, sizes, spacing } from '../theme/tokens';
 
 import { PullToRefresh } from './PullToRefresh';
@@ -16,16 +17,20 @@ interface ScrollPaneProps {
   /** Enables pull to refresh. */
   refetch?: () => Promise<unknown>;
   isCentred?: boolean;
+  /** From `useScrollAnchor`. */
+  scrollProps?: AnchoredScrollProps;
 }
 
 /** Padded, keyboard-aware scrolling content: a whole screen, or one pane of a split screen. */
-export function ScrollPane({ children, footer, refetch, isCentred }: ScrollPaneProps): ReactNode {
+export function ScrollPane(props: ScrollPaneProps): ReactNode {
+  const { children, footer, refetch, isCentred, scrollProps } = props;
   const { isWide } = useLayout();
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
   return (
     <>
       <KeyboardAwareScrollView
+        {...scrollProps}
         bottomOffset={footerHeight + spacing.xxxl}
         keyboardShouldPersistTaps="handled"
         refreshControl={refetch && <PullToRefresh refetch={refetch} />}

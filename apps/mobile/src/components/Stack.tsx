@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { type Spacing, spacing } from '../theme/tokens';
 
 export interface StackProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: Spacing;
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

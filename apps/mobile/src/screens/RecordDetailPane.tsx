@@ -9,6 +9,7 @@ import { PaneHeader } from '../components/PaneHeader';
 import { QueryFallback } from '../components/QueryBoundary';
 import { ScrollPane } from '../components/ScrollScreen';
 import { SkillRow } from '../components/SkillRow';
+import { Stack } from '../components/Stack';
 import { CommentThread } from '../features/comments/CommentThread';
 import { EvaluateButton, RecordEvaluations } from '../features/evaluations/RecordEvaluations';
 import { RecordModeration } from '../features/evaluations/RecordModeration';
@@ -19,13 +20,19 @@ import { RecordSummary } from '../features/records/RecordSummary';
 import { SelfRatingCard } from '../features/records/SelfRatingCard';
 import { formatTime } from '../lib/dates';
 import { joinCaption } from '../lib/text';
+import { useLayout } from '../lib/useLayout';
+import { useScrollAnchor } from '../lib/useScrollAnchor';
 import { useDayFormatter } from '../lib/useToday';
 import { useAccount } from '../state/account';
 import { useProfile } from '../state/profile';
 import { useRecord } from '../state/records/useRecords';
 import { useSkillsById } from '../state/skills';
 
-export type RecordDetailParams = { recordId: string; shouldFocusComposer?: boolean };
+export type RecordDetailParams = {
+  recordId: string;
+  shouldShowComments?: boolean;
+  shouldFocusComposer?: boolean;
+};
 
 interface RecordDetailPaneProps extends RecordDetailParams {
   /** The pane is beside a list, so it has one column and no back button. */
@@ -33,7 +40,7 @@ interface RecordDetailPaneProps extends RecordDetailParams {
 }
 
 export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
-  const { recordId, shouldFocusComposer, isEmbedded } = props;
+  const { recordId, shouldShowComments = false, shouldFocusComposer, isEmbedded } = props;
   const { t } = useTranslation('records');
   const navigation = useNavigation();
   const { userId, queryClient } = useAccount();
@@ -45,6 +52,9 @@ export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
   const serverCopy = record?.serverCopy;
   const isOwner = record?.userId === userId;
   const isInstructor = useProfile().role !== 'learner';
+  // On a wide screen the comments have their own column, so they need no scrolling.
+  const { isWide } = useLayout();
+  const { scrollProps, contentRef, anchorRef } = useScrollAnchor(shouldShowComments && !isWide);
   useMarkRecordRead(serverCopy?.id);
 
   function refetchDetail(): Promise<unknown> {
@@ -87,38 +97,46 @@ export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
   return (
     <ScrollPane
       refetch={refetchDetail}
+      scrollProps={scrollProps}
       footer={serverCopy && isInstructor && <EvaluateButton record={serverCopy} />}
     >
-      <PaneHeader isEmbedded={isEmbedded} {...headerProps} />
-      {record ? (
-        <>
-          {serverCopy && !isOwner && (
-            <AuthorHeader name={serverCopy.ownerName} instant={record.practicedAt} />
-          )}
-          <RecordSummary record={record} />
-          {serverCopy && <RecordModeration record={serverCopy} />}
-          <Columns
-            isSideBySide={isEmbedded ? false : undefined}
-            start={
-              <>
-                {serverCopy && <RecordEvaluations record={serverCopy} />}
-                <RecordPhases record={record} />
-                {isShared && ratingAndSkill}
-              </>
-            }
-            end={
-              <>
-                {!isShared && ratingAndSkill}
-                {serverCopy && (
-                  <CommentThread record={serverCopy} shouldFocusComposer={shouldFocusComposer} />
-                )}
-              </>
-            }
-          />
-        </>
-      ) : (
-        <QueryFallback query={query} skeleton={['heading', 'card', 'card']} />
-      )}
+      <Stack ref={contentRef}>
+        <PaneHeader isEmbedded={isEmbedded} {...headerProps} />
+        {record ? (
+          <>
+            {serverCopy && !isOwner && (
+              <AuthorHeader name={serverCopy.ownerName} instant={record.practicedAt} />
+            )}
+            <RecordSummary record={record} />
+            {serverCopy && <RecordModeration record={serverCopy} />}
+            <Columns
+              isSideBySide={isEmbedded ? false : undefined}
+              start={
+                <>
+                  {serverCopy && <RecordEvaluations record={serverCopy} />}
+                  <RecordPhases record={record} />
+                  {isShared && ratingAndSkill}
+                </>
+              }
+              end={
+                <>
+                  {!isShared && ratingAndSkill}
+                  {serverCopy && (
+                    <Stack ref={anchorRef}>
+                      <CommentThread
+                        record={serverCopy}
+                        shouldFocusComposer={shouldFocusComposer}
+                      />
+                    </Stack>
+                  )}
+                </>
+              }
+            />
+          </>
+        ) : (
+          <QueryFallback query={query} skeleton={['heading', 'card', 'card']} />
+        )}
+      </Stack>
     </ScrollPane>
   );
 }

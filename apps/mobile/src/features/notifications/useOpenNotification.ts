@@ -8,9 +8,12 @@ import { useMarkRead } from './queries';
 export function useOpenNotification(): (notification: NotificationResponse) => void {
   const navigation = useNavigation();
   const { mutate: markRead } = useMarkRead();
-  return ({ id, recordId, skillId }) => {
+  return ({ id, kind, recordId, skillId }) => {
+    const shouldShowComments = kind !== 'evaluation';
     // Record detail marks the notifications of its record as read.
-    if (recordId !== null) return navigation.navigate('RecordDetail', { recordId });
+    if (recordId !== null) {
+      return navigation.navigate('RecordDetail', { recordId, shouldShowComments });
+    }
     markRead({ notificationId: id });
     navigation.navigate('SkillDetail', { skillId });
   };
