@@ -32,7 +32,7 @@ export function ListRow(props: ListRowProps): ReactNode {
   const isBadgeInline = width / fontScale >= MIN_WIDTH_FOR_INLINE_BADGE;
 
   const content = (
-    <Row wrap={isLargeText}>
+    <Row wrap={isLargeText} justify="flex-end">
       {leading}
       <Stack
         grow

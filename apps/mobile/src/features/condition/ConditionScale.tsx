@@ -30,7 +30,7 @@ export function ConditionScale({ name, answer, onChange }: ConditionScaleProps):
 
   return (
     <Stack gap="md">
-      <Row justify="space-between" style={styles.heading}>
+      <Row wrap gap="none" justify="space-between" style={styles.heading}>
         <Text variant="bodyStrong">{scale}</Text>
         {answer.note === null && (
           <Touchable
@@ -67,6 +67,11 @@ export function ConditionScale({ name, answer, onChange }: ConditionScaleProps):
 
 const styles = StyleSheet.create({
   // The touch target of the link extends into the gaps around the heading.
-  heading: { minHeight: sizes.touchTarget, marginTop: -spacing.sm, marginBottom: -spacing.md },
+  heading: {
+    alignContent: 'center',
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.sm,
+    marginBottom: -spacing.md,
+  },
   link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.lg },
 });
