@@ -34,4 +34,7 @@ export const fakeDocumentServices: DocumentServices = {
   async printHtml(html) {
     window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
   },
+
+  // A browser keeps no copies.
+  deleteCachedFiles: async () => undefined,
 };

@@ -3,7 +3,7 @@ import type { AxiosResponse } from 'axios';
 
 import { addHeaders, type ApiClient } from './sendRequest';
 
-export const CHUNK_SIZE_BYTES = 256 * 1024;
+const CHUNK_SIZE_BYTES = 256 * 1024;
 
 interface TusUpload {
   url: string;

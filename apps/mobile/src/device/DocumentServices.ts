@@ -19,4 +19,6 @@ export interface DocumentServices {
   /** Streams the response to disk, then opens the share sheet. */
   shareDownload(request: DownloadRequest): Promise<void>;
   printHtml(html: string): Promise<void>;
+  /** Deletes the copies that `pickFile` and `shareDownload` leave on the device. */
+  deleteCachedFiles(): Promise<void>;
 }

@@ -53,6 +53,23 @@ it('deletes the previously shared file', async () => {
   expect(new File(shareAsync.mock.calls[0][0]).exists).toBe(false);
 });
 
+it('deletes a shared file with the cached files', async () => {
+  await expoDocumentServices.shareDownload(DOWNLOAD);
+
+  await expoDocumentServices.deleteCachedFiles();
+
+  expect(new File(shareAsync.mock.calls[0][0]).exists).toBe(false);
+});
+
+it("deletes the picker's copy with the cached files", async () => {
+  const cachedCopy = new File(Paths.cache, 'DocumentPicker', 'roster.csv');
+  cachedCopy.create({ intermediates: true });
+
+  await expoDocumentServices.deleteCachedFiles();
+
+  expect(cachedCopy.exists).toBe(false);
+});
+
 it('treats a closed print dialog as no error', async () => {
   printAsync.mockRejectedValue(Object.assign(new Error(), { code: 'ERR_PRINT_INCOMPLETE' }));
 

@@ -76,6 +76,14 @@ it('removes the cached data of the account at sign-out', async () => {
   expect((await AsyncStorage.getAllKeys()).filter((key) => key.includes('user-hana'))).toEqual([]);
 });
 
+it('deletes cached reports and rosters at sign-out', async () => {
+  await signIn('hana');
+
+  await store.getState().signOut();
+
+  expect(device.documents.deleteCachedFiles).toHaveBeenCalled();
+});
+
 it('keeps unsent records for the next sign-in of their owner', async () => {
   await signOutWithUnsentRecord(await signIn('hana'));
 

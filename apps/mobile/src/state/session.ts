@@ -36,7 +36,7 @@ export interface SessionState {
 }
 
 export function createSessionStore(apiUrl: string, device: DeviceServices): StoreApi<SessionState> {
-  const { secureStorage, files } = device;
+  const { secureStorage, files, documents } = device;
   const http = createHttpClient(apiUrl);
 
   return createStore<SessionState>((set, get) => {
@@ -93,6 +93,7 @@ export function createSessionStore(apiUrl: string, device: DeviceServices): Stor
         logOut({ refreshToken: account.getTokens().refreshToken }, http).catch(() => undefined);
         await removeCredentials(secureStorage);
         await clearAccountCache(account);
+        await documents.deleteCachedFiles();
       },
 
       closeAccount() {

@@ -10,7 +10,12 @@ export function createFakeDevice(overrides = {}) {
       removeItem: async (key) => void secureValues.delete(key),
     },
     files: createFakeFileStore(),
-    documents: { pickFile: jest.fn(), shareDownload: jest.fn(), printHtml: jest.fn() },
+    documents: {
+      pickFile: jest.fn(),
+      shareDownload: jest.fn(),
+      printHtml: jest.fn(),
+      deleteCachedFiles: jest.fn(),
+    },
     permissions: createFakePermissions(),
     Camera: FakeCamera,
     Microphone: FakeMicrophone,
