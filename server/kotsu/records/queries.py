@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, Text, bindparam, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.errors import ApiError, ErrorCode
@@ -15,9 +15,17 @@ from kotsu.rows import AnySelect, RowDict, fetch_rows
 from kotsu.skills.models import Skill
 from kotsu.users.models import User
 
+# A comma-separated string, because an array would not be portable.
+SHARED_GROUP_IDS = (
+    select(func.aggregate_strings(cast(RecordShare.group_id, Text), ","))
+    .where(RecordShare.record_id == FeelRecord.id)
+    .label("group_ids")
+)
 # Built once, because building a statement costs more than executing it.
 READABLE_RECORDS_STATEMENT = (
-    select(FeelRecord.__table__, User.org_id, User.display_name.label("owner_name"))
+    select(
+        FeelRecord.__table__, SHARED_GROUP_IDS, User.org_id, User.display_name.label("owner_name")
+    )
     .join_from(FeelRecord, User, User.id == FeelRecord.user_id)
     .where(build_readable_condition(bindparam("viewer_id")))
 )
@@ -33,9 +41,6 @@ ENTRIES_STATEMENT = (
     .where(RecordEntry.record_id.in_(bindparam("record_ids")))
     .order_by(RecordEntry.order_index)
 )
-SHARES_STATEMENT = select(RecordShare.record_id, RecordShare.group_id).where(
-    RecordShare.record_id.in_(bindparam("record_ids"))
-)
 
 
 async def fetch_rows_by_record_id(
@@ -50,16 +55,15 @@ async def fetch_rows_by_record_id(
 async def build_record_responses(
     session: AsyncSession, rows: list[RowDict]
 ) -> list[RecordResponse]:
-    """Complete rows of `READABLE_RECORDS_STATEMENT` with their entries and shares."""
+    """Complete rows of `READABLE_RECORDS_STATEMENT` with their entries."""
     record_ids = [row["id"] for row in rows]
     entries = await fetch_rows_by_record_id(session, ENTRIES_STATEMENT, record_ids=record_ids)
-    shares = await fetch_rows_by_record_id(session, SHARES_STATEMENT, record_ids=record_ids)
     return [
         RecordResponse.model_validate(
             {
                 **row,
                 "entries": entries[row["id"]],
-                "group_ids": [share["group_id"] for share in shares[row["id"]]],
+                "group_ids": row["group_ids"].split(",") if row["group_ids"] else [],
             }
         )
         for row in rows
