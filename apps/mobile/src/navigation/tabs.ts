@@ -6,9 +6,9 @@ import { DashboardScreen } from '../screens/DashboardScreen';
 import { GoalsScreen } from '../screens/GoalsScreen';
 import { GroupFeedScreen } from '../screens/GroupFeedScreen';
 import { HomeScreen } from '../screens/HomeScreen';
-import { ManageScreen } from '../screens/manage/ManageScreen';
 import { MyRecordsScreen } from '../screens/MyRecordsScreen';
 import { ProgressScreen } from '../screens/ProgressScreen';
+import { ManageScreen } from '../screens/manage/ManageScreen';
 
 import { SkillLibraryNavigator } from './SkillLibraryNavigator';
 
