@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import type { GroupSummary } from '../api/generated/endpoints.schemas';
 import { Button } from '../components/Button';
 import { GroupPicker } from '../components/GroupPicker';
+import { IconButton } from '../components/IconButton';
 import { QueryBoundary } from '../components/QueryBoundary';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollPane } from '../components/ScrollScreen';
@@ -27,7 +28,12 @@ function ProgressHeader(props: { group: GroupSummary; children: ReactNode }): Re
   const { group, children } = props;
   const { t } = useTranslation(['progressGrid', 'report']);
   const navigation = useNavigation();
-  const { isWide } = useLayout();
+  const { isWide, isLargeText } = useLayout();
+  const reportAction = {
+    icon: 'share-outline',
+    label: t('report:title'),
+    onPress: () => navigation.navigate('TermReport', { group }),
+  } as const;
   return (
     <Stack gap="sm" style={styles.header}>
       <TitleHeader
@@ -36,13 +42,11 @@ function ProgressHeader(props: { group: GroupSummary; children: ReactNode }): Re
         maxLineCount={2}
         title={t('title')}
         actions={
-          <Button
-            isCompact
-            variant="container"
-            icon="share-outline"
-            label={t('report:title')}
-            onPress={() => navigation.navigate('TermReport', { group })}
-          />
+          isLargeText ? (
+            <IconButton {...reportAction} />
+          ) : (
+            <Button isCompact variant="container" {...reportAction} />
+          )
         }
       />
       <Row gap="sm">{children}</Row>

@@ -1,0 +1,49 @@
+/** The worst case of 200% text: a browser has neither `fontScale` nor `maxFontSizeMultiplier`. */
+import type { Page } from '@playwright/test';
+
+import { getButton, openSkill, openTab, signIn } from '../support/app';
+import { captureScreen } from '../support/capture';
+import { skipConditionChecks } from '../support/editor';
+import { test } from '../support/fixtures';
+
+/** Doubles each text's size, up to the limit that the `Text` component applies on a phone. */
+function doubleTextSizes(): void {
+  const maxFontSize = 48;
+  new MutationObserver(() => {
+    for (const text of document.querySelectorAll<HTMLElement>('[dir=auto]:not([data-scaled])')) {
+      const { fontSize, lineHeight } = text.style;
+      if (!lineHeight) continue;
+      const scale = Math.min(2, Math.max(1, maxFontSize / parseFloat(fontSize)));
+      text.dataset.scaled = 'true';
+      text.style.fontSize = `${scale * parseFloat(fontSize)}px`;
+      text.style.lineHeight = `${scale * parseFloat(lineHeight)}px`;
+    }
+  }).observe(document, { subtree: true, childList: true });
+}
+
+async function captureTabs(page: Page, tabNames: string[]): Promise<void> {
+  for (const name of tabNames) {
+    await openTab(page, name);
+    await captureScreen(page, `large-text-${name.toLowerCase()}`);
+  }
+}
+
+test.beforeEach(({ page }) => page.addInitScript(doubleTextSizes));
+
+test('learner screens', async ({ page, demoClub }) => {
+  await signIn(page, demoClub, 'learner');
+  await captureTabs(page, ['Home', 'Records', 'Group']);
+  await openSkill(page, 'Bar', 'Pullover');
+  await captureScreen(page, 'large-text-skill-detail');
+  await skipConditionChecks(page);
+  await getButton(page, 'New record').click();
+  await getButton(page, 'Save record').click({ trial: true });
+  await captureScreen(page, 'large-text-editor');
+});
+
+test('instructor and admin screens', async ({ page, demoClub }) => {
+  await signIn(page, demoClub, 'admin');
+  await captureTabs(page, ['Manage', 'Progress', 'Learners']);
+  await getButton(page, 'Start reviewing').click();
+  await captureScreen(page, 'large-text-queue');
+});
