@@ -35,7 +35,9 @@ export default defineConfig({
   reporter: 'list',
   outputDir: '../test-results',
   projects: [
-    { name: 'tests', testIgnore: 'screenshots/**' },
+    // Projects run in order, so onboarding starts from a database without an organisation.
+    { name: 'onboarding', testMatch: 'onboarding.spec.ts' },
+    { name: 'tests', testIgnore: ['screenshots/**', 'onboarding.spec.ts'] },
     { name: 'screenshots', testDir: 'screenshots', timeout: 600_000 },
   ],
   use: {
