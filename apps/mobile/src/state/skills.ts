@@ -1,12 +1,18 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { listProgress, listSkills } from '../api/generated/endpoints';
-import type { ProgressState, SkillResponse } from '../api/generated/endpoints.schemas';
+import type {
+  ProgressState,
+  SkillProgressPage,
+  SkillResponse,
+} from '../api/generated/endpoints.schemas';
 
 import { useAccount } from './account';
 import { useProfile } from './profile';
-import { useQueuedRecords } from './records/useRecords';
+import { applySyncQueue } from './records/localRecord';
 
 const CURRICULUM_STALE_TIME_MS = 60 * 60 * 1000;
 
@@ -45,11 +51,18 @@ export function useSkillsById(): Map<string, SkillResponse> {
 
 export type GetProgressState = (skillId: string) => ProgressState | undefined;
 
+function findServerState(
+  progress: SkillProgressPage | undefined,
+  skillId: string,
+): ProgressState | undefined {
+  if (!progress) return undefined;
+  return progress.items.find((item) => item.skillId === skillId)?.state ?? 'notStarted';
+}
+
 /** The learner's progress, unsent records included. Undefined for instructors and while loading. */
 export function useSkillProgress(): GetProgressState {
-  const { api } = useAccount();
+  const { api, syncQueue } = useAccount();
   const isLearner = useProfile().role === 'learner';
-  const queuedRecords = useQueuedRecords();
   const { data: progress } = useQuery({
     queryKey: ['progress'],
     queryFn: () => listProgress(api),
@@ -57,13 +70,19 @@ export function useSkillProgress(): GetProgressState {
     meta: { persist: 'account' },
   });
 
+  // Most saves leave these ids unchanged, and then render no skill list.
+  const newlyStartedSkillIds = useStore(
+    syncQueue,
+    useShallow(({ itemsById }) =>
+      applySyncQueue([], Object.values(itemsById))
+        .map((record) => record.skillId)
+        .filter((skillId) => findServerState(progress, skillId) === 'notStarted'),
+    ),
+  );
+
   return useCallback(
-    (skillId) => {
-      if (!progress) return undefined;
-      const state = progress.items.find((item) => item.skillId === skillId)?.state ?? 'notStarted';
-      const hasQueuedRecord = queuedRecords.some((record) => record.skillId === skillId);
-      return state === 'notStarted' && hasQueuedRecord ? 'practising' : state;
-    },
-    [progress, queuedRecords],
+    (skillId) =>
+      newlyStartedSkillIds.includes(skillId) ? 'practising' : findServerState(progress, skillId),
+    [progress, newlyStartedSkillIds],
   );
 }
