@@ -22,7 +22,7 @@ interface PasswordFormValues {
 function buildSchema(
   t: TFunction<'auth'>,
   requiresCurrentPassword: boolean,
-): z.ZodType<PasswordFormValues, PasswordFormValues> {
+): z.ZodType<PasswordFormValues, z.ZodTypeDef, PasswordFormValues> {
   const countCodePoints = (password: string): number => [...password.normalize('NFKC')].length;
   return z
     .object({
@@ -41,7 +41,7 @@ function buildSchema(
     })
     .refine((values) => values.confirmation === values.newPassword, {
       path: ['confirmation'],
-      error: t('passwordMismatch'),
+      message: t('passwordMismatch'),
     });
 }
 

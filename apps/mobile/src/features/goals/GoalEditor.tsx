@@ -33,7 +33,9 @@ interface GoalFormValues {
   targetDate: string | null;
 }
 
-function buildSchema(t: TFunction<'goals'>): z.ZodType<GoalFormValues, GoalFormValues> {
+function buildSchema(
+  t: TFunction<'goals'>,
+): z.ZodType<GoalFormValues, z.ZodTypeDef, GoalFormValues> {
   return z.object({
     skillId: z.string().min(1, t('skillMissing')),
     text: z

@@ -23,7 +23,7 @@ export interface AccountFormValues {
 /** `TextField` shows the message for a value that is too long. */
 export function buildAccountSchema(
   t: TFunction<['accounts', 'auth']>,
-): z.ZodType<AccountFormValues, AccountFormValues> {
+): z.ZodType<AccountFormValues, z.ZodTypeDef, AccountFormValues> {
   return z.object({
     displayName: z
       .string()
@@ -36,7 +36,7 @@ export function buildAccountSchema(
       .min(1, t('loginIdMissing'))
       .regex(LOGIN_ID_PATTERN, t('loginIdInvalid'))
       .refine((loginId) => countCharacters(loginId) <= MAX_LOGIN_ID_LENGTH),
-    role: z.enum(Role),
+    role: z.nativeEnum(Role),
     groupIds: z.array(z.string()),
     // Trimmed, because a space at either end would be invisible on the card.
     password: z
