@@ -19,6 +19,7 @@ import { useHomeSummary } from '../features/home/queries';
 import { NotificationsButton } from '../features/notifications/NotificationsButton';
 import { RecordPreviewList } from '../features/records/RecordPreviewList';
 import { formatLongDate } from '../lib/dates';
+import { isUnavailable } from '../lib/queryState';
 import { useToday } from '../lib/useToday';
 import { useOwnRecords } from '../state/records/useOwnRecords';
 
@@ -35,6 +36,8 @@ export function HomeScreen(): ReactNode {
   const goals = useGoals();
   const evaluations = useReceivedEvaluations();
   const isNewLearner = records.data?.length === 0 && !goals.data?.length;
+  // If `summary` failed and `goals` or `records` has no data, only `summary` shows a fallback.
+  const hasSharedFailure = isUnavailable(summary) && !(goals.data && records.data);
   const openSkills = (): void => navigation.navigate('Tabs', { screen: 'Skills' });
 
   const goalSection = (
@@ -106,7 +109,7 @@ export function HomeScreen(): ReactNode {
           </>
         }
         end={
-          summary.data && (
+          !hasSharedFailure && (
             <>
               {!isNewLearner && goalSection}
               {recordSection}
