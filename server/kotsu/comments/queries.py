@@ -1,7 +1,6 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select
+from sqlalchemy import or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.comments.models import Comment
@@ -14,10 +13,11 @@ from kotsu.records.visibility import (
     build_readable_condition,
     get_readable_owner_id,
 )
+from kotsu.rows import AnySelect
 from kotsu.users.models import User
 
 
-def select_readable_comments(viewer_id: UUID) -> Select[*tuple[Any, ...]]:
+def select_readable_comments(viewer_id: UUID) -> AnySelect:
     can_delete = or_(Comment.author_id == viewer_id, build_owner_or_instructor_condition(viewer_id))
     return (
         select(

@@ -14,6 +14,7 @@ from kotsu.dates import get_local_date, get_utc_now
 from kotsu.evaluations.models import EvaluationBacklog
 from kotsu.instructors.access import select_learner_ids
 from kotsu.records.models import FeelRecord
+from kotsu.rows import fetch_rows
 from kotsu.users.models import User
 
 MIN_FLAGGED_PAIN = 4
@@ -64,8 +65,8 @@ def build_pain_parameters(time_zone: ZoneInfo) -> dict[str, object]:
 
 async def get_dashboard(session: AsyncSession, group_id: UUID, time_zone: ZoneInfo) -> Dashboard:
     parameters = {"group_id": group_id, **build_pain_parameters(time_zone)}
-    rows = await session.execute(DASHBOARD_STATEMENT, parameters)
-    return Dashboard.model_validate({"items": map(dict, rows.mappings())})
+    rows = await fetch_rows(session, DASHBOARD_STATEMENT, **parameters)
+    return Dashboard.model_validate({"items": rows})
 
 
 async def get_dashboard_learner(

@@ -3,7 +3,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import BindParameter, Select, select
+from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.errors import ApiError, ErrorCode
@@ -11,11 +11,12 @@ from kotsu.groups.models import Membership
 from kotsu.groups.service import select_instructed_learner_ids
 from kotsu.records.models import FeelRecord
 from kotsu.records.visibility import get_readable_owner_id
+from kotsu.rows import IdParameter
 from kotsu.users.models import User
 from kotsu.users.service import lock_users
 
 
-def select_learner_ids(group_id: UUID | BindParameter[UUID]) -> Select[UUID]:
+def select_learner_ids(group_id: IdParameter) -> Select[UUID]:
     return select(Membership.user_id).filter_by(group_id=group_id, is_instructor=False)
 
 

@@ -1,7 +1,6 @@
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, func, or_, select, update
+from sqlalchemy import func, or_, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.comments.models import Comment
@@ -14,6 +13,7 @@ from kotsu.realtime.publisher import publish_event
 from kotsu.realtime.schemas import EventType, RealtimeEvent
 from kotsu.records.models import FeelRecord
 from kotsu.records.visibility import build_readable_condition
+from kotsu.rows import AnySelect
 from kotsu.users.models import User
 
 
@@ -24,7 +24,7 @@ def send_notification(session: AsyncSession, notification: Notification) -> None
     publish_event(session, event, [notification.user_id])
 
 
-def select_from_notifications(user_id: UUID) -> Select[*tuple[Any, ...]]:
+def select_from_notifications(user_id: UUID) -> AnySelect:
     """Select no column yet. Notifications about a record that is no longer readable are omitted."""
     return (
         select()

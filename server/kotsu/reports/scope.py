@@ -1,13 +1,13 @@
 from dataclasses import dataclass
 from datetime import date, datetime, time
-from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Select, select
+from sqlalchemy import select
 
 from kotsu.instructors.access import select_learner_ids
 from kotsu.reports.workbook import Column
+from kotsu.rows import AnySelect
 from kotsu.users.models import User
 
 LEARNER_COLUMNS = [Column("Login ID"), Column("Name", width=22)]
@@ -30,7 +30,7 @@ class ReportScope:
     def end_time(self) -> datetime:
         return datetime.combine(self.to_date, time.max, self.time_zone)
 
-    def select_learners(self) -> Select[*tuple[Any, ...]]:
+    def select_learners(self) -> AnySelect:
         """Select the values of `LEARNER_COLUMNS`, with which every sheet starts."""
         return (
             select(User.login_id, User.display_name)
