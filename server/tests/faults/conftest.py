@@ -1,22 +1,17 @@
-import os
-import sys
 from contextlib import aclosing
 
 import pytest
 from httpx import AsyncClient
 
-from kotsu.resources import create_production_resources
-from kotsu.settings import SERVER_DIRECTORY
-from tests.faults.processes import (
-    API_PORT,
-    API_URL,
+from dev.server.processes import (
     HOST,
-    REDIS_PORT,
-    ServerProcess,
-    is_listening,
-    require_free_port,
+    TIMEOUT_SEC,
+    create_api_process,
+    create_redis_process,
+    create_worker_process,
 )
-from tests.support.sockets import TIMEOUT_SEC
+from kotsu.resources import create_production_resources
+from tests.faults.ports import API_PORT, API_URL, REDIS_PORT
 
 
 @pytest.fixture
@@ -27,11 +22,8 @@ def settings(settings):
 
 
 @pytest.fixture
-async def redis_process(tmp_path):
-    """Persists nothing, so a restart loses the queued tasks."""
-    require_free_port(REDIS_PORT)
-    command = ["redis-server", "--bind", HOST, "--port", str(REDIS_PORT), "--save", ""]
-    with ServerProcess(command, lambda: is_listening(REDIS_PORT), cwd=tmp_path) as process:
+async def redis_process():
+    with create_redis_process(REDIS_PORT) as process:
         await process.start()
         yield process
 
@@ -44,31 +36,16 @@ async def resources(settings, redis_process):
 
 
 @pytest.fixture
-def process_options(settings, redis_process):
-    environment = {
-        "DATABASE_URL": settings.database_url,
-        "REDIS_URL": settings.redis_url,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "MEDIA_ROOT": str(settings.media_root),
-    }
-    return {"cwd": SERVER_DIRECTORY, "env": os.environ | environment}
-
-
-@pytest.fixture
-async def api_process(process_options):
-    require_free_port(API_PORT)
-    command = [sys.executable, "-m", "uvicorn", "kotsu.main:app", "--port", str(API_PORT)]
-    with ServerProcess(command, lambda: is_listening(API_PORT), **process_options) as process:
+async def api_process(settings, redis_process):
+    with create_api_process(settings, API_PORT) as process:
         await process.start()
         yield process
 
 
 @pytest.fixture
-def worker_process(process_options):
+def worker_process(settings, redis_process):
     """Not started."""
-    command = [sys.executable, "-m", "celery", "--app=kotsu.worker", "worker"]
-    command += ["--concurrency=1", "--without-mingle"]
-    with ServerProcess(command, **process_options) as process:
+    with create_worker_process(settings) as process:
         yield process
 
 

@@ -4,9 +4,9 @@ from contextlib import asynccontextmanager
 from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.server.processes import POLL_INTERVAL_SEC, TIMEOUT_SEC
 from kotsu.users.service import lock_user
 from tests.support.api import put_record
-from tests.support.sockets import POLL_INTERVAL_SEC, TIMEOUT_SEC
 
 
 async def wait_for_blocked_query(session):

@@ -3,10 +3,10 @@ import asyncio
 import httpx
 import pytest
 
+from dev.server.processes import wait_until
 from kotsu.media.storage import get_media_paths
 from tests.faults.clips import VIDEO, is_clip_intact, resume_upload
 from tests.faults.locks import open_blocked_save
-from tests.faults.processes import wait_until
 from tests.support.api import build_record, create_record, get_json, put_record
 from tests.support.media import create_upload, patch_chunk
 

@@ -5,8 +5,8 @@ import pytest
 from dev.server.databases import create_migrated_database
 from kotsu.database import create_database_engine
 from tests.faults.clips import VIDEO, is_clip_intact, resume_upload
+from tests.faults.cluster import open_postgresql_cluster
 from tests.faults.locks import open_blocked_save
-from tests.faults.processes import open_postgresql_cluster
 from tests.support.api import (
     build_record,
     create_record,

@@ -1,7 +1,7 @@
+from dev.server.processes import wait_until
 from kotsu.media.reconciliation import reconcile_media_files
 from kotsu.media.storage import get_media_paths
 from tests.faults.clips import is_clip_intact
-from tests.faults.processes import wait_until
 from tests.support.api import get_error, log_in, refresh_tokens
 from tests.support.media import create_video_record, upload_media
 

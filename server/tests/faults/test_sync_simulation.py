@@ -9,7 +9,7 @@ import time_machine
 from kotsu.auth.tokens import AccessClaims, decode_token, encode_token
 from kotsu.dates import get_utc_now
 from kotsu.settings import SERVER_DIRECTORY
-from tests.faults.processes import API_URL
+from tests.faults.ports import API_URL
 from tests.support.clubs import PASSWORD
 from tests.support.media import encode_video
 

@@ -1,6 +1,6 @@
+from dev.server.processes import wait_until
 from kotsu.media.storage import get_media_paths
 from tests.faults.clips import VIDEO, is_clip_intact, resume_upload
-from tests.faults.processes import wait_until
 from tests.support.api import delete_record
 from tests.support.media import create_video_record, list_file_names, post_media, upload_media
 

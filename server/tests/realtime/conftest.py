@@ -6,7 +6,8 @@ import pytest
 import uvicorn
 from websockets.asyncio.client import unix_connect
 
-from tests.support.sockets import exchange_heartbeat, wait_until_listening
+from dev.server.processes import wait_until
+from tests.support.sockets import exchange_heartbeat
 
 
 @pytest.fixture
@@ -22,7 +23,7 @@ async def api_socket_path(app, socket_directory):
     path = f"{socket_directory}/api.sock"
     server = uvicorn.Server(uvicorn.Config(app, uds=path, log_config=None))
     server_task = asyncio.create_task(server.serve())
-    await wait_until_listening(path)
+    await wait_until(lambda: server.started)
     yield path
     server.should_exit = True
     await server_task

@@ -4,8 +4,8 @@ import asyncio
 
 from sqlalchemy import text
 
+from dev.server.processes import POLL_INTERVAL_SEC, TIMEOUT_SEC
 from kotsu.transactions import open_unit_of_work
-from tests.support.sockets import POLL_INTERVAL_SEC, TIMEOUT_SEC
 
 BLOCKED_COUNT_STATEMENT = text(
     "SELECT count(*) FROM pg_stat_activity "

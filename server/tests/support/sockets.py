@@ -1,22 +1,9 @@
-"""A WebSocket client for tests, and a wait for servers to start."""
+"""A WebSocket client for tests."""
 
 import asyncio
 import json
 
-TIMEOUT_SEC = 60
-POLL_INTERVAL_SEC = 0.02
-
-
-async def wait_until_listening(socket_path):
-    async with asyncio.timeout(TIMEOUT_SEC):
-        while True:
-            try:
-                _, writer = await asyncio.open_unix_connection(socket_path)
-            except OSError:
-                await asyncio.sleep(POLL_INTERVAL_SEC)
-            else:
-                writer.close()
-                return
+from dev.server.processes import TIMEOUT_SEC
 
 
 async def receive_event(socket):
