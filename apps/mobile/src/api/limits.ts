@@ -1,4 +1,10 @@
 /** Input limits, declared in the server's request schemas. */
+import type { MediaKind } from './generated/endpoints.schemas';
+import {
+  createMediaBodyDurationSecMax,
+  createMediaBodyDurationSecMaxOne,
+} from './generated/requestSchemas';
+
 export {
   changePasswordBodyNewPasswordMax as MAX_PASSWORD_LENGTH,
   changePasswordBodyNewPasswordMin as MIN_PASSWORD_LENGTH,
@@ -14,3 +20,8 @@ export {
   previewRosterBodyFileBase64MaxOne as MAX_ROSTER_BASE64_LENGTH,
   saveEvaluationBodyAdviceMax as MAX_ADVICE_LENGTH,
 } from './generated/requestSchemas';
+
+export const MAX_DURATION_SEC_BY_KIND: Record<MediaKind, number> = {
+  audio: createMediaBodyDurationSecMax,
+  video: createMediaBodyDurationSecMaxOne,
+};

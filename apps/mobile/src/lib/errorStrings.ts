@@ -1,4 +1,5 @@
 import type { FailureCode } from '../api/errors';
+import { MAX_DURATION_SEC_BY_KIND, MAX_ENTRY_COUNT } from '../api/limits';
 
 const UNEXPECTED_MESSAGE = 'Something went wrong. Please try again.';
 
@@ -24,9 +25,9 @@ export const errorStrings = {
   record_deleted: 'This record was deleted.',
   validation_failed: 'Something you typed is not allowed. Check it and try again.',
   unknown_skill: 'That skill is not in the library. Choose another one.',
-  invalid_entry_count: 'A record needs between 1 and 12 notes or clips.',
+  invalid_entry_count: `A record needs between 1 and ${MAX_ENTRY_COUNT} notes or clips.`,
   upload_offset_mismatch: UNEXPECTED_MESSAGE,
-  media_too_long: 'A clip is too long. Video can be 60 seconds and audio 3 minutes.',
+  media_too_long: `A clip is too long. Video can be ${MAX_DURATION_SEC_BY_KIND.video} seconds and audio ${MAX_DURATION_SEC_BY_KIND.audio / 60} minutes.`,
   media_too_large: 'A clip is too big to send.',
   unsupported_media: 'Kotsu cannot play one of the clips.',
   media_not_uploaded: 'One of the clips is missing.',

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EntryKind, Phase } from '../../api/generated/endpoints.schemas';
+import { MAX_DURATION_SEC_BY_KIND } from '../../api/limits';
 import { Button } from '../../components/Button';
 import { Icon } from '../../components/Icon';
 import { Row, Stack } from '../../components/Stack';
@@ -12,7 +13,6 @@ import { ICON_BY_MEDIA_KIND } from '../../components/media/ClipPlayer';
 import type { LocalEntry } from '../../state/records/localEntry';
 
 import { isBlankEntry } from './draft';
-import { MAX_DURATION_SEC_BY_KIND } from './recorder/limits';
 
 const ICON_BY_KIND = { text: 'text', ...ICON_BY_MEDIA_KIND } as const;
 

@@ -62,6 +62,17 @@ it('films without sound when only the microphone is denied', async () => {
   expect(screen.UNSAFE_getByType(FakeCamera).props.isMuted).toBe(true);
 });
 
+it.each([
+  ['Film your attempt', '1:00 left'],
+  ['Add audio to Attempt', '3:00 left'],
+])('starts "%s" at the duration limit of the server', async (buttonName, expectedText) => {
+  await openEditor();
+
+  await pressButton(buttonName);
+
+  expect(await screen.findByRole('timer')).toHaveTextContent(expectedText);
+});
+
 it('starts recording at the end of the countdown', async () => {
   await openCamera();
   await pressControl('switch', '5 second timer');

@@ -3,6 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { type RefObject, useCallback, useEffect, useState } from 'react';
 
 import type { MediaKind } from '../../../api/generated/endpoints.schemas';
+import { MAX_DURATION_SEC_BY_KIND } from '../../../api/limits';
 import { useDevice } from '../../../device/DeviceServices';
 import type { Recorder } from '../../../device/capture';
 import { StorageWriteError } from '../../../lib/jsonStorage';
@@ -11,9 +12,9 @@ import { useAccount } from '../../../state/account';
 import { buildClipName } from '../../../state/media/clipFiles';
 import type { Clip } from '../../../state/records/localEntry';
 
-import { MAX_DURATION_SEC_BY_KIND, REQUIRED_FREE_BYTES_BY_KIND } from './limits';
-
 const CLOCK_INTERVAL_MS = 250;
+/** About twice the size of the longest clip, which leaves room to store the record as well. */
+const REQUIRED_FREE_BYTES_BY_KIND = { audio: 3_000_000, video: 30_000_000 };
 
 export interface CaptureProps {
   recorderRef: RefObject<Recorder | null>;
