@@ -1,7 +1,7 @@
 from uuid import UUID
 
 from pydantic import ConfigDict, Field
-from pydantic.json_schema import JsonDict
+from pydantic.config import JsonDict
 
 from kotsu.media.limits import MAX_DURATION_SEC_BY_KIND
 from kotsu.media.models import MediaKind
