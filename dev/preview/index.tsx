@@ -1,6 +1,7 @@
 /** Browser entry point: the app with stand-ins for what a browser cannot do. */
 import { registerRootComponent } from 'expo';
 
+import './coveredScreens.css';
 import { fakeDeviceServices } from './fakeDeviceServices';
 
 import { App } from '@kotsu/mobile/src/App';
