@@ -3,10 +3,12 @@
 from kotsu.accounts.schemas import MAX_BATCH_SIZE
 from kotsu.errors import ApiError, ErrorCode
 from kotsu.identifiers import normalize_identifier
+from kotsu.rosters.decoding import decode_text
 from kotsu.rosters.layout import HEADERLESS_LAYOUT, Layout, find_layout, parse_header
 from kotsu.rosters.row_parser import parse_row
 from kotsu.rosters.schemas import MAX_ROSTER_SIZE_BYTES, Roster, RosterRow, RowError
-from kotsu.rosters.tables import Table, read_file, read_text
+from kotsu.rosters.tables import Table, read_text
+from kotsu.rosters.workbooks import ZIP_SIGNATURE, read_workbook
 
 
 def mark_duplicates(rows: list[RosterRow]) -> None:
@@ -23,7 +25,12 @@ def read_tables(source: bytes | str) -> list[Table]:
     if size_bytes > MAX_ROSTER_SIZE_BYTES:
         detail = f"The roster's {size_bytes} bytes exceed the limit of {MAX_ROSTER_SIZE_BYTES}"
         raise ApiError(ErrorCode.ROSTER_TOO_LARGE, detail)
-    tables = [read_text(source)] if isinstance(source, str) else read_file(source)
+    if isinstance(source, str):
+        tables = [read_text(source)]
+    elif source.startswith(ZIP_SIGNATURE):
+        tables = read_workbook(source)
+    else:
+        tables = [read_text(decode_text(source))]
     return [table for table in tables if table.rows]
 
 

@@ -77,3 +77,62 @@ def test_unpacked_size_is_limited():
         archive.writestr("xl/padding.xml", bytes(10_000_001))
 
     assert get_rejection_code(buffer.getvalue()) == "roster_too_large"
+
+
+def parse_group_names(workbook):
+    return [row.group_name for row in parse_roster(encode_workbook(workbook)).rows]
+
+
+def test_merged_group_cell_applies_to_each_of_its_rows():
+    workbook = build_workbook(Roster=[HEADER, ["s1", "Hana", "Oak"], ["s2", "Ren"], ["s3", "Aoi"]])
+    workbook["Roster"].merge_cells("C2:C3")
+
+    assert parse_group_names(workbook) == ["Oak", "Oak", None]
+
+
+def test_merged_year_cell_spans_several_merged_classes():
+    header = [*HEADER, "Year"]
+    rows = [["s1", "Hana", 1, 5], ["s2", "Ren"], ["s3", "Aoi", 2], ["s4", "Kai"]]
+    workbook = build_workbook(Notes=[["Read me"]], Roster=[header, *rows])
+    for cell_range in ("C2:C3", "C4:C5", "D2:D5"):
+        workbook["Roster"].merge_cells(cell_range)
+
+    assert parse_group_names(workbook) == ["5-1", "5-1", "5-2", "5-2"]
+
+
+def test_merged_cell_over_unused_rows_adds_no_row():
+    workbook = build_workbook(Roster=[HEADER, ["s1", "Hana", "Oak"]])
+    workbook["Roster"].merge_cells("C2:C40")
+
+    assert parse_group_names(workbook) == ["Oak"]
+
+
+def test_heading_merged_over_two_columns_is_not_a_duplicate():
+    workbook = build_workbook(Roster=[["ID", "Name"], ["s1", "Hana"]])
+    workbook["Roster"].merge_cells("B1:C1")
+
+    assert parse_ids_and_names(encode_workbook(workbook)) == [("s1", "Hana")]
+
+
+def test_header_of_two_merged_rows_is_read():
+    header_rows = [["ID", "Name"], [None, "First name", "Last name"]]
+    workbook = build_workbook(Roster=[*header_rows, ["s1", "Hana", "Ito"]])
+    workbook["Roster"].merge_cells("A1:A2")
+    workbook["Roster"].merge_cells("B1:C1")
+
+    assert parse_ids_and_names(encode_workbook(workbook)) == [("s1", "Hana Ito")]
+
+
+def test_row_after_thousands_of_blank_rows_is_read():
+    workbook = build_workbook(Roster=[HEADER, ["s1", "Hana"]])
+    workbook["Roster"]["A6000"], workbook["Roster"]["B6000"] = "s2", "Ren"
+
+    assert parse_ids_and_names(encode_workbook(workbook)) == [("s1", "Hana"), ("s2", "Ren")]
+
+
+@pytest.mark.parametrize("row_count", [501, 6000])
+def test_workbook_with_too_many_rows_is_refused(row_count):
+    rows = [[f"s{number}", "Hana"] for number in range(row_count)]
+    workbook = build_workbook(Roster=[HEADER, *rows])
+
+    assert get_rejection_code(encode_workbook(workbook)) == "roster_too_many_rows"
