@@ -4,6 +4,8 @@ from contextlib import asynccontextmanager, suppress
 
 from fastapi import APIRouter, FastAPI, WebSocket, WebSocketDisconnect
 from fastapi.websockets import WebSocketState
+from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from kotsu.dependencies import get_resources
 from kotsu.errors import ApiError, ErrorCode
@@ -38,6 +40,9 @@ async def stream_events(websocket: WebSocket, token: str = "") -> None:
         except ApiError as error:
             is_token_invalid = error.code is ErrorCode.INVALID_TOKEN
             close_code = CloseCode.INVALID_TOKEN if is_token_invalid else CloseCode.FORBIDDEN
+        except (ConnectionError, OperationalError, PoolTimeoutError):
+            # The HTTP error handlers cannot answer an accepted socket.
+            close_code = CloseCode.TRY_AGAIN_LATER
         if websocket.client_state is WebSocketState.CONNECTED:
             await websocket.close(close_code)
 

@@ -1,12 +1,15 @@
 import asyncio
 
 import pytest
+from websockets.asyncio.client import connect
 
 from dev.server.databases import create_migrated_database
+from dev.server.processes import HOST
 from kotsu.database import create_database_engine
 from tests.faults.clips import VIDEO, is_clip_intact, resume_upload
 from tests.faults.cluster import open_postgresql_cluster
 from tests.faults.locks import open_blocked_save
+from tests.faults.ports import API_PORT
 from tests.support.api import (
     build_record,
     create_record,
@@ -17,6 +20,7 @@ from tests.support.api import (
     refresh_tokens,
 )
 from tests.support.media import create_upload, patch_chunk
+from tests.support.sockets import wait_for_close_code
 
 UNAVAILABLE_ERROR = (503, "service_unavailable")
 
@@ -60,6 +64,15 @@ async def test_every_request_during_an_outage_gets_503(learner, postgresql_proce
         ]
 
     assert {get_error(response) for response in responses} == {UNAVAILABLE_ERROR}
+
+
+async def test_socket_opened_during_an_outage_is_told_to_retry(
+    learner, postgresql_process, api_process
+):
+    url = f"ws://{HOST}:{API_PORT}/ws?token={learner.access_token}"
+
+    async with postgresql_process.simulate_outage(), connect(url, proxy=None) as socket:
+        assert await wait_for_close_code(socket) == 1013
 
 
 async def test_first_request_after_a_crash_returns_the_saved_record(learner, postgresql_process):
