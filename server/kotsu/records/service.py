@@ -122,6 +122,7 @@ async def save_entry(
     if record is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"Record {record_id} not found")
     await update_entries(session, record, [entry], removed_ids=[])
+    await publish_to_instructors(session, EventType.LEARNER_UPDATED, user_id, record.id)
 
 
 async def delete_entry(session: AsyncSession, user_id: UUID, entry_id: UUID) -> None:
@@ -132,3 +133,4 @@ async def delete_entry(session: AsyncSession, user_id: UUID, entry_id: UUID) -> 
     if record is None:
         raise ApiError(ErrorCode.NOT_FOUND, f"Entry {entry_id} not found")
     await update_entries(session, record, [], removed_ids=[entry_id])
+    await publish_to_instructors(session, EventType.LEARNER_UPDATED, user_id, record.id)

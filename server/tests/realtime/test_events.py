@@ -70,6 +70,18 @@ async def test_editing_a_shared_record_does_not_announce_it_again(learner, colle
     assert event_types == {"mori": ["learner.updated"]}
 
 
+@pytest.mark.parametrize("method", ["PUT", "DELETE"])
+async def test_changed_entry_is_announced_to_the_instructor(learner, collect_event_types, method):
+    record = await create_record(learner, phases=["before", "attempt"])
+    entry = record["entries"][0] | {"recordId": record["id"], "text": "Look up."}
+
+    event_types = await collect_event_types(
+        learner.client.request(method, f"/entries/{entry['id']}", json=entry)
+    )
+
+    assert event_types == {"mori": ["learner.updated"]}
+
+
 async def test_private_record_is_announced_to_the_instructor(learner, collect_event_types):
     assert (await collect_event_types(create_record(learner)))["mori"] == ["record.created"]
 
