@@ -91,7 +91,7 @@ export function getBarHeight({ barHeight }: Environment): number {
   return barHeight;
 }
 
-export function getBarPoint(skeleton: Skeleton, contact: BarContact, barHeight: number): Vector3 {
+function getBarPoint(skeleton: Skeleton, contact: BarContact, barHeight: number): Vector3 {
   switch (contact.type) {
     case 'grip':
       return skeleton[contact.side].palm.transformPoint(-0.031, -0.055);

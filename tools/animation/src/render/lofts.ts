@@ -6,7 +6,7 @@ import { clamp, degToRad, spaceEvenly } from '../math/numbers';
 
 const RING_SPACING_M = 0.024;
 const CAP_ANGLES_DEG = [16, 33, 51, 70, 90];
-export const KEYLINE_WIDTH_M = 0.008;
+const KEYLINE_WIDTH_M = 0.008;
 /** The keyline fades out over this length at a shoulder or hip, where a limb joins the trunk. */
 const KEYLINE_TAPER_M = 0.15;
 
