@@ -21,7 +21,7 @@ from kotsu.records.visibility import (
     select_reader_ids,
     select_shared_group_ids,
 )
-from kotsu.users.models import Role
+from kotsu.users.models import Role, User
 from kotsu.users.service import lock_users
 
 
@@ -68,12 +68,16 @@ async def create_notifications(session: AsyncSession, comment: Comment, owner_id
     """Notify the owner or, if the owner is the author, the readers who have commented."""
     if comment.author_id == owner_id:
         kind = NotificationKind.REPLY
-        author_ids = await session.scalars(
-            select(Comment.author_id)
-            .filter_by(record_id=comment.record_id, kind=CommentKind.COMMENT)
-            .where(Comment.author_id.in_(select_reader_ids(comment.record_id)))
+        author_ids = select(Comment.author_id).filter_by(
+            record_id=comment.record_id, kind=CommentKind.COMMENT
         )
-        recipient_ids = set(author_ids) - {owner_id}
+        # Locked, so that a concurrent erasure cannot delete a user that a notification references.
+        reader_ids = await session.scalars(
+            select(User.id)
+            .where(User.id.in_(author_ids), User.id.in_(select_reader_ids(comment.record_id)))
+            .with_for_update(read=True, key_share=True)
+        )
+        recipient_ids = set(reader_ids) - {owner_id}
     else:
         kind = NotificationKind(comment.kind)
         recipient_ids = {owner_id}

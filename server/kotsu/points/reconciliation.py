@@ -8,7 +8,7 @@ from kotsu.points.models import PointEvent
 from kotsu.resources import Resources
 from kotsu.transactions import open_transaction
 from kotsu.users.models import User
-from kotsu.users.service import lock_user
+from kotsu.users.service import lock_users
 
 LEDGER_TOTAL = (
     select(func.coalesce(func.sum(PointEvent.amount), 0))
@@ -26,7 +26,7 @@ async def recalculate_point_totals(resources: Resources) -> None:
     for user_id in user_ids:
         async with open_transaction(resources.engine) as session:
             # Compared again under the lock, so that a concurrent award is not overwritten.
-            await lock_user(session, user_id)
+            await lock_users(session, [user_id])
             for mismatch in await session.execute(MISMATCH_STATEMENT.where(User.id == user_id)):
                 logger.warning("User %s had %d points, but the ledger total is %d", *mismatch)
             await session.execute(update(User).filter_by(id=user_id).values(points=LEDGER_TOTAL))

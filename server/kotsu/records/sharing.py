@@ -45,7 +45,10 @@ async def apply_visibility(
     elif record.visibility is Visibility.GROUP:
         shares = [share for share in record.shares if is_requested(share.group_id)]
     else:
-        owner_group_ids = await session.scalars(select_group_ids(record.user_id))
+        # Locked, so that a concurrent removal cannot delete a membership that a share references.
+        owner_group_ids = await session.scalars(
+            select_group_ids(record.user_id).with_for_update(read=True, key_share=True)
+        )
         shares = [
             RecordShare(group_id=group_id, owner_id=record.user_id)
             for group_id in owner_group_ids

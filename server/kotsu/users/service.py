@@ -4,6 +4,7 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kotsu.errors import ApiError, ErrorCode
 from kotsu.groups.service import list_user_groups
 from kotsu.organisations.models import Organisation
 from kotsu.terms.service import build_missing_consent_condition
@@ -25,7 +26,8 @@ async def lock_users(
 
 async def lock_user(session: AsyncSession, user_id: UUID) -> None:
     """Serialise the transactions that change the records, points or password of `user_id`."""
-    await lock_users(session, [user_id])
+    if not await lock_users(session, [user_id]):
+        raise ApiError(ErrorCode.INVALID_TOKEN, f"User {user_id} was erased concurrently")
 
 
 async def get_profile(session: AsyncSession, user_id: UUID) -> Profile:
