@@ -18,6 +18,8 @@ test('condition check and editor suggestions', async ({ page, club }) => {
 test('condition check with severe pain', async ({ page, club }) => {
   await signIn(page, club, 'learner');
   await getButton(page, /^How are you today/).click();
+  await getButton(page, 'Save').click();
+  await captureScreen(page, 'condition-incomplete');
   await selectConditionRatings(page, { Fatigue: 3, Pain: 4, Motivation: 2 });
   await getButton(page, 'Add note: Pain').click();
   await getField(page, 'Pain note').fill('Left wrist hurts');

@@ -1,6 +1,12 @@
-import { type ReactNode, type RefObject, useEffect, useRef } from 'react';
+import { type ReactNode, type RefObject, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  Keyboard,
+  type LayoutChangeEvent,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import RawBottomSheet from 'react-native-raw-bottom-sheet';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -16,6 +22,8 @@ import { FULL_WINDOW_MODAL_PROPS } from './modalProps';
 
 /** Below this free height, divided by the font scale, the header and footer scroll too. */
 const MIN_HEIGHT_FOR_PINNED_BARS = 450;
+/** The library's drag handle with its margins. */
+const HANDLE_HEIGHT = 25;
 
 export interface BottomSheetHandle {
   open: () => void;
@@ -28,7 +36,7 @@ interface BottomSheetProps {
   overline?: string;
   children: ReactNode;
   footer?: ReactNode;
-  /** The sheet shrinks from this height to fit the window and the keyboard. */
+  /** At normal text size. The sheet shrinks to fit its content, the window and the keyboard. */
   maxHeight?: number;
   /** Called once the sheet has closed. Navigate here, not before. */
   onClose?: () => void;
@@ -50,14 +58,35 @@ export function BottomSheet({
   const areBarsPinned = (height - keyboardHeight) / fontScale >= MIN_HEIGHT_FOR_PINNED_BARS;
   const durationMs = useReducedMotion() ? 0 : durationsMs.fade;
 
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = keyboardHeight === 0 ? insets.bottom : 0;
+  const fittedHeight = Math.ceil(
+    HANDLE_HEIGHT + headerHeight + contentHeight + (footer ? footerHeight : 0) + bottomInset,
+  );
+
+  /** An open sheet never shrinks with its content, which would move a search field while typing. */
+  function growToContent({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setContentHeight((previousHeight) => Math.max(previousHeight, layout.height));
+  }
+
   // After a drag, the library calls the `onClose` of its first render.
   const onCloseRef = useRef(onClose);
   useEffect(() => {
     onCloseRef.current = onClose;
   });
 
+  function handleClose(): void {
+    setContentHeight(0);
+    onCloseRef.current?.();
+  }
+
   const headerBar = (
-    <View style={styles.header}>
+    <View
+      style={styles.header}
+      onLayout={(event) => setHeaderHeight(event.nativeEvent.layout.height)}
+    >
       <TitleHeader
         variant="compactTitle"
         title={title}
@@ -73,18 +102,25 @@ export function BottomSheet({
       />
     </View>
   );
-  const footerBar = footer ? <Stack style={styles.footer}>{footer}</Stack> : null;
+  const footerBar = footer ? (
+    <Stack
+      style={styles.footer}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
+      {footer}
+    </Stack>
+  ) : null;
 
   return (
     <RawBottomSheet
       ref={ref}
       draggable
       closeOnPressBack
-      height={maxHeight}
+      height={maxHeight * Math.max(1, fontScale) + insets.bottom}
       openDuration={durationMs}
       closeDuration={durationMs}
       onOpen={Keyboard.dismiss}
-      onClose={() => onCloseRef.current?.()}
+      onClose={handleClose}
       customModalProps={{ ...FULL_WINDOW_MODAL_PROPS, 'aria-label': title }}
       // On Android, keyboard-controller takes over the keyboard insets of a modal's window.
       customAvoidingViewProps={{ enabled: false, behavior: undefined }}
@@ -93,18 +129,20 @@ export function BottomSheet({
           styles.scrim,
           { paddingTop: insets.top + spacing.xxl, paddingBottom: keyboardHeight },
         ],
-        container: styles.sheet,
+        container: [styles.sheet, { maxHeight: fittedHeight }],
         draggableIcon: styles.handle,
       }}
     >
       {areBarsPinned && headerBar}
       <SheetContent isKeyboardOpen={keyboardHeight > 0}>
         {!areBarsPinned && headerBar}
-        <Stack style={styles.content}>{children}</Stack>
+        <Stack style={styles.content} onLayout={growToContent}>
+          {children}
+        </Stack>
         {!areBarsPinned && footerBar}
       </SheetContent>
       {areBarsPinned && footerBar}
-      {keyboardHeight === 0 && <View style={{ height: insets.bottom }} />}
+      <View style={{ height: bottomInset }} />
     </RawBottomSheet>
   );
 }

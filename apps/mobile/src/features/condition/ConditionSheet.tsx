@@ -53,7 +53,6 @@ export function ConditionSheet({ ref, isOffer, onClose }: ConditionSheetProps): 
       ref={ref}
       overline={t('overline')}
       title={t('title')}
-      maxHeight={740}
       onClose={onClose}
       footer={
         <>
@@ -67,7 +66,7 @@ export function ConditionSheet({ ref, isOffer, onClose }: ConditionSheetProps): 
           )}
           <FieldError message={hasTriedToSave && !log ? t('ratingMissing') : undefined} />
           <ErrorNotice error={save.error} />
-          <Row>
+          <Row wrap>
             {isOffer && <Button variant="secondary" label={t('skip')} onPress={closeSheet} />}
             <Button grow label={t(isOffer ? 'continue' : 'save')} onPress={submitAnswers} />
           </Row>

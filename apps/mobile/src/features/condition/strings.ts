@@ -1,5 +1,5 @@
 export const conditionStrings = {
-  overline: 'Only you and your coaches see this',
+  overline: 'Only your coaches see this',
   title: 'How are you?',
   fatigue: { name: 'Fatigue', min: 'Fresh', max: 'Worn out', placeholder: 'What made you tired?' },
   pain: { name: 'Pain', min: 'None', max: 'A lot', placeholder: 'Where does it hurt?' },

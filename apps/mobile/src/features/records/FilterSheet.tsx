@@ -56,8 +56,9 @@ export function FilterSheet({
     <BottomSheet
       ref={ref}
       title={t('filterTitle')}
+      maxHeight={1000}
       footer={
-        <Row>
+        <Row wrap>
           <Button variant="secondary" label={t('clear')} onPress={() => onChangeFilters({})} />
           <Button grow label={t('showRecords')} onPress={() => ref.current?.close()} />
         </Row>
