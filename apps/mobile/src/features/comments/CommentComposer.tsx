@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { MAX_COMMENT_LENGTH } from '../../api/limits';
 import { Button } from '../../components/Button';
+import { ChipScroller } from '../../components/ChipScroller';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { IconButton } from '../../components/IconButton';
 import { TextField } from '../../components/TextField';
@@ -24,12 +25,7 @@ export function CommentComposer({ recordId, isOwner, autoFocus }: CommentCompose
 
   return (
     <>
-      <ScrollView
-        horizontal
-        keyboardShouldPersistTaps="handled"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.phrases}
-      >
+      <ChipScroller>
         {phrases.map((phrase) => (
           <Button
             key={phrase}
@@ -39,7 +35,7 @@ export function CommentComposer({ recordId, isOwner, autoFocus }: CommentCompose
             onPress={() => changeText(`${text.trimEnd()} ${phrase}`.trimStart())}
           />
         ))}
-      </ScrollView>
+      </ChipScroller>
       {/* Above the field, where the keyboard does not cover it. */}
       <ErrorNotice error={error} />
       <TextField
@@ -68,6 +64,5 @@ export function CommentComposer({ recordId, isOwner, autoFocus }: CommentCompose
 }
 
 const styles = StyleSheet.create({
-  phrases: { gap: spacing.sm },
   sendButton: { alignSelf: 'flex-end', padding: spacing.md, paddingLeft: spacing.none },
 });

@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Phase } from '../../api/generated/endpoints.schemas';
+import { ChipScroller } from '../../components/ChipScroller';
 import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import type { RecordDraft } from '../../state/drafts';
+import { findLastTextEntry } from '../../state/records/localEntry';
 import { findLastText } from '../../state/records/localRecord';
 import { useSkillsById } from '../../state/skills';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
@@ -21,8 +23,8 @@ function terminateSentence(text: string): string {
 
 /** Reverts `appendText`, with the space that it inserted. */
 function removeText(draft: RecordDraft, phase: Phase, text: string): RecordDraft {
-  const entry = draft.entries.findLast((item) => item.phase === phase && item.kind === 'text');
-  if (entry?.kind !== 'text') return draft;
+  const entry = findLastTextEntry(draft.entries, phase);
+  if (!entry) return draft;
   const removedText = entry.text.includes(` ${text}`) ? ` ${text}` : text;
   return setEntryText(draft, entry.id, entry.text.replace(removedText, '').trim());
 }
@@ -40,15 +42,7 @@ export function SuggestionChips(props: DraftProps & { phase: Phase }): ReactNode
   );
   const phaseText = findLastText(draft, phase) ?? '';
   return (
-    <ScrollView
-      horizontal
-      role="group"
-      aria-label={t('suggestions', { phase: t(`common:phase.${phase}`) })}
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.list}
-      contentContainerStyle={styles.content}
-    >
+    <ChipScroller role="group" aria-label={t('suggestions', { phase: t(`common:phase.${phase}`) })}>
       {[...skill.feelCues, ...keyPoints].map((suggestion) => {
         const sentence = terminateSentence(suggestion);
         const isUsed = phaseText.includes(sentence);
@@ -69,14 +63,11 @@ export function SuggestionChips(props: DraftProps & { phase: Phase }): ReactNode
           </Touchable>
         );
       })}
-    </ScrollView>
+    </ChipScroller>
   );
 }
 
 const styles = StyleSheet.create({
-  // Extends to the edges of the card.
-  list: { marginHorizontal: -spacing.xl },
-  content: { gap: spacing.sm, paddingHorizontal: spacing.xl },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',
