@@ -1,7 +1,10 @@
-import { getButton, signIn } from '../support/app';
-import { captureQueryStates, captureScreen } from '../support/capture';
+import type { Route } from '@playwright/test';
+
+import { disconnectFromApi, getButton, getText, signIn } from '../support/app';
+import { captureScreen } from '../support/capture';
 import { openNewRecord } from '../support/editor';
-import { test } from '../support/fixtures';
+import { API_URL } from '../support/environment';
+import { expect, test } from '../support/fixtures';
 import { recordClip, recordFirstClip } from '../support/recorder';
 
 test('compare', async ({ page, club }) => {
@@ -11,6 +14,8 @@ test('compare', async ({ page, club }) => {
   const recordSynced = page.waitForResponse(/\/records\/[\w-]+$/);
   await getButton(page, 'Save record').click();
   await recordSynced;
+  // Unmounts My records, whose tablet detail pane would retry the failed request below.
+  await page.reload();
   await openNewRecord(page, 'Bar', 'Pullover');
   await getButton(page, /^Film your attempt/).click();
   await recordClip(page);
@@ -21,7 +26,20 @@ test('compare', async ({ page, club }) => {
   }
   await captureScreen(page, 'compare');
 
-  await captureQueryStates(page, 'compare', '/media/**', () =>
-    page.getByRole('radio', { name: /^Me/ }).click(),
-  );
+  const urlRequest = new Promise<Route>((resolve) => {
+    void page.route(`${API_URL}/media/*/url`, resolve);
+  });
+  await page.getByRole('radio', { name: /^Me/ }).click();
+  await captureScreen(page, 'compare-loading');
+
+  await (
+    await urlRequest
+  ).fulfill({ status: 404, json: { code: 'not_found', detail: 'Injected' } });
+  await expect(getButton(page, 'Retry')).toBeVisible();
+  await captureScreen(page, 'compare-error');
+
+  await disconnectFromApi(page);
+  await getButton(page, 'Retry').click();
+  await expect(getText(page, 'You can play this when')).toBeVisible();
+  await captureScreen(page, 'compare-offline');
 });

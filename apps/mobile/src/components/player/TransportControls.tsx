@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { type StoreApi, useStore } from 'zustand';
 
 import { useLayout } from '../../lib/useLayout';
@@ -40,12 +40,14 @@ export function TransportControls({ transport, children }: TransportControlsProp
         label={t('previousFrame')}
         onPress={() => stepFrames(-1)}
       />
-      <IconButton
-        variant="secondary"
-        icon="play-skip-forward-outline"
-        label={t('nextFrame')}
-        onPress={() => stepFrames(1)}
-      />
+      <View style={isWide && styles.groupEnd}>
+        <IconButton
+          variant="secondary"
+          icon="play-skip-forward-outline"
+          label={t('nextFrame')}
+          onPress={() => stepFrames(1)}
+        />
+      </View>
       <PlayerButton
         text={`${rate}×`}
         accessibilityLabel={t('speed', { rate })}
@@ -64,4 +66,6 @@ export function TransportControls({ transport, children }: TransportControlsProp
 
 const styles = StyleSheet.create({
   row: { rowGap: spacing.sm },
+  // Spare width separates the playback buttons from the settings.
+  groupEnd: { marginRight: 'auto' },
 });

@@ -25,6 +25,8 @@ interface VideoViewportProps extends VideoProps {
   onPosterLoad?: (aspectRatio: number) => void;
   /** A shortcut for touch only: a labelled control must offer the same action. */
   onPress?: () => void;
+  /** Drawn over the picture, and under the message of a failed video. */
+  children?: ReactNode;
 }
 
 /** Fills its parent with the picture of a video. */
@@ -71,6 +73,7 @@ export function VideoViewport(props: VideoViewportProps): ReactNode {
           style={StyleSheet.absoluteFill}
         />
       )}
+      {props.children}
       {hasFailed && <VideoError onRetry={retryLoad} />}
     </View>
   );

@@ -4,10 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { QueryFallback } from '../../components/QueryBoundary';
 import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { Scrubber } from '../../components/player/Scrubber';
-import { VideoViewport } from '../../components/player/VideoViewport';
+import { VideoError } from '../../components/player/VideoError';
+import { type VideoProps, VideoViewport } from '../../components/player/VideoViewport';
+import { isUnavailable } from '../../lib/queryState';
+import { useLayout } from '../../lib/useLayout';
 import { useMediaUri } from '../../state/media/useMediaUri';
 import { radii, spacing } from '../../theme/tokens';
 
@@ -17,25 +20,30 @@ interface ComparePaneProps {
   linkedPlayback: LinkedPlayback;
   side: 'attempt' | 'reference';
   label: string;
+  /** Covers the picture. */
+  children?: ReactNode;
 }
 
 /** One of the two videos, with the scrubber that aligns it. */
 export function ComparePane(
-  props: ComparePaneProps & { uri: string; isMirrored?: boolean },
+  props: ComparePaneProps & Pick<VideoProps, 'uri' | 'isMirrored'>,
 ): ReactNode {
-  const { linkedPlayback, side, label, ...videoProps } = props;
+  const { linkedPlayback, side, label, children, ...videoProps } = props;
   const { t } = useTranslation('compare');
+  const { isLargeText } = useLayout();
   const { [side]: playback, alignVideo } = linkedPlayback.getState();
   const handleSeek = useCallback(
     (timeSec: number) => alignVideo(playback, timeSec),
     [alignVideo, playback],
   );
   return (
-    <Card grow gap="none" style={styles.pane}>
-      <VideoViewport {...videoProps} playback={playback} accessibilityLabel={label} />
-      <View style={styles.label}>
-        <Badge tone="neutral" label={label} />
-      </View>
+    <Card grow gap="none" style={[styles.pane, isLargeText && styles.largeTextPane]}>
+      <VideoViewport {...videoProps} playback={playback} accessibilityLabel={label}>
+        <View style={styles.label}>
+          <Badge tone="neutral" label={label} />
+        </View>
+        {children}
+      </VideoViewport>
       <Scrubber
         playback={playback}
         accessibilityLabel={t('position', { label })}
@@ -47,17 +55,30 @@ export function ComparePane(
 
 export function LearnerVideoPane(props: ComparePaneProps & { mediaId: string }): ReactNode {
   const { mediaId, ...paneProps } = props;
+  const { t } = useTranslation();
   const uri = useMediaUri(mediaId);
-  if (uri.data) return <ComparePane {...paneProps} uri={uri.data} />;
+
+  function renderStatus(): ReactNode {
+    if (isUnavailable(uri)) return <VideoError onRetry={() => void uri.refetch()} />;
+    return (
+      <Stack grow justify="center">
+        <Text tone="secondary" align="center">
+          {t('loading')}
+        </Text>
+      </Stack>
+    );
+  }
+
   return (
-    <Stack grow style={styles.fallback}>
-      <QueryFallback query={uri} skeleton={['largeCard']} />
-    </Stack>
+    <ComparePane {...paneProps} uri={uri.data}>
+      {uri.data === undefined && renderStatus()}
+    </ComparePane>
   );
 }
 
 const styles = StyleSheet.create({
   pane: { minHeight: 160, padding: radii.card - radii.row, paddingBottom: 0 },
-  label: { position: 'absolute', top: spacing.lg, left: spacing.lg },
-  fallback: { minHeight: 280 },
+  // High enough for an error message and Retry.
+  largeTextPane: { minHeight: 220 },
+  label: { position: 'absolute', top: spacing.sm, left: spacing.sm },
 });

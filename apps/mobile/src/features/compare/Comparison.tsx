@@ -1,9 +1,10 @@
 import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 import { Chip } from '../../components/Chip';
+import { ChipScroller } from '../../components/ChipScroller';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { Stack } from '../../components/Stack';
 import { StackHeader } from '../../components/StackHeader';
@@ -16,13 +17,9 @@ import { useLayout } from '../../lib/useLayout';
 import { useDayFormatter } from '../../lib/useToday';
 import { useModelVideoUri } from '../../state/media/modelVideos';
 import { useOwnRecords } from '../../state/records/useOwnRecords';
-import { spacing } from '../../theme/tokens';
 
 import { ComparePane, LearnerVideoPane } from './ComparePane';
 import { createLinkedPlayback } from './linkedPlayback';
-
-/** Relative to the window width. Taller panes side by side would only add empty space. */
-const MAX_PANE_HEIGHT_RATIO = 0.6;
 
 interface Reference {
   /** Undefined for the model video. */
@@ -54,9 +51,7 @@ interface ComparisonProps {
 
 export function Comparison({ skill, mediaId }: ComparisonProps): ReactNode {
   const { t } = useTranslation('compare');
-  const { width } = useWindowDimensions();
-  const { isWide, isLandscape } = useLayout();
-  const isSideBySide = isWide || isLandscape;
+  const { isLandscape } = useLayout();
   const [linkedPlayback] = useState(createLinkedPlayback);
   usePauseOnBlur(linkedPlayback);
   const modelView = useModelView(skill);
@@ -75,14 +70,7 @@ export function Comparison({ skill, mediaId }: ComparisonProps): ReactNode {
     <ScrollScreen>
       <StackHeader isEditor overline={skill.name} title={t('title')} />
       {references.length > 1 && (
-        <ScrollView
-          horizontal
-          role="radiogroup"
-          aria-label={t('reference')}
-          showsHorizontalScrollIndicator={false}
-          style={styles.references}
-          contentContainerStyle={styles.referencesContent}
-        >
+        <ChipScroller role="radiogroup" aria-label={t('reference')}>
           {references.map((option) => (
             <Chip
               key={option.mediaId ?? 'model'}
@@ -92,15 +80,9 @@ export function Comparison({ skill, mediaId }: ComparisonProps): ReactNode {
               onPress={() => selectReference(option)}
             />
           ))}
-        </ScrollView>
+        </ChipScroller>
       )}
-      <Stack
-        gap="sm"
-        style={[
-          styles.panes,
-          isSideBySide && { flexDirection: 'row', maxHeight: width * MAX_PANE_HEIGHT_RATIO },
-        ]}
-      >
+      <Stack gap="sm" style={[styles.panes, isLandscape && styles.sideBySide]}>
         {reference.mediaId === undefined ? (
           <ComparePane {...referenceProps} uri={modelUri} isMirrored={modelView.isMirrored} />
         ) : (
@@ -126,8 +108,7 @@ export function Comparison({ skill, mediaId }: ComparisonProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  references: { flexGrow: 0, marginHorizontal: -spacing.xl },
-  referencesContent: { gap: spacing.sm, paddingHorizontal: spacing.xl },
   panes: { flexGrow: 1 },
+  sideBySide: { flexDirection: 'row' },
   controls: { width: '100%', maxWidth: 560, alignSelf: 'center' },
 });
