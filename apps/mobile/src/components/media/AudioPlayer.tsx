@@ -1,10 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
 import { setAudioModeAsync, useAudioPlayer, useAudioPlayerStatus } from 'expo-audio';
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { formatDuration } from '../../lib/mediaFormat';
+import { useInterruption } from '../../lib/useInterruption';
 import { colors, radii, spacing } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { ProgressMeter } from '../ProgressMeter';
@@ -30,12 +31,17 @@ export function AudioPlayer({ uri, durationSec }: AudioPlayerProps): ReactNode {
   const positionSec = isAtEnd ? 0 : currentTime;
 
   const isFocused = useIsFocused();
+  // expo-audio resumes in the foreground, which on a shared device may be for another learner.
+  const [wasInterrupted, setWasInterrupted] = useState(false);
+  useInterruption(useCallback(() => setWasInterrupted(true), []));
+  const isPlaybackAllowed = isFocused && !wasInterrupted;
   useEffect(() => {
     // On iOS, `pause` deactivates the audio session, which a camera may be using.
-    if (playing && !isFocused) player.pause();
-  }, [playing, isFocused, player]);
+    if (playing && !isPlaybackAllowed) player.pause();
+  }, [playing, isPlaybackAllowed, player]);
 
   async function startPlayback(): Promise<void> {
+    setWasInterrupted(false);
     await setAudioModeAsync({ allowsRecording: false, playsInSilentMode: true });
     if (isAtEnd) await player.seekTo(0);
     player.play();

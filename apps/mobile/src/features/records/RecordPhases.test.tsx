@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildMediaEntry, buildRecord } from '../../testing/builders';
 import { audioPlayers } from '../../testing/mockExpoAudio';
 import { pressButton, pressControl, renderApp, setOnline } from '../../testing/renderApp';
+import { changeAppState } from '../../testing/systemEvents';
 
 async function listAudioRecord() {
   await renderApp({
@@ -33,6 +34,29 @@ it('replays finished audio from the start', async () => {
   await pressButton('Play audio');
 
   expect(status.getState()).toMatchObject({ playing: true, currentTime: 0 });
+});
+
+it('keeps audio paused when the library resumes it after an app switch', async () => {
+  await listAudioRecord();
+  await pressButton('Pullover');
+  await pressButton('Play audio');
+  const player = audioPlayers.at(-1);
+  await changeAppState('background');
+
+  act(() => player.play());
+
+  expect(player.status.getState().playing).toBe(false);
+});
+
+it('plays audio on request after an app switch', async () => {
+  await listAudioRecord();
+  await pressButton('Pullover');
+  await pressButton('Play audio');
+  await changeAppState('background');
+
+  await pressButton('Play audio');
+
+  expect(audioPlayers.at(-1).status.getState().playing).toBe(true);
 });
 
 it('says that a synced clip needs a connection', async () => {
