@@ -25,6 +25,13 @@ it('configures 720p video at 2 Mbit/s', () => {
   });
 });
 
+it('follows the physical orientation under a rotation lock', () => {
+  renderCamera();
+
+  const { props } = screen.UNSAFE_getByType(CameraView);
+  expect(props.responsiveOrientationWhenOrientationLocked).toBe(true);
+});
+
 it('records H.264 up to the duration limit', async () => {
   recordAsync.mockResolvedValue({ uri: 'file:///cache/a.mov' });
 

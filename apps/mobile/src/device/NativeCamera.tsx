@@ -33,6 +33,7 @@ export function NativeCamera({ ref, facing, isMuted, onReady, onError }: CameraP
       videoBitrate={VIDEO_BITS_PER_SEC}
       facing={facing}
       mute={isMuted}
+      responsiveOrientationWhenOrientationLocked
       onCameraReady={onReady}
       onMountError={onError}
       style={StyleSheet.absoluteFill}

@@ -3,11 +3,10 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { EvaluationResponse } from '../api/generated/endpoints.schemas';
-import { Card } from '../components/Card';
 import { Columns } from '../components/Columns';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { StackHeader } from '../components/StackHeader';
-import { ClipPlayer } from '../components/media/ClipPlayer';
+import { ClipCard } from '../components/media/ClipCard';
 import { usePlayback } from '../components/player/usePlayback';
 import { AdviceCard } from '../features/evaluations/AdviceCard';
 import { useLayout } from '../lib/useLayout';
@@ -33,11 +32,7 @@ export function VideoMomentScreen({ route }: VideoMomentScreenProps): ReactNode 
       <Columns
         isSideBySide={isExtraWide}
         startRatio={2}
-        start={
-          <Card>
-            <ClipPlayer {...playerProps} playback={playback} markers={markers} />
-          </Card>
-        }
+        start={<ClipCard {...playerProps} playback={playback} markers={markers} />}
         end={<AdviceCard evaluation={evaluation} />}
       />
     </ScrollScreen>

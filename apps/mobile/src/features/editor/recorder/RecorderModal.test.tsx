@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState } from 'react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { loadDraftStore } from '../../../state/drafts';
 import { createFakePermissions, FakeCamera } from '../../../testing/fakeCapture';
@@ -8,6 +7,7 @@ import { buildErrorReply, listRequests } from '../../../testing/mockServer';
 import { mockUploads, stallAfterFirstChunk } from '../../../testing/mockUploads';
 import { openEditor } from '../../../testing/openEditor';
 import { fillField, pressButton, pressControl } from '../../../testing/renderApp';
+import { changeAppState, setWindowSize } from '../../../testing/systemEvents';
 
 async function openCamera(permissionStates) {
   const device = createFakeDevice({ permissions: createFakePermissions(permissionStates) });
@@ -30,11 +30,7 @@ async function saveVideoRecord() {
   await screen.findByRole('heading', { name: 'My records' });
 }
 
-function changeAppState(state) {
-  return act(async () =>
-    AppState.addEventListener.mock.calls.forEach(([, listener]) => listener(state)),
-  );
-}
+beforeEach(() => setWindowSize(390, 844));
 
 it('asks for the camera and the microphone after an explanation', async () => {
   const device = await openCamera({ camera: 'undetermined', microphone: 'undetermined' });
@@ -92,6 +88,31 @@ it('stores an interrupted recording in the draft', async () => {
   await screen.findByRole('button', { name: 'Use video' });
   const [draft] = Object.values((await loadDraftStore('user-hana')).getState().draftsByRecordId);
   expect(draft.entries.at(-1)).toMatchObject({ phase: 'attempt', kind: 'video' });
+});
+
+it('remounts the camera when the device rotates before a recording', async () => {
+  await openCamera();
+  await screen.findByRole('button', { name: 'Start recording' });
+  const portraitCamera = screen.UNSAFE_getByType(FakeCamera);
+
+  setWindowSize(844, 390);
+
+  expect(screen.UNSAFE_getByType(FakeCamera) === portraitCamera).toBe(false);
+  expect(screen.getByRole('button', { name: 'Start recording' })).toBeEnabled();
+});
+
+it.each([
+  ['Film your attempt', 'Use video'],
+  ['Add audio to Attempt', 'Use audio'],
+])('keeps recording after "%s" when the device rotates', async (buttonName, reviewButtonName) => {
+  await openEditor();
+  await pressButton(buttonName);
+  await pressButton('Start recording');
+
+  setWindowSize(844, 390);
+  await pressButton('Stop recording');
+
+  expect(await screen.findByRole('button', { name: reviewButtonName })).toBeOnTheScreen();
 });
 
 it('deletes the file of a clip that is retaken', async () => {

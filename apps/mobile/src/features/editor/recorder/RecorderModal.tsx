@@ -46,7 +46,12 @@ export function RecorderModal(props: RecorderStepProps & DraftProps): ReactNode 
   function renderStep(): ReactNode {
     if (recordedEntry) {
       return (
-        <ReviewStep {...step} clip={recordedEntry} onRetake={() => discardEntry(recordedEntry)} />
+        <ReviewStep
+          {...step}
+          clip={recordedEntry}
+          skillId={draft.skillId}
+          onRetake={() => discardEntry(recordedEntry)}
+        />
       );
     }
     if (!camera.state || !microphone.state) return null;

@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { MediaKind, Phase } from '../../../api/generated/endpoints.schemas';
 import { IconButton } from '../../../components/IconButton';
 import { ScrollScreen } from '../../../components/ScrollScreen';
 import { Stack } from '../../../components/Stack';
 import { TitleHeader } from '../../../components/TitleHeader';
-import { sizes } from '../../../theme/tokens';
+import { sizes, spacing } from '../../../theme/tokens';
+
+/** In a lower window, such as a phone in landscape, the header and footer move beside the content. */
+const MIN_SINGLE_COLUMN_HEIGHT = 480;
 
 export interface RecorderTarget {
   kind: MediaKind;
@@ -29,17 +33,37 @@ interface RecorderPageProps extends RecorderStepProps {
 export function RecorderPage(props: RecorderPageProps): ReactNode {
   const { kind, phase, onClose, children, footer, maxWidth = sizes.formWidth } = props;
   const { t } = useTranslation(['recorder', 'common']);
+  const { width, height } = useWindowDimensions();
+  const isSideBySide = width > height && height < MIN_SINGLE_COLUMN_HEIGHT;
+  const header = (
+    <TitleHeader
+      variant={isSideBySide ? 'compactTitle' : 'stackTitle'}
+      overline={t(`common:phase.${phase}`)}
+      title={props.title ?? t(`${kind}.title`)}
+      actions={<IconButton icon="close" label={t('common:close')} onPress={onClose} />}
+    />
+  );
+  // `children` has one position in the tree, so rotation does not unmount a running recorder.
   return (
-    <ScrollScreen maxWidth={maxWidth} footer={footer}>
-      <TitleHeader
-        variant="stackTitle"
-        overline={t(`common:phase.${phase}`)}
-        title={props.title ?? t(`${kind}.title`)}
-        actions={<IconButton icon="close" label={t('common:close')} onPress={onClose} />}
-      />
-      <Stack justify="center" style={{ flexGrow: 1 }}>
-        {children}
+    <ScrollScreen maxWidth={isSideBySide ? width : maxWidth} footer={!isSideBySide && footer}>
+      {!isSideBySide && header}
+      <Stack style={[styles.body, isSideBySide && styles.columns]}>
+        <Stack justify="center" style={isSideBySide ? styles.contentColumn : styles.body}>
+          {children}
+        </Stack>
+        {isSideBySide && (
+          <Stack grow justify="space-between">
+            {header}
+            <Stack>{footer}</Stack>
+          </Stack>
+        )}
       </Stack>
     </ScrollScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  body: { flexGrow: 1 },
+  columns: { flexDirection: 'row', gap: spacing.xxl },
+  contentColumn: { flex: 1.4 },
+});

@@ -4,19 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Stack';
-import { ClipPlayer } from '../../../components/media/ClipPlayer';
+import { ClipCard } from '../../../components/media/ClipCard';
 import { useClipPlayerProps } from '../../../state/media/useClipPlayerProps';
 import type { Clip } from '../../../state/records/localEntry';
 import { breakpoints } from '../../../theme/tokens';
+import { PhasePrompt } from '../PhasePrompt';
 
 import { RecorderPage, type RecorderStepProps } from './RecorderPage';
 
 interface ReviewStepProps extends RecorderStepProps {
   clip: Clip;
+  skillId: string | null;
   onRetake: () => void;
 }
 
-export function ReviewStep({ clip, onRetake, ...step }: ReviewStepProps): ReactNode {
+export function ReviewStep({ clip, skillId, onRetake, ...step }: ReviewStepProps): ReactNode {
   const { t } = useTranslation('recorder');
   const playerProps = useClipPlayerProps(clip);
   return (
@@ -31,9 +33,12 @@ export function ReviewStep({ clip, onRetake, ...step }: ReviewStepProps): ReactN
         </Row>
       }
     >
-      <Card style={clip.kind === 'video' && { paddingVertical: 0 }}>
-        <ClipPlayer {...playerProps} />
-      </Card>
+      {clip.kind === 'audio' && (
+        <Card variant="inverse">
+          <PhasePrompt phase={step.phase} skillId={skillId} />
+        </Card>
+      )}
+      <ClipCard {...playerProps} />
     </RecorderPage>
   );
 }

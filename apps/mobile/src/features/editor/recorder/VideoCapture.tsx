@@ -8,6 +8,7 @@ import { Row, Stack } from '../../../components/Stack';
 import { RetryNotice } from '../../../components/media/RetryNotice';
 import { useDevice } from '../../../device/DeviceServices';
 import type { CameraProps } from '../../../device/capture';
+import { useLayout } from '../../../lib/useLayout';
 import { sizes } from '../../../theme/tokens';
 
 import { RecordButton } from './RecordButton';
@@ -39,6 +40,14 @@ export function VideoCapture(props: VideoCaptureProps): ReactNode {
   const countdown = useCountdown(recording.startRecording);
   const handleReady = useCallback(() => setCameraStatus('ready'), []);
   const isActive = recording.isRecording || countdown.remainingSec !== undefined;
+
+  // Android fixes the rotation of its videos when the camera is mounted.
+  const { isLandscape } = useLayout();
+  const [isCameraLandscape, setIsCameraLandscape] = useState(isLandscape);
+  if (isCameraLandscape !== isLandscape && !isActive) {
+    setIsCameraLandscape(isLandscape);
+    setCameraStatus('starting');
+  }
 
   function flipCamera(): void {
     setCameraStatus('starting');
@@ -80,7 +89,7 @@ export function VideoCapture(props: VideoCaptureProps): ReactNode {
       {cameraStatus !== 'failed' && (
         <Camera
           // iOS reports readiness once per mount, so a flip remounts the camera.
-          key={facing}
+          key={`${facing}/${isCameraLandscape}`}
           ref={recorderRef}
           facing={facing}
           isMuted={isMuted}
