@@ -10,10 +10,11 @@ import { QueryFallback } from '../components/QueryBoundary';
 import { ScrollPane } from '../components/ScrollScreen';
 import { SkillRow } from '../components/SkillRow';
 import { Stack } from '../components/Stack';
-import { CommentThread } from '../features/comments/CommentThread';
+import { canReceiveComments, CommentThread } from '../features/comments/CommentThread';
 import { EvaluateButton, RecordEvaluations } from '../features/evaluations/RecordEvaluations';
 import { RecordModeration } from '../features/evaluations/RecordModeration';
 import { useMarkRecordRead } from '../features/notifications/queries';
+import { KeyPointSummary } from '../features/records/KeyPointSummary';
 import { OwnerActions } from '../features/records/OwnerActions';
 import { RecordPhases } from '../features/records/RecordPhases';
 import { RecordSummary } from '../features/records/RecordSummary';
@@ -52,9 +53,8 @@ export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
   const serverCopy = record?.serverCopy;
   const isOwner = record?.userId === userId;
   const isInstructor = useProfile().role !== 'learner';
-  // On a wide screen the comments have their own column, so they need no scrolling.
-  const { isWide } = useLayout();
-  const { scrollProps, contentRef, anchorRef } = useScrollAnchor(shouldShowComments && !isWide);
+  const isSideBySide = useLayout().isWide && !isEmbedded;
+  const { scrollProps, contentRef, anchorRef } = useScrollAnchor(shouldShowComments);
   useMarkRecordRead(serverCopy?.id);
 
   function refetchDetail(): Promise<unknown> {
@@ -77,8 +77,8 @@ export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
     ),
   };
 
-  // A shared record leaves the end column to its comments.
-  const isShared = record?.visibility === 'group';
+  // The end column holds the comments of a shared record, and the skill of any other.
+  const isShared = serverCopy && canReceiveComments(serverCopy);
   const ratingAndSkill = record && (
     <>
       {record.selfRating !== null && <SelfRatingCard rating={record.selfRating} />}
@@ -101,7 +101,10 @@ export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
       footer={serverCopy && isInstructor && <EvaluateButton record={serverCopy} />}
     >
       <Stack ref={contentRef}>
-        <PaneHeader isEmbedded={isEmbedded} {...headerProps} />
+        {/* In two columns, the comments are visible from the top of the page. */}
+        <Stack ref={isSideBySide ? anchorRef : null}>
+          <PaneHeader isEmbedded={isEmbedded} {...headerProps} />
+        </Stack>
         {record ? (
           <>
             {serverCopy && !isOwner && (
@@ -110,7 +113,7 @@ export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
             <RecordSummary record={record} />
             {serverCopy && <RecordModeration record={serverCopy} />}
             <Columns
-              isSideBySide={isEmbedded ? false : undefined}
+              isSideBySide={isSideBySide}
               start={
                 <>
                   {serverCopy && <RecordEvaluations record={serverCopy} />}
@@ -121,8 +124,9 @@ export function RecordDetailPane(props: RecordDetailPaneProps): ReactNode {
               end={
                 <>
                   {!isShared && ratingAndSkill}
+                  {!isShared && isSideBySide && skill && <KeyPointSummary skill={skill} />}
                   {serverCopy && (
-                    <Stack ref={anchorRef}>
+                    <Stack ref={isSideBySide ? null : anchorRef}>
                       <CommentThread
                         record={serverCopy}
                         shouldFocusComposer={shouldFocusComposer}

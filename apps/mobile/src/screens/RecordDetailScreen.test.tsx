@@ -5,6 +5,7 @@ import { emitEvent } from '../testing/fakeWebSocket';
 import { listRequests, mockServer } from '../testing/mockServer';
 import { fillField, pressButton, renderApp } from '../testing/renderApp';
 import { buildComment } from '../testing/socialBuilders';
+import { setWindowSize } from '../testing/systemEvents';
 
 const sharedRecord = buildRecord({ visibility: 'group', groupIds: ['group-a'] });
 
@@ -20,6 +21,8 @@ async function sendComment(text) {
   await fillField('Your comment', text);
   await pressButton('Send comment');
 }
+
+beforeEach(() => setWindowSize(390, 844));
 
 it('sends a ready phrase and clears the field', async () => {
   mockServer.onPost('/comments').reply(201);
@@ -99,4 +102,12 @@ it('shows the earlier comments of a private record without a composer', async ()
 
   expect(await screen.findByText('So smooth!')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Your comment')).toBeNull();
+});
+
+it('shows the key points beside a hidden record on a tablet', async () => {
+  setWindowSize(820, 1180);
+
+  await openRecord([], { ...sharedRecord, isHidden: true });
+
+  expect(await screen.findByRole('heading', { name: 'Key points' })).toBeOnTheScreen();
 });

@@ -19,11 +19,15 @@ interface CommentThreadProps {
   shouldFocusComposer?: boolean;
 }
 
+export function canReceiveComments({ groupIds, isHidden }: RecordResponse): boolean {
+  return groupIds.length > 0 && !isHidden;
+}
+
 /** A record's cheers and comments. One that is no longer shared keeps those that it received. */
 export function CommentThread({ record, shouldFocusComposer }: CommentThreadProps): ReactNode {
   const { t } = useTranslation('comments');
   const isOwner = useAccount().userId === record.userId;
-  const isShared = record.groupIds.length > 0 && !record.isHidden;
+  const isShared = canReceiveComments(record);
   const cheers = useCheers(record.id);
   const comments = useComments(record.id);
   const refetch = (): Promise<unknown> => Promise.all([comments.refetch(), cheers.refetch()]);
