@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../lib/useLayout';
 import { findLastText } from '../../state/records/localRecord';
 import { useOwnRecords } from '../../state/records/useOwnRecords';
 
@@ -18,16 +19,18 @@ export function LastReflectionCard({
   skillId,
 }: DraftProps & { skillId: string }): ReactNode {
   const { t } = useTranslation('editor');
+  const { isLargeText } = useLayout();
   const filters = useMemo(() => ({ skillId }), [skillId]);
   const { data: records = [] } = useOwnRecords(filters);
   const reflection = records.map((record) => findLastText(record, 'after')).find(Boolean);
   if (!reflection) return null;
 
   const isUsed = findLastText(draft, 'before')?.includes(reflection.trim());
+  const Layout = isLargeText ? Stack : Row;
   return (
     <Card variant="inverse">
-      <Row>
-        <Stack grow gap="none">
+      <Layout>
+        <Stack grow={!isLargeText} gap="none">
           <Text variant="overline" tone="secondary">
             {t('lastReflection')}
           </Text>
@@ -42,7 +45,7 @@ export function LastReflectionCard({
           disabled={isUsed}
           onPress={() => updateDraft(appendText(draft, 'before', reflection))}
         />
-      </Row>
+      </Layout>
     </Card>
   );
 }

@@ -39,7 +39,7 @@ interface FeedCardProps {
 }
 
 export function FeedCard({ item, skill, isSelected, onOpen, onComment }: FeedCardProps): ReactNode {
-  const { t } = useTranslation(['feed', 'common', 'records']);
+  const { t } = useTranslation(['common', 'media', 'records']);
   return (
     <Card gap="lg" style={isSelected && styles.selectedCard}>
       <Touchable accessibilityState={{ selected: isSelected }} onPress={onOpen} style={styles.body}>
@@ -51,12 +51,14 @@ export function FeedCard({ item, skill, isSelected, onOpen, onComment }: FeedCar
         {item.videoMediaId !== null && <FeedPoster mediaId={item.videoMediaId} />}
         <Row>
           <Stack grow gap="none">
-            <Text variant="number">{skill?.name ?? t('records:record')}</Text>
+            <Text variant="number" maxFontSizeMultiplier={1.3}>
+              {skill?.name ?? t('records:record')}
+            </Text>
             <Text variant="caption" tone="secondary">
               {joinCaption(
-                t(`common:taskType.${item.taskType}`),
-                item.videoMediaId !== null && t('video'),
-                item.hasAudio && t('audio'),
+                t(`taskType.${item.taskType}`),
+                item.videoMediaId !== null && t('media:kind.video'),
+                item.hasAudio && t('media:kind.audio'),
               )}
             </Text>
           </Stack>

@@ -3,8 +3,6 @@ export const feedStrings = {
   overline: 'Shared records',
   search: 'Search by name or skill',
   newRecords: 'New records',
-  video: 'Video',
-  audio: 'Audio',
   commentCount_one: '{{count}} comment',
   commentCount_other: '{{count}} comments',
   emptyTitle: 'Nothing shared yet',
