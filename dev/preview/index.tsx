@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 
 import './coveredScreens.css';
 import { fakeDeviceServices } from './fakeDeviceServices';
+import './multilineInputs.css';
 
 import { App } from '@kotsu/mobile/src/App';
 
