@@ -69,6 +69,7 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         make_url(database_url).set(drivername="postgresql+asyncpg"),
         pool_size=20,
         max_overflow=0,
+        pool_timeout=CONNECT_TIMEOUT_SEC,
         # Statement parameters contain learners' text, which must not reach the logs.
         hide_parameters=True,
     )
