@@ -1,9 +1,9 @@
-"""Query results as plain dictionaries, which Pydantic validates much faster than `Row` objects."""
+"""Frequent reads, which select columns and so need none of the ORM's loading."""
 
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BindParameter, Select
+from sqlalchemy import BindParameter, Result, Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 AnySelect = Select[*tuple[Any, ...]]
@@ -12,9 +12,19 @@ RowDict = dict[str, Any]
 IdParameter = UUID | BindParameter[UUID]
 
 
+async def execute_select(
+    session: AsyncSession, statement: AnySelect, **parameters: object
+) -> Result[*tuple[Any, ...]]:
+    """Execute `statement` on the connection of `session`, after its pending changes."""
+    await session.flush()
+    connection = await session.connection()
+    return await connection.execute(statement, parameters)
+
+
 async def fetch_rows(
     session: AsyncSession, statement: AnySelect, **parameters: object
 ) -> list[RowDict]:
-    result = await session.execute(statement, parameters)
+    """Return dictionaries, which Pydantic validates much faster than `Row` objects."""
+    result = await execute_select(session, statement, **parameters)
     column_names = list(result.keys())
     return [dict(zip(column_names, row, strict=True)) for row in result.all()]

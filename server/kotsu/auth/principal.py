@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from kotsu.auth.models import DeviceSession
 from kotsu.auth.tokens import TokenClaims
 from kotsu.errors import ApiError, ErrorCode
+from kotsu.rows import execute_select
 from kotsu.terms.service import build_missing_consent_condition
 from kotsu.users.models import Role, User
 
@@ -40,7 +41,7 @@ class Principal:
 async def load_principal(session: AsyncSession, claims: TokenClaims) -> Principal:
     """Load the owner of a token. Raise if the account is disabled or the token is revoked."""
     parameters = {"user_id": claims.user_id, "device_session_id": claims.device_session_id}
-    row = (await session.execute(PRINCIPAL_STATEMENT, parameters)).one_or_none()
+    row = (await execute_select(session, PRINCIPAL_STATEMENT, **parameters)).one_or_none()
     if row is not None and not row.active:
         raise ApiError(ErrorCode.ACCOUNT_DISABLED, f"User {claims.user_id} is disabled")
     if row is None or row.device_session_id is None:

@@ -5,6 +5,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.home.schemas import HomeSummary
 from kotsu.records.models import FeelRecord
+from kotsu.rows import execute_select
 from kotsu.users.models import User
 
 # The app derives the week and the streak from these dates, so that both are right offline.
@@ -21,6 +22,6 @@ PRACTICE_DATES_STATEMENT = (
 
 
 async def get_home_summary(session: AsyncSession, user_id: UUID) -> HomeSummary:
-    points = await session.scalars(POINTS_STATEMENT, {"user_id": user_id})
-    practice_dates = await session.scalars(PRACTICE_DATES_STATEMENT, {"user_id": user_id})
-    return HomeSummary(points=points.one(), practice_dates=practice_dates.all())
+    points = await execute_select(session, POINTS_STATEMENT, user_id=user_id)
+    practice_dates = await execute_select(session, PRACTICE_DATES_STATEMENT, user_id=user_id)
+    return HomeSummary(points=points.scalar_one(), practice_dates=practice_dates.scalars().all())
