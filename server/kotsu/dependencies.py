@@ -4,7 +4,7 @@ from collections.abc import AsyncIterator
 from typing import Annotated, cast
 from zoneinfo import ZoneInfo, available_timezones
 
-from fastapi import Depends, Header
+from fastapi import Depends, Header, Request
 from fastapi.requests import HTTPConnection
 from redis.asyncio import Redis
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -21,8 +21,15 @@ def get_resources(connection: HTTPConnection) -> Resources:
     return cast(Resources, connection.app.state.resources)
 
 
-async def open_request_transaction(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
-    async with open_unit_of_work(get_resources(connection)) as session:
+async def open_request_session(request: Request) -> AsyncIterator[AsyncSession]:
+    """Yield a session in one transaction, except for a GET request, which must not write.
+
+    Under READ COMMITTED a transaction changes no read, and it costs two round trips.
+    """
+    resources = get_resources(request)
+    is_read = request.method == "GET"
+    context = AsyncSession(resources.autocommit_engine) if is_read else open_unit_of_work(resources)
+    async with context as session:
         yield session
 
 
@@ -41,7 +48,7 @@ async def parse_time_zone(name: Annotated[str, Header(alias="Time-Zone")] = "UTC
 
 
 # The "function" scope commits and releases the connection before the response is sent.
-DatabaseSession = Annotated[AsyncSession, Depends(open_request_transaction, scope="function")]
+DatabaseSession = Annotated[AsyncSession, Depends(open_request_session, scope="function")]
 AppSettings = Annotated[Settings, Depends(get_settings)]
 RedisClient = Annotated[Redis, Depends(get_redis)]
 ClientTimeZone = Annotated[ZoneInfo, Depends(parse_time_zone)]

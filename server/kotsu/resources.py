@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from functools import cached_property
 
 from redis.asyncio import Redis
 from sqlalchemy.ext.asyncio import AsyncEngine
@@ -19,6 +20,11 @@ class Resources:
     engine: AsyncEngine
     redis: Redis
     task_queue: TaskQueue
+
+    @cached_property
+    def autocommit_engine(self) -> AsyncEngine:
+        """Shares the pool of `engine`, and sends neither BEGIN nor COMMIT."""
+        return self.engine.execution_options(isolation_level="AUTOCOMMIT")
 
     async def aclose(self) -> None:
         await self.redis.aclose()
