@@ -20,6 +20,7 @@ export const commonStrings = {
   chooseSkill: 'Choose a skill',
   searchSkills: 'Search skills',
   noSkillFound: 'No skill has that name',
+  detailPlaceholder: 'Details will show here',
   offlineBanner: 'No connection',
   offlineTitle: 'You are offline',
   offlineMessage: 'This will load when you are back online.',

@@ -12,6 +12,7 @@ import {
 } from '../testing/instructorBuilders';
 import { listRequests, mockServer } from '../testing/mockServer';
 import { fillField, pressButton, pressControl } from '../testing/renderApp';
+import { setWindowSize } from '../testing/windowSize';
 
 function openDashboard(...learners) {
   return renderInstructorApp({ responses: { [DASHBOARD_PATH]: buildPage(learners) } });
@@ -22,6 +23,8 @@ async function openOverviewSection(name, overview) {
   await pressButton('Hana');
   await pressControl('tab', name);
 }
+
+beforeEach(() => setWindowSize(390, 844));
 
 it('lists a learner in pain first, with the note', async () => {
   const report = { pain: 4, painNote: 'Wrist', painDate: getToday() };
@@ -69,6 +72,15 @@ it('tells an instructor without a group what to do', async () => {
   await renderInstructorApp({ profile: buildInstructorProfile({ groups: [] }) });
 
   expect(screen.getByRole('heading', { name: 'You have no group yet' })).toBeOnTheScreen();
+});
+
+it('keeps the detail pane of a tablet while the group is empty', async () => {
+  setWindowSize(1180, 820);
+
+  await openDashboard();
+
+  await screen.findByRole('heading', { name: 'No learners yet' });
+  expect(screen.getByText('Details will show here')).toBeOnTheScreen();
 });
 
 it('reads out the condition trend from oldest to newest', async () => {
