@@ -9,6 +9,9 @@ import { Row, Stack } from './Stack';
 /** Wider than a pane or a reading column, so only a whole tablet screen reaches it. */
 const MIN_TWO_COLUMN_WIDTH = 660;
 
+/** Translucent, so that a block is also visible on a card or a sheet. */
+const FILL_STYLE = { backgroundColor: colors.textPrimary, opacity: 0.08 };
+
 const STYLES_BY_SHAPE = {
   heading: { height: 18, width: 120, borderRadius: radii.full },
   row: { height: 76, borderRadius: radii.row },
@@ -25,7 +28,7 @@ export function SkeletonBlocks({ shapes }: { shapes: SkeletonShape[] }): ReactNo
   const column = (
     <Stack grow>
       {shapes.map((shape, index) => (
-        <View key={index} style={[STYLES_BY_SHAPE[shape], { backgroundColor: colors.container }]} />
+        <View key={index} style={[STYLES_BY_SHAPE[shape], FILL_STYLE]} />
       ))}
     </Stack>
   );

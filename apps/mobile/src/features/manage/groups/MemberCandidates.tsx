@@ -63,7 +63,7 @@ export function MemberCandidates(props: MemberCandidatesProps): ReactNode {
       {candidates ? (
         <Stack gap="none">{candidates.map(renderCandidate)}</Stack>
       ) : (
-        <QueryFallback query={users} skeleton={['row']} />
+        <QueryFallback query={users} skeleton={['row', 'row', 'row']} />
       )}
       {candidates?.length === 0 && !users.hasNextPage && (
         <StatusMessage
