@@ -24,9 +24,12 @@ import { PainNotice } from '../features/learnerOverview/PainNotice';
 import { useSkillsById } from '../state/skills';
 import { sizes } from '../theme/tokens';
 
-// Below these heights, divided by the font scale, the footer would cover most of the record.
-const MIN_HEIGHT_FOR_PINNED_RATING = 560;
-const MIN_HEIGHT_FOR_PINNED_PHRASES = 640;
+/** Below this height, divided by the font scale, the footer holds only the buttons. */
+const MIN_HEIGHT_FOR_PINNED_FIELDS = 560;
+/** The insets, the header, the footer and two phrases, at a font scale of 1. */
+const MIN_FREE_HEIGHT_FOR_PHRASE_LIST = 500;
+/** A record with one line of text. Applies until the record has been measured. */
+const MIN_RECORD_HEIGHT = 150;
 
 interface EvaluationPaneProps extends ReviewItem {
   learner: DashboardLearner | undefined;
@@ -49,26 +52,28 @@ export function EvaluationPane(props: EvaluationPaneProps): ReactNode {
   const [isHidden, setIsHidden] = useState(record.isHidden);
   const { height, fontScale } = useWindowDimensions();
   const visibleHeight = (height - useKeyboardState((state) => state.height)) / fontScale;
-  const isRatingPinned = visibleHeight >= MIN_HEIGHT_FOR_PINNED_RATING;
-  // In one column, a video pushes the list of phrases off the screen.
-  const hasPhraseBar =
-    !isSideBySide && playbacks.size > 0 && height / fontScale >= MIN_HEIGHT_FOR_PINNED_PHRASES;
-  const isPhraseBarVisible = hasPhraseBar && visibleHeight >= MIN_HEIGHT_FOR_PINNED_PHRASES;
+  const areFieldsPinned = visibleHeight >= MIN_HEIGHT_FOR_PINNED_FIELDS;
+  const [recordHeight, setRecordHeight] = useState(MIN_RECORD_HEIGHT);
+  const isPhraseListInView =
+    isSideBySide ||
+    (playbacks.size === 0 && height - recordHeight >= MIN_FREE_HEIGHT_FOR_PHRASE_LIST * fontScale);
+  // Ignores the keyboard, so that opening it inserts no list above the focused field.
+  const hasPhraseBar = !isPhraseListInView && height / fontScale >= MIN_HEIGHT_FOR_PINNED_FIELDS;
 
   const recordContent = (
-    <>
+    <Stack onLayout={(event) => setRecordHeight(event.nativeEvent.layout.height)}>
       <PainNotice learner={learner} />
       <EvaluatedRecord record={record} playbacks={playbacks} editor={editor}>
         <EvaluatedSkill record={record} editor={editor} isSkillAchieved={isSkillAchieved} />
       </EvaluatedRecord>
-    </>
+    </Stack>
   );
   const footer = (
     <>
       <FieldError message={validationError && t(`validation.${validationError}`)} />
       <ErrorNotice error={editor.saveError} />
-      {isPhraseBarVisible && <PhraseBar skill={skill} editor={editor} />}
-      {isRatingPinned && <RatingField editor={editor} />}
+      {areFieldsPinned && hasPhraseBar && <PhraseBar skill={skill} editor={editor} />}
+      {areFieldsPinned && <RatingField editor={editor} />}
       <Row gap="sm">
         {props.secondaryAction}
         <Button
@@ -96,7 +101,7 @@ export function EvaluationPane(props: EvaluationPaneProps): ReactNode {
             editor={editor}
             phrases={!hasPhraseBar && <PhraseList skill={skill} editor={editor} />}
           />
-          {!isRatingPinned && <RatingField editor={editor} />}
+          {!areFieldsPinned && <RatingField editor={editor} />}
           <RecordModeration record={{ ...record, isHidden }} onChange={setIsHidden} />
         </ScrollPane>
       </Stack>

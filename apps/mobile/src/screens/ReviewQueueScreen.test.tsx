@@ -1,5 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { getToday } from '../lib/dates';
 import { buildMediaEntry, buildPage, buildRecord } from '../testing/builders';
@@ -7,6 +6,7 @@ import { emitEvent } from '../testing/fakeWebSocket';
 import { renderInstructorApp } from '../testing/instructorBuilders';
 import { listRequests, mockServer } from '../testing/mockServer';
 import { fillField, pressButton, pressControl } from '../testing/renderApp';
+import { setWindowSize } from '../testing/windowSize';
 
 const QUEUE_PATH = '/groups/group-a/review-queue';
 const hanaRecord = buildRecord();
@@ -32,8 +32,9 @@ async function evaluateWithPhrase() {
   return listRequests('put', '/evaluations').at(-1);
 }
 
-function setWindowSize(width, height) {
-  act(() => Dimensions.set({ window: { width, height, scale: 2, fontScale: 1 } }));
+/** Only the list in the scrolling content has a visible heading. */
+function arePhrasesPinned() {
+  return screen.queryByText('Tap to add advice', { includeHiddenElements: true }) === null;
 }
 
 beforeEach(() => setWindowSize(390, 844));
@@ -44,6 +45,31 @@ it('evaluates a record in three taps', async () => {
   const { body } = await evaluateWithPhrase();
 
   expect(body).toMatchObject({ recordId: hanaRecord.id, rating: 4, advice: 'Kick up.' });
+});
+
+it('pins the phrases to the footer of a small phone', async () => {
+  setWindowSize(320, 568);
+
+  await openQueue();
+
+  expect(arePhrasesPinned()).toBe(true);
+});
+
+it('lists the phrases under a short record', async () => {
+  await openQueue();
+
+  expect(arePhrasesPinned()).toBe(false);
+});
+
+it('pins the phrases when a long record would push them off the screen', async () => {
+  await openQueue();
+
+  const layout = { width: 350, height: 600 };
+  fireEvent(screen.getByRole('button', { name: /Pullover/ }), 'layout', {
+    nativeEvent: { layout },
+  });
+
+  expect(arePhrasesPinned()).toBe(true);
 });
 
 it('opens the next record with a blank form', async () => {

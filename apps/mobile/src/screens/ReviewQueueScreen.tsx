@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../components/Button';
 import { ScreenFrame } from '../components/ScreenFrame';
+import { SecondaryAction } from '../components/SecondaryAction';
 import { Row, Stack } from '../components/Stack';
 import { ClipPreloader } from '../features/reviewQueue/ClipPreloader';
 import { QueueEnd } from '../features/reviewQueue/QueueEnd';
@@ -12,7 +12,9 @@ import { QueueHeader } from '../features/reviewQueue/QueueHeader';
 import { QueueList } from '../features/reviewQueue/QueueList';
 import { useQueueLearners } from '../features/reviewQueue/useQueueLearners';
 import { useReviewQueue } from '../features/reviewQueue/useReviewQueue';
+import { isUnavailable } from '../lib/queryState';
 import { useLayout } from '../lib/useLayout';
+import { sizes } from '../theme/tokens';
 
 import { EvaluationPane } from './EvaluationPane';
 
@@ -23,10 +25,11 @@ export function ReviewQueueScreen({ route }: StaticScreenProps<{ groupId: string
   const { data: learners } = useQueueLearners(groupId);
   const queue = useReviewQueue(groupId);
   const { currentItem, nextItem } = queue;
-  const hasList = isWide && queue.items.length > 0;
+  const isLoading = !queue.query.data && !isUnavailable(queue.query);
+  const hasList = isWide && (isLoading || queue.items.length > 0);
 
   return (
-    <ScreenFrame>
+    <ScreenFrame maxWidth={hasList || currentItem ? undefined : sizes.readingWidth}>
       <Row grow gap="none" align="stretch">
         {hasList && (
           <View style={styles.list}>
@@ -44,8 +47,8 @@ export function ReviewQueueScreen({ route }: StaticScreenProps<{ groupId: string
               saveLabel={t('saveAndNext')}
               onSaved={() => queue.markSaved(currentItem.record.id)}
               secondaryAction={
-                <Button
-                  variant="secondary"
+                <SecondaryAction
+                  icon="arrow-redo-outline"
                   label={t('skip')}
                   onPress={() => queue.markSkipped(currentItem.record.id)}
                 />

@@ -12,6 +12,7 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { formatShortDate } from '../../lib/dates';
 import { joinCaption } from '../../lib/text';
+import { useLayout } from '../../lib/useLayout';
 import { useDayFormatter } from '../../lib/useToday';
 import { useSkillsById } from '../../state/skills';
 import { spacing } from '../../theme/tokens';
@@ -24,6 +25,7 @@ export function EvaluatedSkill(props: ReviewItem & { editor: EvaluationEditor })
   const { skillId, localDate, taskType, selfRating } = record;
   const { t } = useTranslation(['evaluations', 'common', 'records']);
   const navigation = useNavigation();
+  const { isLargeText } = useLayout();
   const formatDay = useDayFormatter(formatShortDate);
   const skill = useSkillsById().get(skillId);
   const skillName = skill?.name ?? t('records:skill');
@@ -34,7 +36,7 @@ export function EvaluatedSkill(props: ReviewItem & { editor: EvaluationEditor })
         onPress={() => navigation.navigate('SkillDetail', { skillId })}
         style={styles.skill}
       >
-        <Thumbnail source={skill?.clip.thumbnailUrl} />
+        {!isLargeText && <Thumbnail source={skill?.clip.thumbnailUrl} />}
         <Stack grow gap="none">
           <Row wrap gap="xs">
             <Text variant="bodyStrong">{skillName}</Text>

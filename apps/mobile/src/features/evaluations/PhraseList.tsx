@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 import { Icon } from '../../components/Icon';
@@ -11,6 +11,10 @@ import { colors, radii, sizes, spacing } from '../../theme/tokens';
 
 import { togglePhrase } from './evaluationDraft';
 import type { EvaluationEditor } from './useEvaluationEditor';
+
+const MAX_BAR_OPTION_WIDTH = 290;
+/** Leaves the edge of the next option visible, which shows that the bar scrolls. */
+const MAX_BAR_OPTION_WINDOW_RATIO = 0.85;
 
 interface PhrasesProps {
   skill: SkillResponse | undefined;
@@ -75,6 +79,8 @@ export function PhraseList(props: PhrasesProps): ReactNode {
 /** The phrases in one horizontally scrolling row, for a screen's footer. */
 export function PhraseBar(props: PhrasesProps): ReactNode {
   const { t } = useTranslation('evaluations');
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  const width = Math.min(MAX_BAR_OPTION_WIDTH, windowWidth * MAX_BAR_OPTION_WINDOW_RATIO);
   return (
     <ScrollView
       horizontal
@@ -84,7 +90,11 @@ export function PhraseBar(props: PhrasesProps): ReactNode {
       contentContainerStyle={styles.barContent}
     >
       <Row gap="sm" align="stretch" role="group" aria-label={t('phrases')}>
-        <PhraseOptions {...props} maxLineCount={2} optionStyle={styles.barOption} />
+        <PhraseOptions
+          {...props}
+          maxLineCount={Math.round(2 * fontScale)}
+          optionStyle={{ width }}
+        />
       </Row>
     </ScrollView>
   );
@@ -105,5 +115,4 @@ const styles = StyleSheet.create({
   usedOption: { borderColor: colors.inverse, backgroundColor: colors.inverse },
   bar: { flexGrow: 0, marginHorizontal: -spacing.xl },
   barContent: { paddingHorizontal: spacing.xl },
-  barOption: { width: 290 },
 });

@@ -9,6 +9,7 @@ import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { formatShortDate } from '../../lib/dates';
 import { joinCaption } from '../../lib/text';
+import { useLayout } from '../../lib/useLayout';
 import { useDayFormatter } from '../../lib/useToday';
 import { useSkillsById } from '../../state/skills';
 
@@ -17,6 +18,7 @@ import type { ReviewQueue } from './useReviewQueue';
 /** The records of the queue, beside the open one on a tablet. */
 export function QueueList({ queue }: { queue: ReviewQueue }): ReactNode {
   const { t } = useTranslation(['reviewQueue', 'dashboard']);
+  const { isLargeText } = useLayout();
   const skillsById = useSkillsById();
   const formatDay = useDayFormatter(formatShortDate);
 
@@ -28,7 +30,7 @@ export function QueueList({ queue }: { queue: ReviewQueue }): ReactNode {
       <ListRow
         title={ownerName}
         subtitle={joinCaption(status, skill?.name)}
-        leading={<Thumbnail source={skill?.clip.thumbnailUrl} />}
+        leading={!isLargeText && <Thumbnail source={skill?.clip.thumbnailUrl} />}
         isSelected={id === queue.currentItem?.record.id}
         onPress={() => queue.selectItem(item)}
       />
@@ -37,7 +39,7 @@ export function QueueList({ queue }: { queue: ReviewQueue }): ReactNode {
 
   return (
     <>
-      <CompactHeader overline={t('dashboard:awaitingEvaluation')} title={t('title')} />
+      <CompactHeader overline={t('dashboard:awaitingEvaluation')} title={t('listTitle')} />
       <PagedList
         query={queue.query}
         rows={queue.items}

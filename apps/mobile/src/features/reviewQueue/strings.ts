@@ -1,5 +1,6 @@
 export const reviewQueueStrings = {
   title: 'Review',
+  listTitle: 'Queue',
   remainingCount: '{{count}} left',
   progress: 'Records reviewed',
   filterTitle: 'Choose records',
