@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getFailureCode } from '../api/errors';
@@ -9,7 +9,7 @@ import { StatusMessage } from './StatusMessage';
 
 interface QueryFallbackProps {
   query: QueryState<unknown>;
-  skeleton: SkeletonShape[];
+  skeleton: SkeletonShape[] | ReactElement;
 }
 
 /** The offline, error or loading state of a query that has no data. */
@@ -34,7 +34,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
       />
     );
   }
-  return <SkeletonBlocks shapes={skeleton} />;
+  return Array.isArray(skeleton) ? <SkeletonBlocks shapes={skeleton} /> : skeleton;
 }
 
 interface QueryBoundaryProps<Data> extends QueryFallbackProps {

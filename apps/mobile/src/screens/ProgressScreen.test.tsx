@@ -4,6 +4,7 @@ import { buildPage } from '../testing/builders';
 import { renderInstructorApp } from '../testing/instructorBuilders';
 import { listRequests, mockServer } from '../testing/mockServer';
 import { pressButton, pressControl } from '../testing/renderApp';
+import { setWindowSize } from '../testing/windowSize';
 
 const LEARNERS = [
   { id: 'hana', displayName: 'Hana', practisingSkillIds: ['bar-pullover'], achievedSkillIds: [] },
@@ -12,12 +13,21 @@ const LEARNERS = [
 ];
 
 beforeEach(async () => {
+  setWindowSize(390, 844);
   await renderInstructorApp({ responses: { '/groups/group-a/progress': buildPage(LEARNERS) } });
   await pressControl('tab', 'Progress');
 });
 
 it('opens the task group that the group practises most', async () => {
   expect(await screen.findByLabelText('Choose skills: Backward hip circles')).toBeOnTheScreen();
+});
+
+it('keeps the selection when the phone is rotated', async () => {
+  await pressControl('checkbox', 'Hana, Pullover: Practising');
+
+  setWindowSize(844, 390);
+
+  expect(screen.getByRole('button', { name: 'Mark 1 achieved' })).toBeOnTheScreen();
 });
 
 it('shows another task group', async () => {

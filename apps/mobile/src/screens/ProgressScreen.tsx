@@ -13,6 +13,8 @@ import { ScrollPane } from '../components/ScrollScreen';
 import { Row, Stack } from '../components/Stack';
 import { TitleHeader } from '../components/TitleHeader';
 import { EmptyGroupMessage } from '../features/manage/groups/EmptyGroupMessage';
+import { useIsShortWindow } from '../features/progressGrid/GridLayout';
+import { GridSkeleton } from '../features/progressGrid/GridSkeleton';
 import { ProgressGrid } from '../features/progressGrid/ProgressGrid';
 import { TaskGroupPicker } from '../features/progressGrid/TaskGroupPicker';
 import { findMostPractisedTaskGroup } from '../features/progressGrid/taskGroups';
@@ -29,33 +31,41 @@ function ProgressHeader(props: { group: GroupSummary; children: ReactNode }): Re
   const { t } = useTranslation(['progressGrid', 'report']);
   const navigation = useNavigation();
   const { isWide, isLargeText } = useLayout();
+  const isSingleRow = useIsShortWindow();
   const reportAction = {
     icon: 'share-outline',
     label: t('report:title'),
     onPress: () => navigation.navigate('TermReport', { group }),
   } as const;
+  const reportButton =
+    isLargeText || isSingleRow ? (
+      <IconButton {...reportAction} />
+    ) : (
+      <Button isCompact variant="container" {...reportAction} />
+    );
+  // The pickers keep their position in the element tree, so rotation leaves their sheet open.
   return (
-    <Stack gap="sm" style={styles.header}>
-      <TitleHeader
-        variant={isWide ? 'screenTitle' : 'compactTitle'}
-        overline={group.name}
-        maxLineCount={2}
-        title={t('title')}
-        actions={
-          isLargeText ? (
-            <IconButton {...reportAction} />
-          ) : (
-            <Button isCompact variant="container" {...reportAction} />
-          )
-        }
-      />
-      <Row gap="sm">{children}</Row>
+    <Stack gap="sm" style={[styles.header, isSingleRow && styles.singleRowHeader]}>
+      <Stack grow={isSingleRow}>
+        <TitleHeader
+          variant={isWide && !isSingleRow ? 'screenTitle' : 'compactTitle'}
+          overline={group.name}
+          maxLineCount={isLargeText || isSingleRow ? 1 : 2}
+          title={t('title')}
+          actions={!isSingleRow && reportButton}
+        />
+      </Stack>
+      <Row gap="sm" style={isSingleRow && styles.singleRowPickers}>
+        {children}
+      </Row>
+      {isSingleRow && reportButton}
     </Stack>
   );
 }
 
 function GroupProgress({ group }: { group: GroupSummary }): ReactNode {
   const { isWide } = useLayout();
+  const isShortWindow = useIsShortWindow();
   const { groups, selectGroup } = useSelectedGroup();
   const curriculum = useSkills();
   const progress = useGroupProgress(group.id);
@@ -68,7 +78,8 @@ function GroupProgress({ group }: { group: GroupSummary }): ReactNode {
     selectedTaskGroup ?? (progress.data && findMostPractisedTaskGroup(skills, learners));
   if (taskGroup !== selectedTaskGroup) setSelectedTaskGroup(taskGroup);
 
-  // On a phone the grid needs the height, so the group is chosen in the sheet.
+  // On a phone the grid needs the height, so the group is chosen in the sheet once there is one.
+  const isGroupPickerInSheet = taskGroup !== undefined && (!isWide || isShortWindow);
   const groupPicker = <GroupPicker groups={groups} selectedId={group.id} onSelect={selectGroup} />;
 
   return (
@@ -76,10 +87,10 @@ function GroupProgress({ group }: { group: GroupSummary }): ReactNode {
       <ProgressHeader group={group}>
         {taskGroup !== undefined && (
           <TaskGroupPicker skills={skills} value={taskGroup} onSelect={setSelectedTaskGroup}>
-            {!isWide && groupPicker}
+            {isGroupPickerInSheet && groupPicker}
           </TaskGroupPicker>
         )}
-        {isWide && groupPicker}
+        {!isGroupPickerInSheet && groupPicker}
       </ProgressHeader>
       {taskGroup !== undefined && learners.length > 0 ? (
         <ProgressGrid
@@ -92,7 +103,7 @@ function GroupProgress({ group }: { group: GroupSummary }): ReactNode {
         <ScrollPane refetch={progress.refetch}>
           <QueryBoundary<unknown>
             query={progress.data ? curriculum : progress}
-            skeleton={['card', 'row', 'row', 'row']}
+            skeleton={<GridSkeleton />}
           >
             {() => <EmptyGroupMessage groupName={group.name} />}
           </QueryBoundary>
@@ -110,4 +121,6 @@ export function ProgressScreen(): ReactNode {
 
 const styles = StyleSheet.create({
   header: { padding: spacing.xl, paddingBottom: spacing.md },
+  singleRowHeader: { flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.sm },
+  singleRowPickers: { maxWidth: '55%' },
 });

@@ -1,6 +1,6 @@
 /** The column geometry that the header and the rows share. */
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useLayout } from '../../lib/useLayout';
@@ -8,14 +8,28 @@ import { colors, spacing } from '../../theme/tokens';
 
 /** Fits the longest word of a skill name, and leaves a partial column visible on a phone. */
 const MIN_SKILL_COLUMN_WIDTH = 96;
-const MAX_SKILL_COLUMN_WIDTH = 150;
+/** Fits a skill name in two lines. */
+const MIN_SHORT_WINDOW_SKILL_COLUMN_WIDTH = 150;
+const MAX_SKILL_COLUMN_WIDTH = 240;
 
-function useNameColumnWidth(): number {
-  return useLayout().isWide ? 180 : 116;
+const MAX_SHORT_WINDOW_HEIGHT = 500;
+
+/** True on a phone in landscape, where the fixed headers must leave height for the rows. */
+export function useIsShortWindow(): boolean {
+  return useWindowDimensions().height <= MAX_SHORT_WINDOW_HEIGHT;
+}
+
+export function useNameColumnWidth(): number {
+  const { isWide, isLargeText } = useLayout();
+  if (isWide) return 180;
+  return isLargeText ? 140 : 116;
 }
 
 export function useMinGridWidth(skillCount: number): number {
-  return useNameColumnWidth() + skillCount * MIN_SKILL_COLUMN_WIDTH + spacing.xl;
+  const columnWidth = useIsShortWindow()
+    ? MIN_SHORT_WINDOW_SKILL_COLUMN_WIDTH
+    : MIN_SKILL_COLUMN_WIDTH;
+  return useNameColumnWidth() + skillCount * columnWidth + spacing.xl;
 }
 
 interface GridLineProps {

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { useBottomPadding } from '../../components/ScreenFrame';
+import { SecondaryAction } from '../../components/SecondaryAction';
 import { Row, Stack } from '../../components/Stack';
 import { useToast } from '../../components/ToastProvider';
 import { useCreateAchievements } from '../../state/instructor/achievements';
@@ -37,7 +38,7 @@ export function SelectionBar({ selection }: { selection: CellSelection }): React
     <Stack style={[styles.bar, { paddingBottom: bottomPadding - spacing.md }]}>
       <ErrorNotice error={creation.error} />
       <Row gap="sm">
-        <Button variant="secondary" label={t('clear')} onPress={clearSelection} />
+        <SecondaryAction icon="close" label={t('clear')} onPress={clearSelection} />
         <Button
           grow
           label={t('markAchieved', { count: cells.length })}

@@ -1,5 +1,6 @@
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { Apparatus, SkillResponse } from '../../api/generated/endpoints.schemas';
 import { ApparatusTabs } from '../../components/ApparatusTabs';
@@ -9,6 +10,8 @@ import { RadioRow } from '../../components/RadioRow';
 import { Stack } from '../../components/Stack';
 import { Thumbnail } from '../../components/Thumbnail';
 import { groupBy } from '../../lib/collections';
+import { useLayout } from '../../lib/useLayout';
+import { spacing } from '../../theme/tokens';
 
 interface TaskGroupPickerProps {
   skills: SkillResponse[];
@@ -21,6 +24,8 @@ interface TaskGroupPickerProps {
 export function TaskGroupPicker(props: TaskGroupPickerProps): ReactNode {
   const { skills, value, onSelect, children } = props;
   const { t } = useTranslation('progressGrid');
+  const { isLargeText } = useLayout();
+  const { width } = useWindowDimensions();
   const sheetRef = useRef<BottomSheetHandle>(null);
   const [apparatus, setApparatus] = useState<Apparatus>(
     () => skills.find((skill) => skill.taskGroup === value)?.apparatus ?? 'mat',
@@ -37,6 +42,7 @@ export function TaskGroupPicker(props: TaskGroupPickerProps): ReactNode {
       <Chip
         trailingIcon="chevron-down"
         label={value}
+        maxWidth={isLargeText ? width - 2 * spacing.xl : undefined}
         accessibilityLabel={t('chooseTaskGroupLabel', { name: value })}
         onPress={() => sheetRef.current?.open()}
       />
