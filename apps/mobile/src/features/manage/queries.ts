@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -90,6 +91,11 @@ export function useCurrentGroups(): QueryState<GroupResponse[]> {
 export function useGroup(groupId: string): QueryState<GroupDetail> {
   const { api } = useAccount();
   return dropDataIfNotFound(
-    useQuery({ queryKey: ['groups', 'detail', groupId], queryFn: () => getGroup(groupId, api) }),
+    useQuery({
+      queryKey: ['groups', 'detail', groupId],
+      queryFn: () => getGroup(groupId, api),
+      // Rotation mounts a pane on the covered Manage tab, which would restart a failed query.
+      subscribed: useIsFocused(),
+    }),
   );
 }

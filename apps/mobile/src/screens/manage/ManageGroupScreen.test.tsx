@@ -4,6 +4,36 @@ import { buildProfile } from '../../testing/builders';
 import { buildErrorReply, listRequests, mockServer } from '../../testing/mockServer';
 import { buildCardBatch, buildUser, GROUP, openManageTab } from '../../testing/openManage';
 import { fillField, pressButton, pressControl, renderApp } from '../../testing/renderApp';
+import { setWindowSize } from '../../testing/windowSize';
+
+beforeEach(() => setWindowSize(390, 844));
+
+it('keeps the error of a group when the phone is rotated', async () => {
+  mockServer.onGet('/groups/group-a').reply(...buildErrorReply(404, 'not_found'));
+  await openManageTab();
+  await pressButton('Class A');
+  await screen.findByRole('button', { name: 'Retry' });
+
+  setWindowSize(844, 390);
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(listRequests('get', '/groups/group-a')).toHaveLength(1);
+});
+
+it('starts a rename from the current name', async () => {
+  const { responses } = await openManageTab();
+  await pressButton('Class A');
+  await screen.findByRole('button', { name: 'Rename group' });
+  responses['/groups/group-a'] = { ...GROUP, name: 'Class C' };
+  mockServer.onDelete().reply(204);
+  await pressButton('Remove Hana');
+  await pressButton('Remove');
+  await screen.findByRole('heading', { name: 'Class C' });
+
+  await pressButton('Rename group');
+
+  expect(await screen.findByLabelText('Group name')).toHaveDisplayValue('Class C');
+});
 
 it('preselects the admin as the instructor of a new group', async () => {
   mockServer.onPost('/groups').reply(201, { id: 'group-a' });

@@ -11,7 +11,9 @@ import { GroupNameSheet } from './GroupNameSheet';
 export function RenameGroupButton({ group }: { group: GroupSummary }): ReactNode {
   const { t } = useTranslation('groups');
   const sheetRef = useRef<BottomSheetHandle>(null);
-  const [name, setName] = useState(group.name);
+  // Until it is edited, the field follows a refetched `group`.
+  const [editedName, setEditedName] = useState<string>();
+  const name = editedName ?? group.name;
   return (
     <>
       <IconButton
@@ -25,8 +27,9 @@ export function RenameGroupButton({ group }: { group: GroupSummary }): ReactNode
         submitLabel={t('saveName')}
         maxHeight={340}
         name={name}
-        onChangeName={setName}
+        onChangeName={setEditedName}
         sendRequest={(api) => renameGroup(group.id, { name }, api)}
+        onSaved={() => setEditedName(undefined)}
       />
     </>
   );
