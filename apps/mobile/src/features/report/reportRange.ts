@@ -6,7 +6,7 @@ import { formatLocalDate } from '../../lib/dates';
 const MAX_DAY_COUNT = 366;
 const MONTH_COUNT_BY_PRESET = { month: 1, term: 4, year: 12 };
 
-export type ReportPreset = keyof typeof MONTH_COUNT_BY_PRESET;
+type ReportPreset = keyof typeof MONTH_COUNT_BY_PRESET;
 
 export const REPORT_PRESETS = Object.keys(MONTH_COUNT_BY_PRESET) as ReportPreset[];
 

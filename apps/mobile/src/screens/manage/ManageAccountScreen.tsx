@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Columns } from '../../components/Columns';
 import { IconButton } from '../../components/IconButton';
 import { PaneHeader } from '../../components/PaneHeader';
 import { QueryFallback } from '../../components/QueryBoundary';
@@ -11,7 +12,6 @@ import { useToast } from '../../components/ToastProvider';
 import { AccountActions } from '../../features/manage/accounts/AccountActions';
 import { AccountSummary } from '../../features/manage/accounts/AccountSummary';
 import { useUser } from '../../features/manage/queries';
-import { sizes } from '../../theme/tokens';
 
 interface AccountPaneProps {
   userId: string;
@@ -47,14 +47,17 @@ export function AccountPane({ userId, isEmbedded }: AccountPaneProps): ReactNode
         actions={user && editButton}
       />
       {user ? (
-        <>
-          <AccountSummary user={user} />
-          <AccountActions
-            user={user}
-            onShowCards={(batch) => navigation.navigate('SignInCards', { batch })}
-            onErased={handleErased}
-          />
-        </>
+        <Columns
+          isSideBySide={isEmbedded ? false : undefined}
+          start={<AccountSummary user={user} />}
+          end={
+            <AccountActions
+              user={user}
+              onShowCards={(batch) => navigation.navigate('SignInCards', { batch })}
+              onErased={handleErased}
+            />
+          }
+        />
       ) : (
         <QueryFallback query={query} skeleton={['card', 'row', 'row']} />
       )}
@@ -64,7 +67,7 @@ export function AccountPane({ userId, isEmbedded }: AccountPaneProps): ReactNode
 
 export function ManageAccountScreen({ route }: StaticScreenProps<{ userId: string }>): ReactNode {
   return (
-    <ScreenFrame maxWidth={sizes.readingWidth}>
+    <ScreenFrame>
       <AccountPane userId={route.params.userId} />
     </ScreenFrame>
   );

@@ -9,7 +9,7 @@ import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScrollPane } from '../../components/ScrollScreen';
 import type { ShowCards } from '../../features/manage/cards/PasswordReset';
 import { GroupActions } from '../../features/manage/groups/GroupActions';
-import { GroupMembers } from '../../features/manage/groups/GroupMembers';
+import { GroupInstructors, GroupLearners } from '../../features/manage/groups/GroupMembers';
 import { RenameGroupButton } from '../../features/manage/groups/RenameGroupButton';
 import { useGroup } from '../../features/manage/queries';
 
@@ -36,8 +36,13 @@ export function GroupPane({ groupId, isEmbedded }: GroupPaneProps): ReactNode {
       {group ? (
         <Columns
           isSideBySide={isEmbedded ? false : undefined}
-          start={<GroupActions group={group} onShowCards={showCards} />}
-          end={<GroupMembers group={group} onShowCards={showCards} />}
+          start={
+            <>
+              <GroupActions group={group} onShowCards={showCards} />
+              <GroupInstructors group={group} onShowCards={showCards} />
+            </>
+          }
+          end={<GroupLearners group={group} onShowCards={showCards} />}
         />
       ) : (
         <QueryFallback query={query} skeleton={['row', 'row', 'heading', 'row', 'row']} />

@@ -46,6 +46,7 @@ export function ManageHeader({ createLabel, onCreate }: ManageHeaderProps): Reac
       <TitleHeader
         title={t('tabs.Manage')}
         overline={organisationName}
+        maxLineCount={2}
         actions={
           <>
             <IconButton icon="add" label={createLabel} onPress={onCreate} />

@@ -41,7 +41,7 @@ interface AccountEditorProps {
 export function AccountEditor({ user, save }: AccountEditorProps): ReactNode {
   const { t } = useTranslation(['accounts', 'auth']);
   const { t: translateError } = useTranslation('errors');
-  const { control, handleSubmit, formState, setError } = useForm<AccountFormValues>({
+  const { control, handleSubmit, formState, setError, setFocus } = useForm<AccountFormValues>({
     resolver: zodResolver(buildAccountSchema(t)),
     // Untouched fields follow a refetched `user`, so that saving does not restore cached values.
     resetOptions: { keepDirtyValues: true },
@@ -79,6 +79,9 @@ export function AccountEditor({ user, save }: AccountEditorProps): ReactNode {
         name="displayName"
         label={t('name')}
         maxLength={MAX_DISPLAY_NAME_LENGTH}
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus('loginId')}
       />
       <FormTextField
         {...VERBATIM_INPUT_PROPS}

@@ -11,7 +11,7 @@ import { IconButton } from '../../../components/IconButton';
 import { Row, Stack } from '../../../components/Stack';
 import { useCurrentGroups } from '../queries';
 
-export interface AccountFilters {
+interface AccountFilters {
   role: Role | 'all';
   status: UserStatus | 'all';
   /** A group id, `all` or `none`. */

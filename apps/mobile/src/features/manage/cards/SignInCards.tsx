@@ -71,7 +71,12 @@ export function SignInCards({ batch, overline, onDone }: SignInCardsProps): Reac
   const summary = (
     <Card variant="inverse" gap="xs" overline={batch.organisationName}>
       <CountHeadline count={count} label={t('ready', { count })} />
-      <Text variant="cardTitle">{t('clubCodeValue', { clubCode: batch.clubCode })}</Text>
+      <Row accessible wrap gap="sm" align="baseline">
+        <Text>{t('auth:clubCode')}</Text>
+        <Text selectable variant="cardTitle">
+          {batch.clubCode}
+        </Text>
+      </Row>
       <Text tone="secondary">{t('shownOnce', { count })}</Text>
     </Card>
   );

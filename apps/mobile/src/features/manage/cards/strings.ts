@@ -5,7 +5,6 @@ export const cardsStrings = {
   ready_other: 'cards are ready',
   shownOnce_one: 'This password is shown only once. Print it or write it down now.',
   shownOnce_other: 'These passwords are shown only once. Print them before you leave.',
-  clubCodeValue: 'Club code: {{clubCode}}',
   password: 'One-time password',
   instructions: 'Open Kotsu and type these in. Then choose a password that only you know.',
   print: 'Print',

@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { UserSummary } from '../../../api/generated/endpoints.schemas';
+import type { GroupDetail } from '../../../api/generated/endpoints.schemas';
 import { Notice } from '../../../components/Notice';
 import { SectionHeading } from '../../../components/SectionHeading';
 import { Row } from '../../../components/Stack';
@@ -13,32 +13,49 @@ import { EmptyGroupMessage } from './EmptyGroupMessage';
 import type { GroupProps } from './GroupActions';
 import { MemberRow } from './MemberRow';
 
-export function GroupMembers(props: GroupProps): ReactNode {
+interface MembersHeadingProps {
+  title: string;
+  group: GroupDetail;
+  isStaff: boolean;
+}
+
+function MembersHeading({ title, group, isStaff }: MembersHeadingProps): ReactNode {
+  const isAdmin = useProfile().role === 'admin';
+  return (
+    <Row justify="space-between">
+      <SectionHeading title={title} />
+      {isAdmin && !group.isArchived && <AddMembersButton isStaff={isStaff} group={group} />}
+    </Row>
+  );
+}
+
+export function GroupInstructors(props: GroupProps): ReactNode {
   const { group } = props;
   const { t } = useTranslation('groups');
-  const isAdmin = useProfile().role === 'admin';
-  const canAddMembers = isAdmin && !group.isArchived;
-
-  function renderMember(member: UserSummary): ReactElement {
-    return <MemberRow key={member.id} member={member} {...props} />;
-  }
-
   return (
     <>
-      <Row justify="space-between">
-        <SectionHeading title={t('instructors')} />
-        {canAddMembers && <AddMembersButton isStaff group={group} />}
-      </Row>
-      {group.instructors.map(renderMember)}
+      <MembersHeading isStaff title={t('instructors')} group={group} />
+      {group.instructors.map((member) => (
+        <MemberRow key={member.id} member={member} {...props} />
+      ))}
       {group.instructors.length === 0 && !group.isArchived && (
         <Notice tone="warning" icon="warning" message={t('noInstructorNotice')} />
       )}
+    </>
+  );
+}
 
-      <Row justify="space-between">
-        <SectionHeading title={t('learnerCount', { count: group.learnerCount })} />
-        {canAddMembers && <AddMembersButton isStaff={false} group={group} />}
-      </Row>
-      <IncrementalList items={group.learners} renderItem={renderMember} />
+export function GroupLearners(props: GroupProps): ReactNode {
+  const { group } = props;
+  const { t } = useTranslation('groups');
+  const title = t('learnerCount', { count: group.learnerCount });
+  return (
+    <>
+      <MembersHeading isStaff={false} title={title} group={group} />
+      <IncrementalList
+        items={group.learners}
+        renderItem={(member) => <MemberRow key={member.id} member={member} {...props} />}
+      />
       {group.learnerCount === 0 && !group.isArchived && (
         <EmptyGroupMessage groupName={group.name} />
       )}

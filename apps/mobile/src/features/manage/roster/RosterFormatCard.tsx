@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Row, Stack } from '../../../components/Stack';
@@ -9,9 +10,9 @@ export function RosterFormatCard(): ReactNode {
   const { t } = useTranslation('roster');
   return (
     <Card variant="inverse" overline={t('formatOverline')}>
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         {t('exampleColumns', { returnObjects: true }).map(([heading, ...cells]) => (
-          <Stack grow key={heading} gap="none">
+          <Stack key={heading} gap="none" style={styles.column}>
             <Text variant="bodyStrong">{heading}</Text>
             <Text variant="label">{cells.join('\n')}</Text>
           </Stack>
@@ -23,3 +24,8 @@ export function RosterFormatCard(): ReactNode {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, a column wraps as a whole instead of breaking its words.
+  column: { flexGrow: 1 },
+});
