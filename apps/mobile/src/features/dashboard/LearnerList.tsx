@@ -55,7 +55,12 @@ export function LearnerList(props: LearnerListProps): ReactNode {
       <BacklogCard learners={learners} onStartReview={onStartReview} />
       {flaggedLearners.length > 0 && <SectionHeading title={t('painHeading')} />}
       {flaggedLearners.map((learner) => (
-        <PainRow key={learner.id} learner={learner} onPress={() => onOpenLearner(learner, true)} />
+        <PainRow
+          key={learner.id}
+          learner={learner}
+          isSelected={learner.id === selectedId}
+          onPress={() => onOpenLearner(learner, true)}
+        />
       ))}
     </>
   );

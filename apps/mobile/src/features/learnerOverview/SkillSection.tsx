@@ -40,7 +40,7 @@ function ApparatusProgress(props: { overview: LearnerOverview; apparatus: Appara
 
   return (
     <Stack gap="sm">
-      <Row justify="space-between">
+      <Row wrap gap="sm" justify="space-between">
         <Text variant="cardTitle" role="heading">
           {name}
         </Text>
@@ -68,6 +68,7 @@ export function SkillSection({ overview }: { overview: LearnerOverview }): React
   const showToast = useToast();
   const creation = useCreateAchievements();
   const sheetRef = useRef<BottomSheetHandle>(null);
+  const hasRows = overview.progress.length > 0 || overview.preparatoryChecks.length > 0;
 
   function markAchieved(skill: SkillResponse): void {
     creation.mutate([{ learnerId: overview.learner.id, skillId: skill.id }], {
@@ -78,14 +79,16 @@ export function SkillSection({ overview }: { overview: LearnerOverview }): React
   return (
     <Stack gap="xl">
       <Stack gap="sm">
-        <Text variant="label" tone="secondary">
-          {t('skillsHint')}
-        </Text>
+        {hasRows && (
+          <Text variant="label" tone="secondary">
+            {t('skillsHint')}
+          </Text>
+        )}
         <Button
           isCompact
           variant="container"
           icon="ribbon-outline"
-          label={t('markAnother')}
+          label={t('markSkill')}
           isLoading={creation.isPending}
           onPress={() => sheetRef.current?.open()}
         />

@@ -29,7 +29,7 @@ export const learnerOverviewStrings = {
   checked: 'Learner ticked “I can do this”',
   achievedLabel: '{{skillName}} achieved',
   skillsHint: 'Tick to mark achieved, untick to take it back. Drills are not in the totals.',
-  markAnother: 'Mark another skill',
+  markSkill: 'Mark a skill achieved',
   marked: '{{skillName}} marked achieved',
   score: '{{score}}/{{total}}',
 } as const;
