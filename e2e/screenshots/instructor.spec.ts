@@ -1,3 +1,5 @@
+import type { Page, ViewportSize } from '@playwright/test';
+
 import {
   disconnectFromApi,
   getButton,
@@ -7,7 +9,12 @@ import {
   openTab,
   signIn,
 } from '../support/app';
-import { captureQueryStates, captureScreen } from '../support/capture';
+import {
+  captureQueryStates,
+  captureScreen,
+  PHONE_VIEWPORTS,
+  TABLET_VIEWPORTS,
+} from '../support/capture';
 import { createApiClient, createRecord } from '../support/club';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -15,28 +22,59 @@ import { openLearner, selectPhraseAndRating } from '../support/instructor';
 
 const SECTION_NAMES = ['Records', 'Condition', 'Skills', 'Goals', 'Quizzes'];
 
-test('dashboard and learner overview', async ({ page, demoClub }) => {
+async function captureSections(
+  page: Page,
+  nameSuffix: string,
+  viewports: ViewportSize[],
+): Promise<void> {
+  const sectionTabs = page.getByRole('tablist').filter({ hasText: 'Quizzes' });
+  for (const name of SECTION_NAMES) {
+    await sectionTabs.getByRole('tab', { name }).click();
+    await captureScreen(page, `learner-${name.toLowerCase()}${nameSuffix}`, viewports);
+  }
+}
+
+test('dashboard', async ({ page, demoClub }) => {
   await signIn(page, demoClub, 'instructor');
   await expect(getButton(page, 'Start reviewing')).toBeVisible();
   await captureScreen(page, 'dashboard');
   await getButton(page, 'Sort learners').click();
   await captureScreen(page, 'dashboard-sort-sheet');
   await page.getByRole('radio', { name: 'Most points' }).click();
-  await getButton(page, /^Sota Ito.*Pain 4/).click();
-  await captureScreen(page, 'learner-pain');
-  await getButton(page, 'Back').click();
   await page.getByRole('searchbox').fill('nobody');
   await expect(getHeading(page, 'No learner matches')).toBeVisible();
   await captureScreen(page, 'dashboard-no-match');
-  await openLearner(page, 'Hana Suzuki');
-  for (const name of SECTION_NAMES) {
-    await openTab(page, name);
-    await captureScreen(page, `learner-${name.toLowerCase()}`);
-  }
-  await getButton(page, 'Back').click();
-  await openLearner(page, 'Kai Nakamura');
-  await captureScreen(page, 'learner-empty');
+  await disconnectFromApi(page);
+  await page.reload();
+  await expect(getText(page, 'No connection')).toBeVisible();
+  await captureScreen(page, 'dashboard-cached');
 });
+
+// A phone opens the overview as a screen, and a tablet beside the list.
+for (const [device, viewports] of Object.entries({
+  phone: PHONE_VIEWPORTS,
+  tablet: TABLET_VIEWPORTS,
+})) {
+  test.describe(`learner overview on a ${device}`, () => {
+    test.use({ viewport: viewports[0] });
+    test.beforeEach(({ page, demoClub }) => signIn(page, demoClub, 'instructor'));
+
+    test('pain report', async ({ page }) => {
+      await getButton(page, /^Sota Ito.*Pain 4/).click();
+      await captureScreen(page, 'learner-pain', viewports);
+    });
+
+    test('sections', async ({ page }) => {
+      await openLearner(page, 'Hana Suzuki');
+      await captureSections(page, '', viewports);
+    });
+
+    test('empty sections', async ({ page }) => {
+      await openLearner(page, 'Kai Nakamura');
+      await captureSections(page, '-empty', viewports);
+    });
+  });
+}
 
 test('review queue', async ({ page, demoClub }) => {
   await signIn(page, demoClub, 'instructor');
@@ -65,6 +103,9 @@ test('end of the queue, evaluated record and hidden record', async ({ page, club
   await createRecord(await createApiClient(club, 'learner'), { visibility: 'group' });
   await signIn(page, club, 'instructor');
   await getButton(page, 'Start reviewing').click();
+  await getButton(page, 'Skip').click();
+  await captureScreen(page, 'queue-skipped');
+  await getButton(page, 'Review 1 skipped').click();
   await selectPhraseAndRating(page);
   await getButton(page, 'Save and next').click();
   await expect(getHeading(page, 'All done')).toBeVisible();
@@ -138,6 +179,10 @@ test('progress grid and term report', async ({ page, demoClub }) => {
   await captureScreen(page, 'grid-scrolled');
   await getButton(page, 'Term report').click();
   await captureScreen(page, 'term-report');
+  await disconnectFromApi(page);
+  await getButton(page, 'Share report').click();
+  await expect(page.getByRole('alert').first()).toBeVisible();
+  await captureScreen(page, 'term-report-offline');
 });
 
 test('group without learners', async ({ page, club }) => {
@@ -147,6 +192,14 @@ test('group without learners', async ({ page, club }) => {
   await captureScreen(page, 'dashboard-empty');
   await openTab(page, 'Progress');
   await captureScreen(page, 'grid-empty');
+});
+
+test('queue without records', async ({ page, demoClub }) => {
+  const json = { items: [], nextCursor: null, totalCount: 0 };
+  await page.route(`${API_URL}/groups/*/review-queue?*`, (route) => route.fulfill({ json }));
+  await signIn(page, demoClub, 'instructor');
+  await getButton(page, 'Start reviewing').click();
+  await captureScreen(page, 'queue-empty');
 });
 
 test('instructor without a group', async ({ page, club }) => {

@@ -67,6 +67,13 @@ test('account detail', async ({ page, club }) => {
   await getButton(page, 'Edit account').click();
   await page.getByRole('radio', { name: 'Coach' }).click();
   await captureScreen(page, 'manage-account-edit');
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'manage-account-discard');
+  await getButton(page, 'Leave').click();
+  await getButton(page, /^Disable account/).click();
+  await getButton(page, 'Disable').click();
+  await expect(getButton(page, /^Enable account/)).toBeVisible();
+  await captureScreen(page, 'manage-account-disabled');
 });
 
 test('new account', async ({ page, club }) => {
@@ -84,13 +91,16 @@ test('new account', async ({ page, club }) => {
 
 test('new organisation', async ({ page }) => {
   await completeFirstSignIn(page, createOrganisation());
-  await openTab(page, 'Manage');
+  await expect(getButton(page, 'Set up a group')).toBeVisible();
+  await captureScreen(page, 'dashboard-admin-no-group');
+  await getButton(page, 'Set up a group').click();
   await captureScreen(page, 'manage-groups-empty');
   await getButton(page, 'New group').click();
   await getField(page, 'Group name').fill('Class 4C');
   await getButton(page, 'Create group').click();
   await expect(getHeading(page, 'No learners yet')).toBeVisible();
   await captureScreen(page, 'manage-group-empty');
+  await captureDialog(page, 'Add learners', 'manage-group-add-empty');
 });
 
 test('roster import', async ({ page, club }) => {
@@ -138,6 +148,13 @@ test('group states', ({ page, demoClub }) =>
   captureQueryStates(page, 'manage-group', '/groups/*', async () => {
     await openManageTab(page, demoClub);
     await getButton(page, /^Class 5A/).click();
+  }));
+
+test('member candidate states', ({ page, club }) =>
+  captureQueryStates(page, 'manage-group-add', '/admin/users?*', async () => {
+    await openManageTab(page, club);
+    await getButton(page, /^Class 5A/).click();
+    await getButton(page, 'Add learners').click();
   }));
 
 test('account list states', ({ page, demoClub }) =>

@@ -6,13 +6,14 @@ import axe from 'axe-core';
 import { disconnectFromApi, getButton, getText } from './app';
 import { API_URL, ROOT_DIRECTORY } from './environment';
 
+const SMALL_VIEWPORT = { width: 320, height: 568 };
 const DEFAULT_VIEWPORT = { width: 390, height: 844 };
-const VIEWPORTS = [
-  { width: 320, height: 568 },
+export const PHONE_VIEWPORTS = [SMALL_VIEWPORT, DEFAULT_VIEWPORT];
+export const TABLET_VIEWPORTS = [
   { width: 820, height: 1180 },
   { width: 1180, height: 820 },
-  DEFAULT_VIEWPORT,
 ];
+const ALL_VIEWPORTS = [SMALL_VIEWPORT, ...TABLET_VIEWPORTS, DEFAULT_VIEWPORT];
 const QUIET_PERIOD_MS = 250;
 const SETTLE_TIMEOUT_MS = 2000;
 
@@ -42,9 +43,13 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
-/** Saves screenshots/<name>/<size>.png at every size, and checks the screen with axe-core. */
-export async function captureScreen(page: Page, name: string): Promise<void> {
-  for (const viewport of VIEWPORTS) {
+/** Saves screenshots/<name>/<size>.png for each viewport, and checks the screen with axe-core. */
+export async function captureScreen(
+  page: Page,
+  name: string,
+  viewports = ALL_VIEWPORTS,
+): Promise<void> {
+  for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     await waitUntilSettled(page);
     const fileName = `${viewport.width}x${viewport.height}.png`;

@@ -10,11 +10,11 @@ export const PREVIEW_PORT = API_PORT + 1;
 export const REDIS_PORT = API_PORT + 2;
 
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
-export const PREVIEW_ORIGIN = `http://127.0.0.1:${PREVIEW_PORT}`;
+const PREVIEW_ORIGIN = `http://127.0.0.1:${PREVIEW_PORT}`;
 export const APP_URL = `${PREVIEW_ORIGIN}/?apiPort=${API_PORT}`;
 
 /** The URL of the database `name` on the development PostgreSQL server. */
-export function buildDatabaseUrl(name: string): string {
+function buildDatabaseUrl(name: string): string {
   const url = new URL(process.env.DATABASE_URL ?? 'postgresql:///');
   url.pathname = `/${name}`;
   return url.href;
