@@ -77,10 +77,13 @@ class FeelRecord(Base):
     __table_args__ = (
         Index(None, "user_id", "practiced_at", "id"),
         Index(None, "user_id", "local_date"),
+        # Has every column that the review queue filters and sorts by, so that it reads no row.
         Index(
             "ix_feel_records_unevaluated",
             "user_id",
             "local_date",
+            "practiced_at",
+            "id",
             postgresql_where=text("NOT is_evaluated"),
         ),
     )
