@@ -5,7 +5,7 @@ export interface PickedFile {
   readBase64(): Promise<string>;
 }
 
-export interface DownloadRequest {
+interface DownloadRequest {
   url: string;
   headers: Record<string, string>;
   fileName: string;

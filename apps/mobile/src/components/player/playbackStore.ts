@@ -18,7 +18,7 @@ export interface TransportState {
   setLooping: (isLooping: boolean) => void;
 }
 
-export interface PlaybackState extends TransportState {
+interface PlaybackState extends TransportState {
   timeSec: number;
   /** 0 until the video has loaded. */
   durationSec: number;

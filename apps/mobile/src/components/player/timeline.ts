@@ -14,7 +14,7 @@ interface TimelineOptions {
   minMarkerDistance: number;
 }
 
-export interface Timeline {
+interface Timeline {
   markerOffsets: number[];
   getOffset: (timeSec: number) => number;
   getTimeSec: (offset: number) => number;

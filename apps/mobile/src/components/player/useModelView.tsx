@@ -5,7 +5,7 @@ import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 
 import { PlayerButton } from './PlayerButton';
 
-export interface ModelView {
+interface ModelView {
   url: string;
   /** Defined for the default camera view only. */
   posterUri: string | undefined;
