@@ -136,7 +136,10 @@ export function BottomSheet({
       {areBarsPinned && headerBar}
       <SheetContent isKeyboardOpen={keyboardHeight > 0}>
         {!areBarsPinned && headerBar}
-        <Stack style={styles.content} onLayout={growToContent}>
+        <Stack
+          style={[styles.content, !footer && styles.contentWithoutFooter]}
+          onLayout={growToContent}
+        >
           {children}
         </Stack>
         {!areBarsPinned && footerBar}
@@ -160,5 +163,6 @@ const styles = StyleSheet.create({
   handle: { width: 44, backgroundColor: colors.outline },
   header: { paddingHorizontal: spacing.xl, paddingBottom: spacing.sm },
   content: { gap: spacing.md, paddingHorizontal: spacing.xl, paddingVertical: spacing.sm },
+  contentWithoutFooter: { paddingBottom: spacing.xl },
   footer: { padding: spacing.xl, paddingTop: spacing.md },
 });
