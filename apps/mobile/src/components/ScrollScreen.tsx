@@ -2,7 +2,6 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
-import { useLayout } from '../lib/useLayout';
 import type { AnchoredScrollProps } from '../lib/useScrollAnchor';
 import { colors, sizes, spacing } from '../theme/tokens';
 
@@ -24,9 +23,9 @@ interface ScrollPaneProps {
 /** Padded, keyboard-aware scrolling content: a whole screen, or one pane of a split screen. */
 export function ScrollPane(props: ScrollPaneProps): ReactNode {
   const { children, footer, refetch, isCentred, scrollProps } = props;
-  const { isWide } = useLayout();
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isFooterWide, setIsFooterWide] = useState(false);
   return (
     <>
       <KeyboardAwareScrollView
@@ -46,9 +45,12 @@ export function ScrollPane(props: ScrollPaneProps): ReactNode {
         <KeyboardStickyView
           offset={{ opened: bottomPadding - spacing.md }}
           style={[styles.footer, { paddingBottom: bottomPadding }]}
+          onLayout={({ nativeEvent }) =>
+            setIsFooterWide(Math.floor(nativeEvent.layout.width) > sizes.readingWidth)
+          }
         >
           <Stack
-            style={isWide && styles.wideFooterContent}
+            style={isFooterWide && styles.wideFooterContent}
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
           >
             {footer}

@@ -11,12 +11,14 @@ import { StorageSection } from '../features/downloads/StorageSection';
 import { NotificationSettings } from '../features/notifications/NotificationSettings';
 import { ProfileCard } from '../features/settings/ProfileCard';
 import { SignOutButton } from '../features/settings/SignOutButton';
+import { useLayout } from '../lib/useLayout';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common', 'auth', 'terms', 'about']);
   const navigation = useNavigation();
+  const { isWide } = useLayout();
   return (
-    <ScrollScreen footer={<SignOutButton />}>
+    <ScrollScreen footer={!isWide && <SignOutButton />}>
       <StackHeader title={t('common:settings')} />
       <Columns
         start={
@@ -33,7 +35,7 @@ export function SettingsScreen(): ReactNode {
         end={
           <>
             <StorageSection />
-            <SectionHeading title={t('documents')} />
+            <SectionHeading title={t('information')} />
             <NavigationRow
               icon="document-text-outline"
               title={t('terms:title.terms')}
@@ -49,6 +51,7 @@ export function SettingsScreen(): ReactNode {
               title={t('about:title')}
               onPress={() => navigation.navigate('About')}
             />
+            {isWide && <SignOutButton />}
           </>
         }
       />

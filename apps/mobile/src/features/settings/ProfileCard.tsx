@@ -6,17 +6,21 @@ import { Card } from '../../components/Card';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { joinCaption } from '../../lib/text';
+import { useLayout } from '../../lib/useLayout';
 import { useProfile } from '../../state/profile';
 
 export function ProfileCard(): ReactNode {
   const { t } = useTranslation('settings');
   const { displayName, organisationName, loginId, role, groups } = useProfile();
+  const { isLargeText } = useLayout();
   return (
     <Card variant="inverse" overline={organisationName}>
-      <Row gap="lg">
-        <Avatar name={displayName} />
+      <Row gap="lg" align="flex-start">
+        {!isLargeText && <Avatar name={displayName} />}
         <Stack grow gap="none">
-          <Text variant="cardTitle">{displayName}</Text>
+          <Text variant="cardTitle" numberOfLines={3}>
+            {displayName}
+          </Text>
           <Text variant="label" tone="secondary">
             {joinCaption(t(`role.${role}`), ...groups.map((group) => group.name))}
           </Text>

@@ -1,7 +1,7 @@
 export const settingsStrings = {
   role: { learner: 'Learner', instructor: 'Coach', admin: 'Admin' },
   loginId: 'Login ID: {{loginId}}',
-  documents: 'Terms and privacy',
+  information: 'Information',
   signOutTitle: 'Sign out?',
   signOutMessage: 'You will need your ID, your password and Wi-Fi to sign in again.',
   unsentMessage_one:
