@@ -75,6 +75,7 @@ export function PasswordForm({ requiresCurrentPassword, onSaved }: PasswordFormP
           name="currentPassword"
           label={t('currentPassword')}
           returnKeyType="next"
+          submitBehavior="submit"
           onSubmitEditing={() => setFocus('newPassword')}
         />
       )}
@@ -85,6 +86,7 @@ export function PasswordForm({ requiresCurrentPassword, onSaved }: PasswordFormP
         label={t('newPassword')}
         placeholder={t('newPasswordHint', { minLength: MIN_PASSWORD_LENGTH })}
         returnKeyType="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('confirmation')}
       />
       <FormTextField
