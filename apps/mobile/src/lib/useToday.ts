@@ -6,7 +6,8 @@ import { addDays, formatLongDate, getToday } from './dates';
 
 const POLL_INTERVAL_MS = 60_000;
 
-function subscribeToDateChanges(onChange: () => void): () => void {
+/** Calls `onChange` every minute and when the app resumes. */
+export function subscribeToClock(onChange: () => void): () => void {
   const interval = setInterval(onChange, POLL_INTERVAL_MS);
   const subscription = AppState.addEventListener('change', onChange);
   return () => {
@@ -17,7 +18,7 @@ function subscribeToDateChanges(onChange: () => void): () => void {
 
 /** The current local date, updated after midnight and when the app resumes. */
 export function useToday(): string {
-  return useSyncExternalStore(subscribeToDateChanges, getToday);
+  return useSyncExternalStore(subscribeToClock, getToday);
 }
 
 /** Returns a function that formats a local date as "Today", "Yesterday" or with `formatDate`. */

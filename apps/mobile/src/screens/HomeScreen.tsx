@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Columns } from '../components/Columns';
 import { QueryBoundary } from '../components/QueryBoundary';
-import { ScrollScreen } from '../components/ScrollScreen';
+import { ScreenFrame } from '../components/ScreenFrame';
+import { ScrollPane } from '../components/ScrollScreen';
 import { StatusMessage } from '../components/StatusMessage';
 import { TitleHeader } from '../components/TitleHeader';
 import { ConditionRow } from '../features/condition/ConditionRow';
@@ -20,9 +21,11 @@ import { NotificationsButton } from '../features/notifications/NotificationsButt
 import { RecordPreviewList } from '../features/records/RecordPreviewList';
 import { formatLongDate } from '../lib/dates';
 import { isUnavailable } from '../lib/queryState';
+import { useLayout } from '../lib/useLayout';
 import { useToday } from '../lib/useToday';
 import { useOwnRecords } from '../state/records/useOwnRecords';
 
+import { PainBanner } from './PainBanner';
 import { SettingsButton } from './SettingsButton';
 
 const LATEST_RECORD_COUNT = 3;
@@ -31,6 +34,7 @@ export function HomeScreen(): ReactNode {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
   const today = useToday();
+  const { isWide } = useLayout();
   const summary = useHomeSummary();
   const records = useOwnRecords();
   const goals = useGoals();
@@ -38,6 +42,8 @@ export function HomeScreen(): ReactNode {
   const isNewLearner = records.data?.length === 0 && !goals.data?.length;
   // If `summary` failed and `goals` or `records` has no data, only `summary` shows a fallback.
   const hasSharedFailure = isUnavailable(summary) && !(goals.data && records.data);
+  // In one column, the prompt to choose a skill would otherwise start below the visible area.
+  const isPromptFirst = isNewLearner && !isWide;
   const openSkills = (): void => navigation.navigate('Tabs', { screen: 'Skills' });
 
   const goalSection = (
@@ -74,49 +80,53 @@ export function HomeScreen(): ReactNode {
   );
 
   return (
-    <ScrollScreen
-      refetch={() =>
-        Promise.all([summary, records, goals, evaluations].map((query) => query.refetch()))
-      }
-    >
-      <Greeting
-        actions={
-          <>
-            <NotificationsButton />
-            <SettingsButton />
-          </>
+    <ScreenFrame>
+      <PainBanner />
+      <ScrollPane
+        refetch={() =>
+          Promise.all([summary, records, goals, evaluations].map((query) => query.refetch()))
         }
-      />
-      <TitleHeader overline={formatLongDate(today)} title={t('title')} />
-      <Columns
-        start={
-          <>
-            <QueryBoundary query={summary} skeleton={['largeCard']}>
-              {(data) => (
-                <PointsCard
-                  summary={data}
-                  onCreateRecord={() => navigation.navigate('NewRecord', {})}
-                  onOpenSkills={openSkills}
-                  onOpenHistory={() => navigation.navigate('Points')}
-                />
-              )}
-            </QueryBoundary>
-            {evaluations.data?.[0] && <LatestAdviceCard evaluation={evaluations.data[0]} />}
-            <DraftList
-              onOpenDraft={(recordId) => navigation.navigate('EditRecord', { recordId })}
-            />
-            <ConditionRow key={today} />
-          </>
-        }
-        end={
-          !hasSharedFailure && (
+      >
+        <Greeting
+          actions={
             <>
-              {!isNewLearner && goalSection}
-              {recordSection}
+              <NotificationsButton />
+              <SettingsButton />
             </>
-          )
-        }
-      />
-    </ScrollScreen>
+          }
+        />
+        <TitleHeader overline={formatLongDate(today)} title={t('title')} />
+        <Columns
+          start={
+            <>
+              <QueryBoundary query={summary} skeleton={['largeCard']}>
+                {(data) => (
+                  <PointsCard
+                    summary={data}
+                    onCreateRecord={() => navigation.navigate('NewRecord', {})}
+                    onOpenSkills={openSkills}
+                    onOpenHistory={() => navigation.navigate('Points')}
+                  />
+                )}
+              </QueryBoundary>
+              {evaluations.data?.[0] && <LatestAdviceCard evaluation={evaluations.data[0]} />}
+              {isPromptFirst && recordSection}
+              <DraftList
+                onOpenDraft={(recordId) => navigation.navigate('EditRecord', { recordId })}
+              />
+              <ConditionRow key={today} />
+            </>
+          }
+          end={
+            !hasSharedFailure && (
+              <>
+                {!isNewLearner && goalSection}
+                {!isPromptFirst && recordSection}
+              </>
+            )
+          }
+        />
+      </ScrollPane>
+    </ScreenFrame>
   );
 }
