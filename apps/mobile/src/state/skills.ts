@@ -49,7 +49,7 @@ export function useSkillsById(): Map<string, SkillResponse> {
   return useMemo(() => new Map(skills?.map((skill) => [skill.id, skill])), [skills]);
 }
 
-export type GetProgressState = (skillId: string) => ProgressState | undefined;
+type GetProgressState = (skillId: string) => ProgressState | undefined;
 
 function findServerState(
   progress: SkillProgressPage | undefined,

@@ -35,13 +35,14 @@ export function ApparatusDownload({ apparatus }: { apparatus: Apparatus }): Reac
   }
   return (
     <>
+      {/* First, because the space below the row can be behind the tab bar. */}
+      <ErrorNotice error={download.error} />
       <ListRow
         title={t('download', names)}
         subtitle={joinCaption(t('downloadHint'), formatMegabytes(download.missingBytes))}
         leading={<Thumbnail icon="cloud-download-outline" />}
         onPress={download.startDownload}
       />
-      <ErrorNotice error={download.error} />
     </>
   );
 }

@@ -4,9 +4,10 @@ import { Image } from 'expo-image';
 import { createFakeDevice } from '../../testing/fakeDevice';
 import { videoPlayers } from '../../testing/mockExpoVideo';
 import { mockServer } from '../../testing/mockServer';
-import { pressButton, pressControl, renderApp } from '../../testing/renderApp';
+import { pressButton, pressControl, renderApp, setOnline } from '../../testing/renderApp';
 
 const SIDE_VIDEO_PATH = 'model-videos/mat-roll-side-mp4-v-1.mp4';
+const HANG_THUMBNAIL_URL = 'http://localhost/content/media/bar-hang/thumbnail.webp?v=1';
 let device;
 
 const listFilePaths = () => [...device.files.contentsByPath.keys()].sort();
@@ -62,12 +63,18 @@ it('plays the stored copy of a video', async () => {
 it('caches the thumbnails of skills that were never shown', async () => {
   await openLibrary();
 
-  await waitFor(() =>
-    expect(Image.prefetch).toHaveBeenCalledWith(
-      'http://localhost/content/media/bar-hang/thumbnail.webp?v=1',
-      'disk',
-    ),
-  );
+  await waitFor(() => expect(Image.prefetch).toHaveBeenCalledWith(HANG_THUMBNAIL_URL, 'disk'));
+});
+
+it('caches the thumbnails again after a reconnect', async () => {
+  await openLibrary();
+  await screen.findByRole('button', { name: 'Forward roll' });
+  setOnline(false);
+  Image.prefetch.mockClear();
+
+  setOnline(true);
+
+  await waitFor(() => expect(Image.prefetch).toHaveBeenCalledWith(HANG_THUMBNAIL_URL, 'disk'));
 });
 
 it('shows and clears the used space in Settings', async () => {

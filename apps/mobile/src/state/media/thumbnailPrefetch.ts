@@ -1,11 +1,11 @@
-import type { QueryClient } from '@tanstack/react-query';
+import { onlineManager, type QueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 
 import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 
 /**
  * Caches every skill's thumbnail on disk whenever the curriculum is fetched, so that the library
- * is complete offline. Returns a function that stops.
+ * is complete offline. A reconnect fetches those that failed. Returns a function that stops.
  */
 export function startThumbnailPrefetch(queryClient: QueryClient): () => void {
   async function prefetchThumbnails(): Promise<void> {
@@ -15,8 +15,15 @@ export function startThumbnailPrefetch(queryClient: QueryClient): () => void {
     }
   }
 
-  return queryClient.getQueryCache().subscribe((event) => {
+  const unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
     const hasNewData = event.type === 'updated' && event.action.type === 'success';
     if (hasNewData && event.query.queryKey[0] === 'skills') void prefetchThumbnails();
   });
+  const unsubscribeFromConnectivity = onlineManager.subscribe((isOnline) => {
+    if (isOnline) void prefetchThumbnails();
+  });
+  return () => {
+    unsubscribeFromCache();
+    unsubscribeFromConnectivity();
+  };
 }
