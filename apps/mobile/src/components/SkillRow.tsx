@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -15,16 +16,24 @@ interface SkillRowProps extends Partial<ListRowProps> {
   isApparatusShown?: boolean;
 }
 
+export function formatSkillCaption(
+  t: TFunction,
+  skill: SkillResponse,
+  isApparatusShown = false,
+): string {
+  return joinCaption(
+    isApparatusShown && t(`apparatus.${skill.apparatus}`),
+    t(`stage.${skill.stage}`),
+  );
+}
+
 export function SkillRow(props: SkillRowProps): ReactNode {
   const { skill, progressState, isApparatusShown, ...rowProps } = props;
   const { t } = useTranslation();
   return (
     <ListRow
       title={skill.name}
-      subtitle={joinCaption(
-        isApparatusShown && t(`apparatus.${skill.apparatus}`),
-        t(`stage.${skill.stage}`),
-      )}
+      subtitle={formatSkillCaption(t, skill, isApparatusShown)}
       leading={<Thumbnail source={skill.clip.thumbnailUrl} />}
       badge={<ProgressBadge state={progressState} />}
       {...rowProps}

@@ -21,6 +21,7 @@ export const commonStrings = {
   searchSkills: 'Search skills',
   noSkillFound: 'No skill has that name',
   detailPlaceholder: 'Details will show here',
+  sequencePicture: '{{skillName}}, step by step',
   offlineBanner: 'No connection',
   offlineTitle: 'You are offline',
   offlineMessage: 'This will load when you are back online.',

@@ -5,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { QueryFallback } from '../components/QueryBoundary';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollPane } from '../components/ScrollScreen';
+import { SequencePicture } from '../components/SequencePicture';
 import { StackHeader } from '../components/StackHeader';
 import { QuizAttempt } from '../features/quiz/QuizAttempt';
 import { useQuiz } from '../features/quiz/queries';
-import { SequencePicture } from '../features/skills/SequencePicture';
+import { useLayout } from '../lib/useLayout';
 import { useSkillsById } from '../state/skills';
 import { sizes } from '../theme/tokens';
 
@@ -16,19 +17,20 @@ export function QuizScreen({ route }: StaticScreenProps<{ skillId: string }>): R
   const { skillId } = route.params;
   const { t } = useTranslation('quiz');
   const navigation = useNavigation();
+  const { isExtraWide } = useLayout();
   const skill = useSkillsById().get(skillId);
   const quiz = useQuiz(skillId);
   const [attemptCount, setAttemptCount] = useState(1);
   const header = <StackHeader isEditor overline={skill?.name} title={t('title')} />;
 
   return (
-    <ScreenFrame maxWidth={sizes.readingWidth}>
+    <ScreenFrame maxWidth={isExtraWide ? undefined : sizes.readingWidth}>
       {quiz.data ? (
         <QuizAttempt
           key={attemptCount}
           quiz={quiz.data}
           header={header}
-          illustration={skill && <SequencePicture skill={skill} />}
+          illustration={skill && <SequencePicture skill={skill} maxWidth={sizes.formWidth} />}
           onRestart={() => setAttemptCount(attemptCount + 1)}
           onDone={navigation.goBack}
         />

@@ -43,18 +43,20 @@ function RecentRecords({ skillId }: { skillId: string }): ReactNode {
 function LearnerActions({ skillId }: { skillId: string }): ReactNode {
   const { t } = useTranslation(['common', 'quiz', 'goals']);
   const { navigate } = useNavigation();
-  const { isWide, isExtraWide, isLandscape } = useLayout();
+  const { isWide, isExtraWide, isLandscape, isLargeText } = useLayout();
   const hasRoomForQuiz = isLandscape ? isExtraWide : isWide;
   return (
     <Row wrap gap="sm">
       {hasRoomForQuiz && (
         <Button
+          grow={isLargeText}
           variant="secondary"
           label={t('quiz:title')}
           onPress={() => navigate('Quiz', { skillId })}
         />
       )}
       <Button
+        grow={isLargeText}
         variant="secondary"
         label={t('goals:setGoal')}
         onPress={() => navigate('EditGoal', { skillId })}

@@ -5,12 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../components/PagedList';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { SearchField } from '../components/SearchField';
-import { SkillRow } from '../components/SkillRow';
+import { Stack } from '../components/Stack';
 import { StackHeader } from '../components/StackHeader';
 import { StatusMessage } from '../components/StatusMessage';
+import { SkillGrid, useSkillColumnCount } from '../features/skills/SkillGrid';
+import { splitIntoChunks } from '../lib/collections';
 import { replaceQueryData } from '../lib/queryState';
 import { searchSkills } from '../lib/skillSearch';
-import { useSkillProgress, useSkills } from '../state/skills';
+import { useSkills } from '../state/skills';
 import { sizes } from '../theme/tokens';
 
 const SINGLE_PAGE_STATE = { hasNextPage: false, nextPageError: null, loadNextPage: () => {} };
@@ -19,7 +21,7 @@ export function SkillSearchScreen(): ReactNode {
   const { t } = useTranslation(['common', 'skills']);
   const navigation = useNavigation();
   const curriculum = useSkills();
-  const getProgressState = useSkillProgress();
+  const columnCount = useSkillColumnCount();
   const [searchText, setSearchText] = useState('');
   // Not deferred: FlashList updates its layouts during render, so it throws in a concurrent one.
   const results = useMemo(
@@ -28,21 +30,20 @@ export function SkillSearchScreen(): ReactNode {
   );
 
   return (
-    <ScreenFrame maxWidth={sizes.readingWidth}>
+    <ScreenFrame>
       <PagedList
         query={{ ...replaceQueryData(curriculum, results), ...SINGLE_PAGE_STATE }}
-        rows={results ?? []}
-        keyExtractor={(skill) => skill.id}
-        renderRow={(skill) => (
-          <SkillRow
+        rows={splitIntoChunks(results ?? [], columnCount)}
+        keyExtractor={(row) => row.map((skill) => skill.id).join()}
+        renderRow={(row) => (
+          <SkillGrid
             isApparatusShown
-            skill={skill}
-            progressState={getProgressState(skill.id)}
-            onPress={() => navigation.navigate('SkillDetail', { skillId: skill.id })}
+            skills={row}
+            onOpenSkill={(skillId) => navigation.navigate('SkillDetail', { skillId })}
           />
         )}
         header={
-          <>
+          <Stack style={{ maxWidth: sizes.readingWidth }}>
             <StackHeader isEditor title={t('searchSkills')} />
             <SearchField
               autoFocus
@@ -50,7 +51,7 @@ export function SkillSearchScreen(): ReactNode {
               value={searchText}
               onChangeText={setSearchText}
             />
-          </>
+          </Stack>
         }
         emptyState={
           <StatusMessage

@@ -7,8 +7,11 @@ import { Button, type ButtonProps } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ConfirmationDialog } from '../../components/ConfirmationDialog';
 import { ErrorNotice } from '../../components/ErrorNotice';
+import { SequencePicture } from '../../components/SequencePicture';
 import { Row, Stack } from '../../components/Stack';
 import { useToast } from '../../components/ToastProvider';
+import { useLayout } from '../../lib/useLayout';
+import { useSkillsById } from '../../state/skills';
 import { spacing } from '../../theme/tokens';
 
 import { GoalRow } from './GoalRow';
@@ -22,6 +25,8 @@ interface GoalCardProps {
 
 export function GoalCard({ goal, onOpenSkill, onEdit }: GoalCardProps): ReactNode {
   const { t } = useTranslation('goals');
+  const { isWide } = useLayout();
+  const skill = useSkillsById().get(goal.skillId);
   const showToast = useToast();
   const setState = useSetGoalState(goal.id, (state) => showToast(t(`stateChanged.${state}`)));
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -43,6 +48,11 @@ export function GoalCard({ goal, onOpenSkill, onEdit }: GoalCardProps): ReactNod
 
   return (
     <Card gap="none" style={styles.card}>
+      {isWide && skill && (
+        <Stack style={styles.picture}>
+          <SequencePicture skill={skill} />
+        </Stack>
+      )}
       <GoalRow isTitleExpanded goal={goal} onPress={onOpenSkill} />
       <Stack gap="sm" style={styles.actions}>
         <ErrorNotice error={setState.error} />
@@ -81,6 +91,7 @@ export function GoalCard({ goal, onOpenSkill, onEdit }: GoalCardProps): ReactNod
 }
 
 const styles = StyleSheet.create({
-  card: { padding: spacing.xs },
-  actions: { padding: spacing.sm, paddingTop: spacing.xs },
+  card: { flexGrow: 1, padding: spacing.xs },
+  picture: { padding: spacing.md, paddingBottom: 0 },
+  actions: { marginTop: 'auto', padding: spacing.sm, paddingTop: spacing.xs },
 });

@@ -2,19 +2,21 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
 import type { TFunction } from 'i18next';
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import type { GoalResponse, SkillResponse } from '../../api/generated/endpoints.schemas';
 import { MAX_GOAL_TEXT_LENGTH } from '../../api/limits';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { DateField } from '../../components/DateField';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FieldError } from '../../components/FieldError';
 import { FormTextField } from '../../components/FormTextField';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import { ScrollScreen } from '../../components/ScrollScreen';
+import { SequencePicture } from '../../components/SequencePicture';
 import { SkillField } from '../../components/SkillField';
 import { Row } from '../../components/Stack';
 import { StackHeader } from '../../components/StackHeader';
@@ -55,16 +57,22 @@ interface GoalEditorProps {
 }
 
 export function GoalEditor({ goal, skills, onSaved }: GoalEditorProps): ReactNode {
-  const { skillId = '', text = '', targetDate = null } = goal;
   const { t } = useTranslation('goals');
   const today = useToday();
   const getProgressState = useSkillProgress();
   const [goalId] = useState(() => goal.id ?? randomUUID());
   const save = useSaveGoal(goalId);
-  const { control, handleSubmit, formState } = useForm<GoalFormValues>({
-    defaultValues: { skillId, text, targetDate },
+  const { control, handleSubmit, setValue, formState } = useForm<GoalFormValues>({
+    defaultValues: {
+      skillId: goal.skillId ?? '',
+      text: goal.text ?? '',
+      targetDate: goal.targetDate ?? null,
+    },
     resolver: zodResolver(buildSchema(t)),
   });
+  const { field: skillField } = useController({ control, name: 'skillId' });
+  const text = useWatch({ control, name: 'text' });
+  const skill = skills.find(({ id }) => id === skillField.value);
 
   // `onSaved` navigates, so it must run after the render that disables `LeaveConfirmation`.
   const handleSaved = useEffectEvent(onSaved);
@@ -87,21 +95,13 @@ export function GoalEditor({ goal, skills, onSaved }: GoalEditorProps): ReactNod
       }
     >
       <StackHeader isEditor title={t(goal.id ? 'editTitle' : 'newTitle')} />
-      <Controller
-        control={control}
-        name="skillId"
-        render={({ field, fieldState }) => (
-          <>
-            <SkillField
-              value={skills.find(({ id }) => id === field.value)}
-              skills={skills}
-              getProgressState={getProgressState}
-              onSelect={({ id }) => field.onChange(id)}
-            />
-            <FieldError message={fieldState.error?.message} />
-          </>
-        )}
+      <SkillField
+        value={skill}
+        skills={skills}
+        getProgressState={getProgressState}
+        onSelect={({ id }) => skillField.onChange(id)}
       />
+      <FieldError message={formState.errors.skillId?.message} />
       <FormTextField
         multiline
         control={control}
@@ -110,25 +110,22 @@ export function GoalEditor({ goal, skills, onSaved }: GoalEditorProps): ReactNod
         placeholder={t('textPlaceholder')}
         maxLength={MAX_GOAL_TEXT_LENGTH}
       />
-      <Controller
-        control={control}
-        name="text"
-        render={({ field }) => (
-          <Row wrap gap="sm">
-            {field.value === '' &&
-              IDEAS.map((idea) => (
-                <Button
-                  key={idea}
-                  isCompact
-                  variant="container"
-                  icon="add"
-                  label={t(`ideas.${idea}`)}
-                  onPress={() => field.onChange(t(`ideas.${idea}`))}
-                />
-              ))}
-          </Row>
-        )}
-      />
+      {text === '' && (
+        <Row wrap gap="sm">
+          {IDEAS.map((idea) => (
+            <Button
+              key={idea}
+              isCompact
+              variant="container"
+              icon="add"
+              label={t(`ideas.${idea}`)}
+              onPress={() =>
+                setValue('text', t(`ideas.${idea}`), { shouldDirty: true, shouldValidate: true })
+              }
+            />
+          ))}
+        </Row>
+      )}
       <Controller
         control={control}
         name="targetDate"
@@ -141,6 +138,11 @@ export function GoalEditor({ goal, skills, onSaved }: GoalEditorProps): ReactNod
           />
         )}
       />
+      {skill && (
+        <Card>
+          <SequencePicture skill={skill} maxWidth={sizes.formWidth} />
+        </Card>
+      )}
       <LeaveConfirmation
         hasUnsavedInput={formState.isDirty && !save.isSuccess}
         title={t('discardTitle')}

@@ -5,11 +5,13 @@ import { StyleSheet } from 'react-native';
 
 import type { QuizResponse } from '../../api/generated/endpoints.schemas';
 import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import { ProgressMeter } from '../../components/ProgressMeter';
 import { ScrollPane } from '../../components/ScrollScreen';
 import { Row, Stack } from '../../components/Stack';
+import { useLayout } from '../../lib/useLayout';
 
 import { QuestionCard } from './QuestionCard';
 import { QuizReview } from './QuizReview';
@@ -28,6 +30,7 @@ interface QuizAttemptProps {
 export function QuizAttempt(props: QuizAttemptProps): ReactNode {
   const { quiz, header, illustration, onRestart, onDone } = props;
   const { t } = useTranslation('quiz');
+  const { isExtraWide, isLargeText } = useLayout();
   const [attemptId] = useState(randomUUID);
   const [questions] = useState(() => quiz.questions.map(shuffleOptions));
   const [answerIndexes, setAnswerIndexes] = useState<number[]>([]);
@@ -40,7 +43,12 @@ export function QuizAttempt(props: QuizAttemptProps): ReactNode {
         key="result"
         footer={
           <Row wrap>
-            <Button variant="secondary" label={t('restart')} onPress={onRestart} />
+            <Button
+              grow={isLargeText}
+              variant="secondary"
+              label={t('restart')}
+              onPress={onRestart}
+            />
             <Button grow label={t('done')} onPress={onDone} />
           </Row>
         }
@@ -76,6 +84,7 @@ export function QuizAttempt(props: QuizAttemptProps): ReactNode {
           <Row wrap>
             {questionIndex > 0 && (
               <Button
+                grow={isLargeText}
                 variant="secondary"
                 label={t('previous')}
                 disabled={submit.isPending}
@@ -99,16 +108,20 @@ export function QuizAttempt(props: QuizAttemptProps): ReactNode {
         value={questionIndex + 1}
         max={questions.length}
       />
-      {question && (
-        <QuestionCard
-          question={question}
-          progressText={progressText}
-          answerIndex={answerIndexes[questionIndex]}
-          onAnswer={selectAnswer}
-        />
-      )}
-      <Stack justify="center" style={styles.illustration}>
-        {illustration}
+      <Stack gap={isExtraWide ? 'xxl' : 'md'} style={isExtraWide ? styles.sideBySide : styles.fill}>
+        <Stack grow={isExtraWide}>
+          {question && (
+            <QuestionCard
+              question={question}
+              progressText={progressText}
+              answerIndex={answerIndexes[questionIndex]}
+              onAnswer={selectAnswer}
+            />
+          )}
+        </Stack>
+        <Card grow={isExtraWide} justify="center" style={styles.fill}>
+          {illustration}
+        </Card>
       </Stack>
       <LeaveConfirmation
         hasUnsavedInput={answerIndexes.length > 0}
@@ -121,5 +134,6 @@ export function QuizAttempt(props: QuizAttemptProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  illustration: { flexGrow: 1 },
+  fill: { flexGrow: 1 },
+  sideBySide: { flexDirection: 'row-reverse' },
 });

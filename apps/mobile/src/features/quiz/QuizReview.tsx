@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import type { GradedQuestion, QuizResult } from '../../api/generated/endpoints.schemas';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
 import { IconText } from '../../components/IconText';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../lib/useLayout';
 import { useProfile } from '../../state/profile';
 
 function ScoreCard({ result }: { result: QuizResult }): ReactNode {
@@ -38,7 +40,7 @@ function AnswerCard({ question, number }: { question: GradedQuestion; number: nu
   const isCorrect = answerIndex === correctIndex;
   return (
     <Card gap="sm">
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <Text variant="overline" tone="secondary">
           {t('questionNumber', { number })}
         </Text>
@@ -67,13 +69,20 @@ function AnswerCard({ question, number }: { question: GradedQuestion; number: nu
 
 export function QuizReview({ result }: { result: QuizResult }): ReactNode {
   const { t } = useTranslation('quiz');
+  const { isExtraWide } = useLayout();
   return (
-    <>
-      <ScoreCard result={result} />
-      <SectionHeading title={t('review')} />
-      {result.questions.map((question, index) => (
-        <AnswerCard key={index} question={question} number={index + 1} />
-      ))}
-    </>
+    <Columns
+      isSideBySide={isExtraWide}
+      startRatio={0.6}
+      start={<ScoreCard result={result} />}
+      end={
+        <>
+          <SectionHeading title={t('review')} />
+          {result.questions.map((question, index) => (
+            <AnswerCard key={index} question={question} number={index + 1} />
+          ))}
+        </>
+      }
+    />
   );
 }

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Apparatus, SkillKind, SkillResponse } from '../../api/generated/endpoints.schemas';
-import { Columns } from '../../components/Columns';
 import { StatusMessage } from '../../components/StatusMessage';
 import { groupBy } from '../../lib/collections';
 
@@ -42,17 +41,11 @@ export function ApparatusSkills(props: ApparatusSkillsProps): ReactNode {
 
   return (
     <>
-      <Columns
-        startRatio={0.7}
-        start={<ApparatusSummary apparatus={apparatus} achievement={achievement} />}
-        end={
-          <>
-            {downloadControl}
-            <StageFilterChip />
-            {renderGroups('drill')}
-          </>
-        }
-      />
+      <ApparatusSummary apparatus={apparatus} achievement={achievement}>
+        {downloadControl}
+      </ApparatusSummary>
+      <StageFilterChip />
+      {renderGroups('drill')}
       {renderGroups('skill')}
       {listedSkills.length === 0 && (
         <StatusMessage

@@ -1,16 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { Apparatus } from '../../api/generated/endpoints.schemas';
 import { Card } from '../../components/Card';
+import { GridRow } from '../../components/GridRow';
 import { Illustration } from '../../components/Illustration';
 import { ProgressMeter } from '../../components/ProgressMeter';
-import { Row } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { useLayout } from '../../lib/useLayout';
 import type { IllustrationName } from '../../theme/illustrations';
 
 import type { AchievementCount } from './achievementCount';
 
+const ILLUSTRATION_WIDTH = 420;
 const ILLUSTRATION_BY_APPARATUS: Record<Apparatus, IllustrationName> = {
   mat: 'handspring',
   vault: 'vault',
@@ -21,32 +25,63 @@ interface ApparatusSummaryProps {
   apparatus: Apparatus;
   /** Undefined for an instructor. */
   achievement: AchievementCount | undefined;
+  /** Controls for the whole apparatus. */
+  children: ReactNode;
 }
 
-export function ApparatusSummary({ apparatus, achievement }: ApparatusSummaryProps): ReactNode {
+function AchievementMeter(props: AchievementCount & { apparatus: Apparatus }): ReactNode {
+  const { apparatus, achievedCount, totalCount } = props;
   const { t } = useTranslation(['skills', 'common']);
   const label = t('skillsAchieved', { apparatus: t(`common:apparatus.${apparatus}`) });
   return (
-    <Card gap="sm">
-      <Illustration name={ILLUSTRATION_BY_APPARATUS[apparatus]} />
-      {achievement && (
-        <>
-          <Row gap="xs" align="baseline">
-            <Text variant="stackTitle">{achievement.achievedCount}</Text>
-            <Text variant="cardTitle" tone="secondary">
-              /{achievement.totalCount}
-            </Text>
-            <Text grow variant="overline" tone="secondary" align="right">
-              {label}
-            </Text>
-          </Row>
-          <ProgressMeter
-            accessibilityLabel={label}
-            value={achievement.achievedCount}
-            max={achievement.totalCount}
-          />
-        </>
-      )}
-    </Card>
+    <Stack gap="sm">
+      <Row gap="xs" align="baseline">
+        <Text variant="stackTitle">{achievedCount}</Text>
+        <Text variant="cardTitle" tone="secondary">
+          /{totalCount}
+        </Text>
+        <Text grow variant="overline" tone="secondary" align="right">
+          {label}
+        </Text>
+      </Row>
+      <ProgressMeter accessibilityLabel={label} value={achievedCount} max={totalCount} />
+    </Stack>
   );
 }
+
+export function ApparatusSummary(props: ApparatusSummaryProps): ReactNode {
+  const { apparatus, achievement, children } = props;
+  const { isWide, isShort } = useLayout();
+  const illustration = !isShort && (
+    <Illustration name={ILLUSTRATION_BY_APPARATUS[apparatus]} maxWidth={ILLUSTRATION_WIDTH} />
+  );
+  const meter = achievement && <AchievementMeter apparatus={apparatus} {...achievement} />;
+  if (isWide && illustration) {
+    return (
+      <GridRow columnCount={2}>
+        <Card justify="center" style={styles.illustrationCard}>
+          {illustration}
+        </Card>
+        <Stack>
+          {meter && <Card>{meter}</Card>}
+          {children}
+        </Stack>
+      </GridRow>
+    );
+  }
+  return (
+    <>
+      {(illustration || meter) && (
+        <Card gap="sm">
+          {illustration}
+          {meter}
+        </Card>
+      )}
+      {children}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustrationCard: { flexGrow: 1 },
+});

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 import { InfoChip } from '../../components/InfoChip';
 import { Row } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { VideoPlayerCard } from '../../components/player/VideoPlayerCard';
 import type { Playback } from '../../components/player/playbackStore';
 import { useModelView } from '../../components/player/useModelView';
@@ -30,9 +29,6 @@ export function ModelVideo({ skill, playback }: ModelVideoProps): ReactNode {
         {skill.requiresInstructor && (
           <InfoChip icon="shield-checkmark-outline" label={t('withInstructor')} />
         )}
-        <Text variant="label" tone="secondary" accessibilityLanguage="ja">
-          {skill.japaneseName}
-        </Text>
       </Row>
       <VideoPlayerCard
         {...viewProps}

@@ -4,10 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 import { Card } from '../../components/Card';
+import { SequencePicture } from '../../components/SequencePicture';
 import { Text } from '../../components/Text';
 import { spacing } from '../../theme/tokens';
-
-import { SequencePicture } from './SequencePicture';
 
 export function SequenceCard({ skill }: { skill: SkillResponse }): ReactNode {
   const { t } = useTranslation('skills');

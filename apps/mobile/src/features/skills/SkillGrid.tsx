@@ -6,14 +6,16 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { ProgressState, SkillResponse } from '../../api/generated/endpoints.schemas';
 import { GridRow } from '../../components/GridRow';
 import { ProgressBadge } from '../../components/ProgressBadge';
+import { formatSkillCaption } from '../../components/SkillRow';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { splitIntoChunks } from '../../lib/collections';
+import { useLayout } from '../../lib/useLayout';
 import { useSkillProgress } from '../../state/skills';
 import { colors, radii, spacing } from '../../theme/tokens';
 
-import type { SkillListProps } from './SkillList';
+import { SkillList, type SkillListProps } from './SkillList';
 
 /** The window width that each column needs at a font scale of 1. */
 const WINDOW_WIDTH_PER_COLUMN = 256;
@@ -22,11 +24,12 @@ const MAX_COLUMN_COUNT = 4;
 
 interface SkillTileProps {
   skill: SkillResponse;
+  isApparatusShown: boolean | undefined;
   progressState: ProgressState | undefined;
   onPress: () => void;
 }
 
-function SkillTile({ skill, progressState, onPress }: SkillTileProps): ReactNode {
+function SkillTile({ skill, isApparatusShown, progressState, onPress }: SkillTileProps): ReactNode {
   const { t } = useTranslation();
   return (
     <Touchable onPress={onPress} style={styles.tile}>
@@ -43,7 +46,7 @@ function SkillTile({ skill, progressState, onPress }: SkillTileProps): ReactNode
         <Text variant="bodyStrong">{skill.name}</Text>
         <Row wrap gap="xs" justify="space-between">
           <Text variant="caption" tone="secondary">
-            {t(`stage.${skill.stage}`)}
+            {formatSkillCaption(t, skill, isApparatusShown)}
           </Text>
           <ProgressBadge state={progressState} />
         </Row>
@@ -52,19 +55,26 @@ function SkillTile({ skill, progressState, onPress }: SkillTileProps): ReactNode
   );
 }
 
-/** The wide-screen counterpart of `SkillList`. */
-export function SkillGrid({ skills, onOpenSkill }: SkillListProps): ReactNode {
-  const getProgressState = useSkillProgress();
+export function useSkillColumnCount(): number {
   const { width, fontScale } = useWindowDimensions();
+  if (!useLayout().isWide) return 1;
   const fittingCount = Math.floor(width / fontScale / WINDOW_WIDTH_PER_COLUMN);
-  const columnCount = Math.min(MAX_COLUMN_COUNT, Math.max(MIN_COLUMN_COUNT, fittingCount));
+  return Math.min(MAX_COLUMN_COUNT, Math.max(MIN_COLUMN_COUNT, fittingCount));
+}
 
+/** Tiles on a wide screen, otherwise a `SkillList`. */
+export function SkillGrid(props: SkillListProps): ReactNode {
+  const { skills, isApparatusShown, onOpenSkill } = props;
+  const getProgressState = useSkillProgress();
+  const columnCount = useSkillColumnCount();
+  if (columnCount === 1) return <SkillList {...props} />;
   return splitIntoChunks(skills, columnCount).map((rowSkills, rowIndex) => (
     <GridRow key={rowIndex} columnCount={columnCount}>
       {rowSkills.map((skill) => (
         <SkillTile
           key={skill.id}
           skill={skill}
+          isApparatusShown={isApparatusShown}
           progressState={getProgressState(skill.id)}
           onPress={() => onOpenSkill(skill.id)}
         />

@@ -7,7 +7,7 @@ import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
 import { IconText } from '../../components/IconText';
 import { SkillRow } from '../../components/SkillRow';
-import { Stack } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useSkillsById } from '../../state/skills';
 
@@ -49,6 +49,14 @@ export function SkillGuide({ skill, onOpenSkill }: SkillGuideProps): ReactNode {
     <>
       <Card gap="sm" overline={t('explanation')}>
         <Text>{skill.explanation}</Text>
+        <Row wrap gap="xs">
+          <Text variant="label" tone="secondary">
+            {t('japaneseName')}
+          </Text>
+          <Text variant="label" tone="secondary" accessibilityLanguage="ja">
+            {skill.japaneseName}
+          </Text>
+        </Row>
       </Card>
       <Card gap="sm" overline={t('safety')}>
         {safetyNotes.map((note) => (

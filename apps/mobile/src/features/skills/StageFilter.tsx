@@ -62,6 +62,7 @@ export function StageFilterButton(): ReactNode {
   return (
     <>
       <IconButton
+        variant={stage === 'all' ? 'container' : 'primary'}
         icon="options-outline"
         label={t('stageFilter')}
         onPress={() => sheetRef.current?.open()}

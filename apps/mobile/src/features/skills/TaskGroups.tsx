@@ -7,11 +7,10 @@ import { Notice } from '../../components/Notice';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
-import { useLayout } from '../../lib/useLayout';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 
 import { SkillGrid } from './SkillGrid';
-import { SkillList, type SkillListProps } from './SkillList';
+import type { SkillListProps } from './SkillList';
 import { useAchievementCount } from './achievementCount';
 
 interface TaskGroupProps extends SkillListProps {
@@ -37,7 +36,7 @@ export function DrillGroup({ name, skills, onOpenSkill }: TaskGroupProps): React
         </Text>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
       </Touchable>
-      {isExpanded && <SkillList skills={skills} onOpenSkill={onOpenSkill} />}
+      {isExpanded && <SkillGrid skills={skills} onOpenSkill={onOpenSkill} />}
     </>
   );
 }
@@ -45,7 +44,6 @@ export function DrillGroup({ name, skills, onOpenSkill }: TaskGroupProps): React
 export function SkillGroup({ name, skills, onOpenSkill }: TaskGroupProps): ReactNode {
   const { t } = useTranslation('skills');
   const achievement = useAchievementCount(skills);
-  const SkillCollection = useLayout().isWide ? SkillGrid : SkillList;
   const safetyNote = skills[0]?.taskGroupSafetyNote;
   return (
     <Stack style={styles.skillGroup}>
@@ -62,7 +60,7 @@ export function SkillGroup({ name, skills, onOpenSkill }: TaskGroupProps): React
       {safetyNote ? (
         <Notice tone="warning" icon="shield-checkmark-outline" message={safetyNote} />
       ) : null}
-      <SkillCollection skills={skills} onOpenSkill={onOpenSkill} />
+      <SkillGrid skills={skills} onOpenSkill={onOpenSkill} />
     </Stack>
   );
 }
