@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { type DatePickerProps, useDevice } from '../device/DeviceServices';
 import { formatLongDate } from '../lib/dates';
@@ -24,6 +24,12 @@ export function DateField({ onChange, ...pickerProps }: DateFieldProps): ReactNo
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const valueText = value ? formatLongDate(value) : t('chooseDate');
 
+  function togglePicker(): void {
+    // The keyboard would cover the inline calendar of iOS.
+    Keyboard.dismiss();
+    setIsPickerOpen(!isPickerOpen);
+  }
+
   function selectDate(date: string | undefined): void {
     setIsPickerOpen(false);
     onChange(date);
@@ -38,7 +44,7 @@ export function DateField({ onChange, ...pickerProps }: DateFieldProps): ReactNo
         <Touchable
           aria-label={`${label}: ${valueText}`}
           aria-expanded={isPickerOpen}
-          onPress={() => setIsPickerOpen(!isPickerOpen)}
+          onPress={togglePicker}
           style={styles.button}
         >
           <Icon name="calendar-outline" size={20} color={colors.textSecondary} />
