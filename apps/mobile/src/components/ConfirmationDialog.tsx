@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '../theme/tokens';
 
@@ -26,6 +27,7 @@ interface ConfirmationDialogProps {
 export function ConfirmationDialog(props: ConfirmationDialogProps): ReactNode {
   const { isOpen, title, message, confirmLabel, onConfirm, onCancel, isLoading, error } = props;
   const { t } = useTranslation();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal
       {...FULL_WINDOW_MODAL_PROPS}
@@ -39,7 +41,7 @@ export function ConfirmationDialog(props: ConfirmationDialogProps): ReactNode {
         style={styles.scrim}
         contentContainerStyle={styles.content}
       >
-        <Card style={styles.dialog}>
+        <Card style={[styles.dialog, { marginTop: top, marginBottom: bottom }]}>
           <Text variant="cardTitle" role="heading">
             {title}
           </Text>

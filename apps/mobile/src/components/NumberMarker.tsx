@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { controlColors, type ControlVariant, radii } from '../theme/tokens';
+import { controlColors, type ControlVariant, radii, spacing } from '../theme/tokens';
 
 import { Text } from './Text';
 
@@ -24,8 +24,9 @@ export function NumberMarker({
 
 const styles = StyleSheet.create({
   marker: {
-    width: 28,
+    minWidth: 28,
     height: 28,
+    paddingHorizontal: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.full,

@@ -4,7 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import { colors } from '../theme/tokens';
 import { type TextVariant, typography } from '../theme/typography';
 
-export interface TextColors {
+interface TextColors {
   primary: string;
   secondary: string;
 }
@@ -17,7 +17,7 @@ export const TextColorContext = createContext<TextColors>({
 
 const MAX_SCALED_FONT_SIZE = 36;
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: keyof TextColors;
   /** A colour token. It overrides `tone`. */

@@ -6,6 +6,7 @@ import type { NotificationResponse } from '../api/generated/endpoints.schemas';
 import { Button } from '../components/Button';
 import { ErrorNotice } from '../components/ErrorNotice';
 import { PagedList } from '../components/PagedList';
+import { Row } from '../components/Stack';
 import { StackHeader } from '../components/StackHeader';
 import { StatusMessage } from '../components/StatusMessage';
 import { NotificationRow } from '../features/notifications/NotificationRow';
@@ -19,7 +20,7 @@ import { useLayout } from '../lib/useLayout';
 
 import { RecordSplitView } from './RecordSplitView';
 
-function NotificationsHeader(): ReactNode {
+function NotificationsHeader({ isListLoaded }: { isListLoaded: boolean }): ReactNode {
   const { t } = useTranslation('notifications');
   const count = useNotificationSummary().data?.unreadCount;
   const markRead = useMarkRead();
@@ -29,15 +30,17 @@ function NotificationsHeader(): ReactNode {
         title={t('title')}
         overline={count === undefined ? undefined : t('unreadCount', { count })}
       />
-      {Boolean(count) && (
-        <Button
-          isCompact
-          variant="secondary"
-          icon="checkmark-done"
-          label={t('markAllRead')}
-          isLoading={markRead.isPending}
-          onPress={() => markRead.mutate({})}
-        />
+      {isListLoaded && Boolean(count) && (
+        <Row>
+          <Button
+            isCompact
+            variant="secondary"
+            icon="checkmark-done"
+            label={t('markAllRead')}
+            isLoading={markRead.isPending}
+            onPress={() => markRead.mutate({})}
+          />
+        </Row>
       )}
       <ErrorNotice error={markRead.error} />
     </>
@@ -70,7 +73,7 @@ export function NotificationsScreen(): ReactNode {
         rows={notifications.data ?? []}
         keyExtractor={(notification) => notification.id}
         skeleton={['row', 'row', 'row', 'row']}
-        header={<NotificationsHeader />}
+        header={<NotificationsHeader isListLoaded={notifications.data !== undefined} />}
         renderRow={(notification) => (
           <NotificationRow
             notification={notification}

@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { joinCaption } from '../../lib/text';
 import { useInstantFormatter } from '../../lib/useInstantFormatter';
+import { useLayout } from '../../lib/useLayout';
 import { useSkillsById } from '../../state/skills';
 
 interface NotificationContentProps {
@@ -21,11 +22,12 @@ export function NotificationContent({
 }: NotificationContentProps): ReactNode {
   const { kind, actorName, skillId, text, createdAt, readAt } = notification;
   const { t } = useTranslation('notifications');
+  const { isLargeText } = useLayout();
   const skill = useSkillsById().get(skillId);
   const formatInstant = useInstantFormatter();
   return (
     <Row>
-      <Thumbnail source={skill?.clip.thumbnailUrl} />
+      {!isLargeText && <Thumbnail source={skill?.clip.thumbnailUrl} />}
       <Stack grow gap="none">
         <Text variant={readAt === null ? 'bodyStrong' : 'body'}>
           {t(`kind.${kind}.title`, { name: actorName })}

@@ -16,6 +16,7 @@ import { Text } from '../../components/Text';
 import { Thumbnail } from '../../components/Thumbnail';
 import { formatShortDate } from '../../lib/dates';
 import { joinCaption } from '../../lib/text';
+import { useLayout } from '../../lib/useLayout';
 import { useDayFormatter } from '../../lib/useToday';
 import { useSkillsById } from '../../state/skills';
 import { statusColors } from '../../theme/tokens';
@@ -56,12 +57,13 @@ export function PointEventRow({ event }: { event: PointEventResponse }): ReactNo
 
 export function PointRuleList({ rules }: { rules: PointRule[] }): ReactNode {
   const { t } = useTranslation('points');
+  const { isLargeText } = useLayout();
   return (
     <>
       <Card gap="xl">
         {rules.map(({ reason, amount, dailyCap }) => (
           <Row key={reason} align="flex-start">
-            <Thumbnail icon={ICON_BY_REASON[reason]} />
+            {!isLargeText && <Thumbnail icon={ICON_BY_REASON[reason]} />}
             <Stack grow gap="none">
               <Row>
                 <Text grow variant="bodyStrong">
