@@ -1,6 +1,6 @@
-import { getButton, openTab, signIn } from '../support/app';
+import { disconnectFromApi, getButton, getField, openTab, signIn } from '../support/app';
 import { captureQueryStates, captureScreen } from '../support/capture';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 
 test('goals', async ({ page, demoClub }) => {
   await signIn(page, demoClub, 'learner');
@@ -11,6 +11,13 @@ test('goals', async ({ page, demoClub }) => {
   await openTab(page, 'Current');
   await getButton(page, 'Edit: Three in a row').click();
   await captureScreen(page, 'goal-editor');
+  await getField(page, 'My goal').fill('Five in a row');
+  await disconnectFromApi(page);
+  await getButton(page, 'Save goal').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await captureScreen(page, 'goal-editor-offline');
+  await getButton(page, 'Close').click();
+  await captureScreen(page, 'goal-discard-dialog');
 });
 
 test('first goal', async ({ page, demoClub }) => {

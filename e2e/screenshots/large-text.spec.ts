@@ -61,6 +61,20 @@ test('condition check, recorder and compare', async ({ page, club }) => {
   await captureScreen(page, 'large-text-compare');
 });
 
+test('notifications, settings and quiz', async ({ page, demoClub }) => {
+  await signIn(page, demoClub, 'learner');
+  await getButton(page, /^Notifications/).click();
+  await captureScreen(page, 'large-text-notifications');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Settings').click();
+  await captureScreen(page, 'large-text-settings');
+  await getButton(page, 'Back').click();
+  await openSkill(page, 'Bar', 'Pullover');
+  await getButton(page, /^Take the quiz/).click();
+  await page.getByRole('radio').first().click();
+  await captureScreen(page, 'large-text-quiz');
+});
+
 test('instructor and admin screens', async ({ page, demoClub }) => {
   await signIn(page, demoClub, 'admin');
   await captureTabs(page, ['Manage', 'Progress', 'Learners']);

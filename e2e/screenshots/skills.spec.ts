@@ -1,4 +1,4 @@
-import { getButton, openSkill, openTab, signIn } from '../support/app';
+import { disconnectFromApi, getButton, getText, openSkill, openTab, signIn } from '../support/app';
 import { captureQueryStates, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 
@@ -50,3 +50,22 @@ test('skill library states', ({ page, demoClub }) =>
     await signIn(page, demoClub, 'learner');
     await openTab(page, 'Skills');
   }));
+
+test('skill search states', ({ page, demoClub }) =>
+  captureQueryStates(page, 'skill-search', '/skills', async () => {
+    await signIn(page, demoClub, 'learner');
+    await openTab(page, 'Skills');
+    await getButton(page, 'Search skills').click();
+  }));
+
+test('cached skills offline', async ({ page, demoClub }) => {
+  await signIn(page, demoClub, 'learner');
+  await openTab(page, 'Skills');
+  await openTab(page, 'Vault');
+  await disconnectFromApi(page);
+  await getButton(page, /^Download Vault videos/).click();
+  await expect(getText(page, 'No connection')).toBeVisible();
+  await captureScreen(page, 'library-cached');
+  await openSkill(page, 'Vault', 'Straddle vault');
+  await captureScreen(page, 'skill-detail-offline');
+});
