@@ -1,4 +1,4 @@
-import { disconnectFromApi, getButton, getText, openSkill, openTab, signIn } from '../support/app';
+import { getButton, getText, openSkill, openTab, signIn } from '../support/app';
 import { captureQueryStates, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 
@@ -59,10 +59,14 @@ test('skill search states', ({ page, demoClub }) =>
   }));
 
 test('cached skills offline', async ({ page, demoClub }) => {
+  // The prefetch reaches the bar skills after the vault skills.
+  const prefetch = page.waitForResponse(/bar-forward-stride-circle\/thumbnail/);
   await signIn(page, demoClub, 'learner');
+  await prefetch;
+  // Not `disconnectFromApi`: a route disables the browser's cache, which holds the thumbnails.
+  await page.context().setOffline(true);
   await openTab(page, 'Skills');
   await openTab(page, 'Vault');
-  await disconnectFromApi(page);
   await getButton(page, /^Download Vault videos/).click();
   await expect(getText(page, 'No connection')).toBeVisible();
   await captureScreen(page, 'library-cached');

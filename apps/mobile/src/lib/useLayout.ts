@@ -10,6 +10,8 @@ interface Layout {
   /** A video is large enough in one of two columns. */
   isExtraWide: boolean;
   isLandscape: boolean;
+  /** Content that is one column in portrait has room for two. */
+  isWideLandscape: boolean;
   /** A decorative picture would push the main controls out of view. */
   isShort: boolean;
   /** The system's font scale is too large for layouts with fixed shares. */
@@ -22,6 +24,7 @@ export function useLayout(): Layout {
     isWide: width >= breakpoints.wide,
     isExtraWide: width >= breakpoints.extraWide,
     isLandscape: width > height,
+    isWideLandscape: width >= breakpoints.wide && width > height,
     isShort: height < breakpoints.tall,
     isLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
   };

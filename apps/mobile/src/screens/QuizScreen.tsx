@@ -17,14 +17,14 @@ export function QuizScreen({ route }: StaticScreenProps<{ skillId: string }>): R
   const { skillId } = route.params;
   const { t } = useTranslation('quiz');
   const navigation = useNavigation();
-  const { isExtraWide } = useLayout();
+  const { isWideLandscape } = useLayout();
   const skill = useSkillsById().get(skillId);
   const quiz = useQuiz(skillId);
   const [attemptCount, setAttemptCount] = useState(1);
   const header = <StackHeader isEditor overline={skill?.name} title={t('title')} />;
 
   return (
-    <ScreenFrame maxWidth={isExtraWide ? undefined : sizes.readingWidth}>
+    <ScreenFrame maxWidth={isWideLandscape ? undefined : sizes.readingWidth}>
       {quiz.data ? (
         <QuizAttempt
           key={attemptCount}

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { PagedList } from '../components/PagedList';
 import { ScreenFrame } from '../components/ScreenFrame';
 import { SearchField } from '../components/SearchField';
-import { Stack } from '../components/Stack';
 import { StackHeader } from '../components/StackHeader';
 import { StatusMessage } from '../components/StatusMessage';
 import { SkillGrid, useSkillColumnCount } from '../features/skills/SkillGrid';
@@ -13,7 +12,6 @@ import { splitIntoChunks } from '../lib/collections';
 import { replaceQueryData } from '../lib/queryState';
 import { searchSkills } from '../lib/skillSearch';
 import { useSkills } from '../state/skills';
-import { sizes } from '../theme/tokens';
 
 const SINGLE_PAGE_STATE = { hasNextPage: false, nextPageError: null, loadNextPage: () => {} };
 
@@ -43,7 +41,7 @@ export function SkillSearchScreen(): ReactNode {
           />
         )}
         header={
-          <Stack style={{ maxWidth: sizes.readingWidth }}>
+          <>
             <StackHeader isEditor title={t('searchSkills')} />
             <SearchField
               autoFocus
@@ -51,7 +49,7 @@ export function SkillSearchScreen(): ReactNode {
               value={searchText}
               onChangeText={setSearchText}
             />
-          </Stack>
+          </>
         }
         emptyState={
           <StatusMessage

@@ -17,8 +17,7 @@ interface AuthLayoutProps {
 
 /** A centred form under its picture and header, or beside them in a wide landscape window. */
 export function AuthLayout({ illustration, header, children }: AuthLayoutProps): ReactNode {
-  const { isWide, isLandscape, isShort } = useLayout();
-  const isSideBySide = isWide && isLandscape;
+  const { isWideLandscape: isSideBySide, isShort } = useLayout();
   return (
     <ScrollScreen isCentred maxWidth={isSideBySide ? breakpoints.extraWide : sizes.formWidth}>
       <Columns

@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { Dimensions } from 'react-native';
 
 import { createFakeDevice } from '../../testing/fakeDevice';
 import { videoPlayers } from '../../testing/mockExpoVideo';
@@ -8,6 +9,7 @@ import { pressButton, pressControl, renderApp, setOnline } from '../../testing/r
 
 const SIDE_VIDEO_PATH = 'model-videos/mat-roll-side-mp4-v-1.mp4';
 const HANG_THUMBNAIL_URL = 'http://localhost/content/media/bar-hang/thumbnail.webp?v=1';
+const PORTRAIT = Dimensions.get('window');
 let device;
 
 const listFilePaths = () => [...device.files.contentsByPath.keys()].sort();
@@ -22,6 +24,7 @@ async function openLibrary(contentType = 'video/mp4') {
 
 beforeEach(() => {
   device = createFakeDevice();
+  Dimensions.set({ window: PORTRAIT });
 });
 
 it("downloads an apparatus's videos and deletes replaced ones", async () => {
@@ -41,6 +44,18 @@ it('does not store the page of a captive portal as a video', async () => {
 
   await screen.findByRole('alert');
   expect(listFilePaths()).toEqual([]);
+});
+
+it('keeps a download error after a rotation', async () => {
+  await openLibrary('text/html');
+  await pressButton('Download Mat videos');
+  await screen.findByRole('alert');
+
+  act(() =>
+    Dimensions.set({ window: { ...PORTRAIT, width: PORTRAIT.height, height: PORTRAIT.width } }),
+  );
+
+  expect(screen.getByRole('alert')).toBeOnTheScreen();
 });
 
 it('stores a watched video', async () => {

@@ -25,7 +25,7 @@ interface GoalCardProps {
 
 export function GoalCard({ goal, onOpenSkill, onEdit }: GoalCardProps): ReactNode {
   const { t } = useTranslation('goals');
-  const { isWide } = useLayout();
+  const { isWide, isShort, isLargeText } = useLayout();
   const skill = useSkillsById().get(goal.skillId);
   const showToast = useToast();
   const setState = useSetGoalState(goal.id, (state) => showToast(t(`stateChanged.${state}`)));
@@ -34,6 +34,7 @@ export function GoalCard({ goal, onOpenSkill, onEdit }: GoalCardProps): ReactNod
   function getButtonProps(action: string): Omit<ButtonProps, 'onPress'> {
     return {
       isCompact: true,
+      grow: isLargeText,
       variant: 'secondary',
       label: action,
       accessibilityLabel: t('actionLabel', { action, text: goal.text }),
@@ -48,7 +49,7 @@ export function GoalCard({ goal, onOpenSkill, onEdit }: GoalCardProps): ReactNod
 
   return (
     <Card gap="none" style={styles.card}>
-      {isWide && skill && (
+      {isWide && !isShort && skill && (
         <Stack style={styles.picture}>
           <SequencePicture skill={skill} />
         </Stack>

@@ -1,16 +1,14 @@
 import { randomUUID } from 'expo-crypto';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import type { QuizResponse } from '../../api/generated/endpoints.schemas';
 import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import { ProgressMeter } from '../../components/ProgressMeter';
 import { ScrollPane } from '../../components/ScrollScreen';
-import { Row, Stack } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { useLayout } from '../../lib/useLayout';
 
 import { QuestionCard } from './QuestionCard';
@@ -30,7 +28,7 @@ interface QuizAttemptProps {
 export function QuizAttempt(props: QuizAttemptProps): ReactNode {
   const { quiz, header, illustration, onRestart, onDone } = props;
   const { t } = useTranslation('quiz');
-  const { isExtraWide, isLargeText } = useLayout();
+  const { isLargeText } = useLayout();
   const [attemptId] = useState(randomUUID);
   const [questions] = useState(() => quiz.questions.map(shuffleOptions));
   const [answerIndexes, setAnswerIndexes] = useState<number[]>([]);
@@ -108,21 +106,15 @@ export function QuizAttempt(props: QuizAttemptProps): ReactNode {
         value={questionIndex + 1}
         max={questions.length}
       />
-      <Stack gap={isExtraWide ? 'xxl' : 'md'} style={isExtraWide ? styles.sideBySide : styles.fill}>
-        <Stack grow={isExtraWide}>
-          {question && (
-            <QuestionCard
-              question={question}
-              progressText={progressText}
-              answerIndex={answerIndexes[questionIndex]}
-              onAnswer={selectAnswer}
-            />
-          )}
-        </Stack>
-        <Card grow={isExtraWide} justify="center" style={styles.fill}>
-          {illustration}
-        </Card>
-      </Stack>
+      {question && (
+        <QuestionCard
+          question={question}
+          progressText={progressText}
+          illustration={illustration}
+          answerIndex={answerIndexes[questionIndex]}
+          onAnswer={selectAnswer}
+        />
+      )}
       <LeaveConfirmation
         hasUnsavedInput={answerIndexes.length > 0}
         title={t('leaveTitle')}
@@ -132,8 +124,3 @@ export function QuizAttempt(props: QuizAttemptProps): ReactNode {
     </ScrollPane>
   );
 }
-
-const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
-  sideBySide: { flexDirection: 'row-reverse' },
-});

@@ -69,10 +69,10 @@ function AnswerCard({ question, number }: { question: GradedQuestion; number: nu
 
 export function QuizReview({ result }: { result: QuizResult }): ReactNode {
   const { t } = useTranslation('quiz');
-  const { isExtraWide } = useLayout();
+  const { isWideLandscape } = useLayout();
   return (
     <Columns
-      isSideBySide={isExtraWide}
+      isSideBySide={isWideLandscape}
       startRatio={0.6}
       start={<ScoreCard result={result} />}
       end={

@@ -4,7 +4,6 @@ import { StyleSheet } from 'react-native';
 
 import type { Apparatus } from '../../api/generated/endpoints.schemas';
 import { Card } from '../../components/Card';
-import { GridRow } from '../../components/GridRow';
 import { Illustration } from '../../components/Illustration';
 import { ProgressMeter } from '../../components/ProgressMeter';
 import { Row, Stack } from '../../components/Stack';
@@ -56,32 +55,24 @@ export function ApparatusSummary(props: ApparatusSummaryProps): ReactNode {
     <Illustration name={ILLUSTRATION_BY_APPARATUS[apparatus]} maxWidth={ILLUSTRATION_WIDTH} />
   );
   const meter = achievement && <AchievementMeter apparatus={apparatus} {...achievement} />;
-  if (isWide && illustration) {
-    return (
-      <GridRow columnCount={2}>
-        <Card justify="center" style={styles.illustrationCard}>
-          {illustration}
-        </Card>
-        <Stack>
-          {meter && <Card>{meter}</Card>}
-          {children}
-        </Stack>
-      </GridRow>
-    );
-  }
+  const isSideBySide = isWide && !isShort;
+  // `children` has one position in the tree, so a rotation keeps its state.
   return (
-    <>
+    <Stack style={isSideBySide && styles.row}>
       {(illustration || meter) && (
-        <Card gap="sm">
+        <Card grow={isSideBySide} gap="sm" justify="center">
           {illustration}
-          {meter}
+          {!isSideBySide && meter}
         </Card>
       )}
-      {children}
-    </>
+      <Stack grow={isSideBySide}>
+        {isSideBySide && meter && <Card>{meter}</Card>}
+        {children}
+      </Stack>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  illustrationCard: { flexGrow: 1 },
+  row: { flexDirection: 'row' },
 });

@@ -73,9 +73,11 @@ export function ConsentForm({ document, onDecline }: ConsentFormProps): ReactNod
       </ScrollView>
       <Stack gap="xs" style={[styles.footer, { paddingBottom: bottomPadding }]}>
         <ErrorNotice error={createConsent.error} />
-        <Text variant="label" tone="secondary">
-          {t('scrollHint')}
-        </Text>
+        {!isChecked && (
+          <Text variant="label" tone="secondary">
+            {t('scrollHint')}
+          </Text>
+        )}
         {!isLargeText && checkbox}
         <Row>
           <Button grow={isLargeText} variant="secondary" label={t('decline')} onPress={onDecline} />
