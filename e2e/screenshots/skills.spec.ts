@@ -62,11 +62,11 @@ test('cached skills offline', async ({ page, demoClub }) => {
   // The prefetch reaches the bar skills after the vault skills.
   const prefetch = page.waitForResponse(/bar-forward-stride-circle\/thumbnail/);
   await signIn(page, demoClub, 'learner');
+  await openTab(page, 'Skills');
+  await openTab(page, 'Vault');
   await prefetch;
   // Not `disconnectFromApi`: a route disables the browser's cache, which holds the thumbnails.
   await page.context().setOffline(true);
-  await openTab(page, 'Skills');
-  await openTab(page, 'Vault');
   await getButton(page, /^Download Vault videos/).click();
   await expect(getText(page, 'No connection')).toBeVisible();
   await captureScreen(page, 'library-cached');

@@ -24,6 +24,7 @@ import { isUnavailable } from '../lib/queryState';
 import { useLayout } from '../lib/useLayout';
 import { useToday } from '../lib/useToday';
 import { useOwnRecords } from '../state/records/useOwnRecords';
+import { useSkillProgress } from '../state/skills';
 
 import { PainBanner } from './PainBanner';
 import { SettingsButton } from './SettingsButton';
@@ -39,6 +40,8 @@ export function HomeScreen(): ReactNode {
   const records = useOwnRecords();
   const goals = useGoals();
   const evaluations = useReceivedEvaluations();
+  // Caches the progress for a first visit to the library that happens offline.
+  useSkillProgress();
   const isNewLearner = records.data?.length === 0 && !goals.data?.length;
   // If `summary` failed and `goals` or `records` has no data, only `summary` shows a fallback.
   const hasSharedFailure = isUnavailable(summary) && !(goals.data && records.data);

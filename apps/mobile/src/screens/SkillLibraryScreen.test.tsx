@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildPage, buildSkill, SKILLS } from '../testing/builders';
-import { fillField, pressButton, pressControl, renderApp } from '../testing/renderApp';
+import { listRequests, mockServer } from '../testing/mockServer';
+import { fillField, pressButton, pressControl, renderApp, setOnline } from '../testing/renderApp';
 
 it('lists the skills of the selected apparatus with their progress', async () => {
   await renderApp({
@@ -13,6 +14,28 @@ it('lists the skills of the selected apparatus with their progress', async () =>
 
   expect(await screen.findByRole('button', { name: 'Pullover' })).toHaveTextContent(/Achieved/);
   expect(screen.queryByRole('button', { name: 'Forward roll' })).toBeNull();
+});
+
+it('shows the progress when the first visit is offline', async () => {
+  await renderApp({
+    responses: { '/progress': buildPage([{ skillId: 'mat-roll', state: 'achieved' }]) },
+  });
+  await waitFor(() => expect(listRequests('get', '/progress')).toHaveLength(1));
+  setOnline(false);
+
+  await pressControl('tab', 'Skills');
+
+  expect(await screen.findByRole('button', { name: 'Forward roll' })).toHaveTextContent(/Achieved/);
+});
+
+it('shows no achievement count without the progress', async () => {
+  mockServer.onGet('/progress').networkError();
+  await renderApp();
+
+  await pressControl('tab', 'Skills');
+
+  await screen.findByRole('button', { name: 'Forward roll' });
+  expect(screen.queryByText('Mat skills achieved')).toBeNull();
 });
 
 it.each(['PULL', '逆上がり', 'さかあがり'])('finds a skill by searching for %s', async (query) => {

@@ -22,7 +22,6 @@ const ILLUSTRATION_BY_APPARATUS: Record<Apparatus, IllustrationName> = {
 
 interface ApparatusSummaryProps {
   apparatus: Apparatus;
-  /** Undefined for an instructor. */
   achievement: AchievementCount | undefined;
   /** Controls for the whole apparatus. */
   children: ReactNode;

@@ -1,5 +1,4 @@
 import type { SkillResponse } from '../../api/generated/endpoints.schemas';
-import { useProfile } from '../../state/profile';
 import { useSkillProgress } from '../../state/skills';
 
 export interface AchievementCount {
@@ -7,10 +6,11 @@ export interface AchievementCount {
   totalCount: number;
 }
 
-/** Undefined for an instructor. */
+/** Undefined for an instructor, and until the learner's progress is loaded. */
 export function useAchievementCount(skills: SkillResponse[]): AchievementCount | undefined {
   const getProgressState = useSkillProgress();
-  if (useProfile().role !== 'learner') return undefined;
-  const achievedSkills = skills.filter((skill) => getProgressState(skill.id) === 'achieved');
-  return { achievedCount: achievedSkills.length, totalCount: skills.length };
+  const states = skills.map((skill) => getProgressState(skill.id));
+  if (states.includes(undefined)) return undefined;
+  const achievedCount = states.filter((state) => state === 'achieved').length;
+  return { achievedCount, totalCount: skills.length };
 }
