@@ -5,7 +5,7 @@ import { emitEvent } from '../testing/fakeWebSocket';
 import { listRequests, mockServer } from '../testing/mockServer';
 import { fillField, pressButton, renderApp } from '../testing/renderApp';
 import { buildComment } from '../testing/socialBuilders';
-import { setWindowSize } from '../testing/systemEvents';
+import { setWindowSize } from '../testing/windowSize';
 
 const sharedRecord = buildRecord({ visibility: 'group', groupIds: ['group-a'] });
 

@@ -1,9 +1,9 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { changeAppState } from '../../testing/appState';
 import { buildMediaEntry, buildRecord } from '../../testing/builders';
 import { audioPlayers } from '../../testing/mockExpoAudio';
 import { pressButton, pressControl, renderApp, setOnline } from '../../testing/renderApp';
-import { changeAppState } from '../../testing/systemEvents';
 
 async function listAudioRecord() {
   await renderApp({

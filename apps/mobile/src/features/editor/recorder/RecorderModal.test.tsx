@@ -1,13 +1,14 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { loadDraftStore } from '../../../state/drafts';
+import { changeAppState } from '../../../testing/appState';
 import { createFakePermissions, FakeCamera } from '../../../testing/fakeCapture';
 import { createFakeDevice } from '../../../testing/fakeDevice';
 import { buildErrorReply, listRequests } from '../../../testing/mockServer';
 import { mockUploads, stallAfterFirstChunk } from '../../../testing/mockUploads';
 import { openEditor } from '../../../testing/openEditor';
 import { fillField, pressButton, pressControl } from '../../../testing/renderApp';
-import { changeAppState, setWindowSize } from '../../../testing/systemEvents';
+import { setWindowSize } from '../../../testing/windowSize';
 
 async function openCamera(permissionStates) {
   const device = createFakeDevice({ permissions: createFakePermissions(permissionStates) });
