@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 
 import type { GroupSummary } from '../api/generated/endpoints.schemas';
 
 import { Chip } from './Chip';
-import { Row } from './Stack';
+import { ChipScroller } from './ChipScroller';
 
 /** A long name must not hide the other groups. */
 const MAX_CHIP_WIDTH = 200;
@@ -22,23 +22,17 @@ export function GroupPicker({ groups, selectedId, onSelect }: GroupPickerProps):
   const { fontScale } = useWindowDimensions();
   if (groups.length < 2) return null;
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-    >
-      <Row gap="sm" role="radiogroup" aria-label={t('tabs.Group')}>
-        {groups.map(({ id, name }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={name}
-            maxWidth={MAX_CHIP_WIDTH * fontScale}
-            isSelected={id === selectedId}
-            onPress={() => onSelect(id)}
-          />
-        ))}
-      </Row>
-    </ScrollView>
+    <ChipScroller role="radiogroup" aria-label={t('tabs.Group')}>
+      {groups.map(({ id, name }) => (
+        <Chip
+          key={id}
+          role="radio"
+          label={name}
+          maxWidth={MAX_CHIP_WIDTH * fontScale}
+          isSelected={id === selectedId}
+          onPress={() => onSelect(id)}
+        />
+      ))}
+    </ChipScroller>
   );
 }

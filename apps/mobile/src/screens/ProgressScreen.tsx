@@ -55,7 +55,7 @@ function ProgressHeader(props: { group: GroupSummary; children: ReactNode }): Re
           actions={!isSingleRow && reportButton}
         />
       </Stack>
-      <Row gap="sm" style={isSingleRow && styles.singleRowPickers}>
+      <Row gap="xl" style={isSingleRow && styles.singleRowPickers}>
         {children}
       </Row>
       {isSingleRow && reportButton}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, type ViewStyle } from 'react-native';
 
 import type { SkillResponse } from '../../api/generated/endpoints.schemas';
+import { ChipScroller } from '../../components/ChipScroller';
 import { Icon } from '../../components/Icon';
-import { Row, Stack } from '../../components/Stack';
+import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
@@ -82,21 +83,9 @@ export function PhraseBar(props: PhrasesProps): ReactNode {
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const width = Math.min(MAX_BAR_OPTION_WIDTH, windowWidth * MAX_BAR_OPTION_WINDOW_RATIO);
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.barContent}
-    >
-      <Row gap="sm" align="stretch" role="group" aria-label={t('phrases')}>
-        <PhraseOptions
-          {...props}
-          maxLineCount={Math.round(2 * fontScale)}
-          optionStyle={{ width }}
-        />
-      </Row>
-    </ScrollView>
+    <ChipScroller role="group" aria-label={t('phrases')}>
+      <PhraseOptions {...props} maxLineCount={Math.round(2 * fontScale)} optionStyle={{ width }} />
+    </ChipScroller>
   );
 }
 
@@ -113,6 +102,4 @@ const styles = StyleSheet.create({
     borderColor: colors.outline,
   },
   usedOption: { borderColor: colors.inverse, backgroundColor: colors.inverse },
-  bar: { flexGrow: 0, marginHorizontal: -spacing.xl },
-  barContent: { paddingHorizontal: spacing.xl },
 });
