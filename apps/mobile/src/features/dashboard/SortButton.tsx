@@ -29,7 +29,7 @@ export function SortButton({ value, onSelect }: SortButtonProps): ReactNode {
         label={t('sortTitle')}
         onPress={() => sheetRef.current?.open()}
       />
-      <BottomSheet ref={sheetRef} title={t('sortTitle')} maxHeight={480}>
+      <BottomSheet ref={sheetRef} title={t('sortTitle')}>
         <Stack gap="none" role="radiogroup" aria-label={t('sortTitle')}>
           {SORT_ORDERS.map((order) => (
             <RadioRow

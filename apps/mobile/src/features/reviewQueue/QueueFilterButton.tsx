@@ -24,7 +24,6 @@ export function QueueFilterButton({ queue }: { queue: ReviewQueue }): ReactNode 
       <BottomSheet
         ref={sheetRef}
         title={t('filterTitle')}
-        maxHeight={420}
         footer={<Button label={t('applyFilters')} onPress={() => sheetRef.current?.close()} />}
       >
         <ChipGroup

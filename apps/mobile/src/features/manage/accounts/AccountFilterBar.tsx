@@ -98,7 +98,6 @@ export function AccountFilterBar(props: AccountFilterBarProps): ReactNode {
       <BottomSheet
         ref={sheetRef}
         title={t('filter')}
-        maxHeight={660}
         footer={<Button label={t('showAccounts')} onPress={() => sheetRef.current?.close()} />}
       >
         {fields.map(({ name, label, labelsByOption }) => (

@@ -17,7 +17,6 @@ interface GroupNameSheetProps<Result> {
   title: string;
   fieldLabel?: string;
   submitLabel: string;
-  maxHeight?: number;
   name: string;
   onChangeName: (name: string) => void;
   /** Blocks submission while it is set. */
@@ -31,7 +30,7 @@ interface GroupNameSheetProps<Result> {
 
 /** A sheet that sends one request with a group name. */
 export function GroupNameSheet<Result>({ ref, ...props }: GroupNameSheetProps<Result>): ReactNode {
-  const { title, name, validationMessage, maxHeight = 400 } = props;
+  const { title, name, validationMessage } = props;
   const { t } = useTranslation(['groups', 'errors']);
   const [isNameMissing, setIsNameMissing] = useState(false);
   const savedRef = useRef<{ result: Result }>(null);
@@ -67,7 +66,6 @@ export function GroupNameSheet<Result>({ ref, ...props }: GroupNameSheetProps<Re
     <BottomSheet
       ref={ref}
       title={title}
-      maxHeight={maxHeight}
       onClose={handleClose}
       footer={<Button label={props.submitLabel} isLoading={save.isPending} onPress={submitName} />}
     >

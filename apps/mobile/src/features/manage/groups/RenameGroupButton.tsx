@@ -25,7 +25,6 @@ export function RenameGroupButton({ group }: { group: GroupSummary }): ReactNode
         ref={sheetRef}
         title={t('rename')}
         submitLabel={t('saveName')}
-        maxHeight={340}
         name={name}
         onChangeName={setEditedName}
         sendRequest={(api) => renameGroup(group.id, { name }, api)}

@@ -51,7 +51,6 @@ export function TransferRow({ group }: { group: GroupDetail }): ReactNode {
         title={t('transfer')}
         fieldLabel={t('transferTarget')}
         submitLabel={t('transferConfirm', { count: group.learnerCount })}
-        maxHeight={560}
         name={targetName}
         onChangeName={setTargetName}
         validationMessage={isOwnName ? t('transferToSelf') : undefined}
