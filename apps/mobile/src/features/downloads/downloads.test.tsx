@@ -66,6 +66,15 @@ it('stores a watched video', async () => {
   await waitFor(() => expect(listFilePaths()).toEqual([SIDE_VIDEO_PATH]));
 });
 
+it('keeps streaming a video whose copy is stored during playback', async () => {
+  await openLibrary();
+
+  await pressButton('Forward roll');
+  await waitFor(() => expect(listFilePaths()).toEqual([SIDE_VIDEO_PATH]));
+
+  expect(videoPlayers.at(-1).source).toBe('http://localhost/content/media/mat-roll/side.mp4?v=1');
+});
+
 it('plays the stored copy of a video', async () => {
   await device.files.writeFile(SIDE_VIDEO_PATH, new ArrayBuffer(1));
   await openLibrary();

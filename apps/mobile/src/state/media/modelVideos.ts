@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { downloadBytes } from '../../api/downloadBytes';
@@ -25,12 +25,13 @@ export function useModelVideoUri(url: string): string {
   const name = getModelVideoName(url);
   const storedUri = useStore(modelVideos, (state) => state.filesByName[name]?.uri);
   // Switching to a copy that arrives during playback would restart the player.
-  const wasStored = useMemo(() => name in modelVideos.getState().filesByName, [modelVideos, name]);
+  const [source, setSource] = useState({ url, uri: storedUri ?? url });
+  if (source.url !== url) setSource({ url, uri: storedUri ?? url });
 
   useEffect(() => {
     // After a failure the video still streams, and the next viewing tries again.
     if (isOnline) storeModelVideo(account, url).catch(() => undefined);
   }, [account, url, isOnline]);
 
-  return wasStored && storedUri ? storedUri : url;
+  return storedUri && source.url === url ? source.uri : url;
 }
