@@ -11,7 +11,6 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { useTodayCondition } from '../../state/conditions/useTodayCondition';
 
 import { ConditionSheet } from './ConditionSheet';
-import { PainWarning } from './PainWarning';
 
 /** Shows today's condition log and opens the check. */
 export function ConditionRow(): ReactNode {
@@ -28,7 +27,6 @@ export function ConditionRow(): ReactNode {
         trailing={syncState !== 'pending' && <Icon name="chevron-forward" size={18} />}
         onPress={() => sheetRef.current?.open()}
       />
-      {log && <PainWarning pain={log.pain} />}
       {log && syncState === 'failed' && (
         <Notice tone="error" icon="alert-circle" message={t('sendFailed')}>
           <Button
