@@ -72,6 +72,8 @@ def create_database_engine(database_url: str) -> AsyncEngine:
         pool_timeout=CONNECT_TIMEOUT_SEC,
         # Statement parameters contain learners' text, which must not reach the logs.
         hide_parameters=True,
+        # Determines the text of a date that a statement casts.
+        connect_args={"server_settings": {"DateStyle": "ISO"}},
     )
     event.listen(engine.sync_engine, "do_connect", open_connection)
     event.listen(engine.sync_engine, "checkout", discard_closed_connection)

@@ -3,13 +3,22 @@
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BindParameter, Result, Select
+from sqlalchemy import BindParameter, Result, Select, SQLColumnExpression, Text, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 AnySelect = Select[*tuple[Any, ...]]
 RowDict = dict[str, Any]
 # An id, or the parameter that stands for it in a statement that is built once.
 IdParameter = UUID | BindParameter[UUID]
+
+
+def select_joined_values(column: SQLColumnExpression[Any]) -> Select[str]:
+    """Select the values of `column` as one string, in any order. An array would not be portable."""
+    return select(func.aggregate_strings(cast(column, Text), ","))
+
+
+def split_joined_values(joined_values: str | None) -> list[str]:
+    return joined_values.split(",") if joined_values else []
 
 
 async def execute_select(

@@ -3,7 +3,7 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Text, bindparam, cast, func, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kotsu.errors import ApiError, ErrorCode
@@ -11,13 +11,12 @@ from kotsu.pagination import build_page_statement, execute_page_statement
 from kotsu.records.models import FeelRecord, RecordEntry, RecordShare
 from kotsu.records.schemas import RecordPage, RecordQuery, RecordResponse
 from kotsu.records.visibility import build_owner_or_instructor_condition, build_readable_condition
-from kotsu.rows import AnySelect, RowDict, fetch_rows
+from kotsu.rows import AnySelect, RowDict, fetch_rows, select_joined_values, split_joined_values
 from kotsu.skills.models import Skill
 from kotsu.users.models import User
 
-# A comma-separated string, because an array would not be portable.
 SHARED_GROUP_IDS = (
-    select(func.aggregate_strings(cast(RecordShare.group_id, Text), ","))
+    select_joined_values(RecordShare.group_id)
     .where(RecordShare.record_id == FeelRecord.id)
     .label("group_ids")
 )
@@ -63,7 +62,7 @@ async def build_record_responses(
             {
                 **row,
                 "entries": entries[row["id"]],
-                "group_ids": row["group_ids"].split(",") if row["group_ids"] else [],
+                "group_ids": split_joined_values(row["group_ids"]),
             }
         )
         for row in rows
