@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, useStore } from 'zustand';
 
 import { useRequiredContext } from '../lib/useRequiredContext';
 import { colors, radii, spacing } from '../theme/tokens';
@@ -24,17 +25,19 @@ export function useToast(): ShowToast {
 
 export function ToastProvider({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
-  const [message, setMessage] = useState<string>();
+  // A store renders synchronously, so a toast never waits behind the next navigation.
+  const [messageStore] = useState(() => createStore<string | undefined>(() => undefined));
+  const message = useStore(messageStore);
 
   useEffect(() => {
     if (message === undefined) return undefined;
     AccessibilityInfo.announceForAccessibility(message);
-    const timeout = setTimeout(() => setMessage(undefined), TOAST_DURATION_MS);
+    const timeout = setTimeout(() => messageStore.setState(undefined), TOAST_DURATION_MS);
     return () => clearTimeout(timeout);
-  }, [message]);
+  }, [message, messageStore]);
 
   return (
-    <ToastContext value={setMessage}>
+    <ToastContext value={messageStore.setState}>
       {children}
       {message !== undefined && (
         <FadeIn role="status" style={[styles.toast, { bottom: insets.bottom + BOTTOM_OFFSET }]}>

@@ -12,6 +12,7 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/ToastProvider';
 import { useIsOnline } from '../../lib/useIsOnline';
+import { useLayout } from '../../lib/useLayout';
 import type { RecordDraft } from '../../state/drafts';
 
 import { DiscardDraftButton } from './DiscardDraftButton';
@@ -39,9 +40,11 @@ export function RecordEditor({
   const { t } = useTranslation('editor');
   const showToast = useToast();
   const isOnline = useIsOnline();
+  const { isExtraWide } = useLayout();
   const editor = useDraftEditor(createInitialDraft, () => {
     showToast(t(isOnline ? 'saved' : 'savedOffline'));
-    onSaved();
+    // The confirmation does not wait for the next screen to render.
+    requestAnimationFrame(() => onSaved());
   });
   const { draft, updateDraft, validationError } = editor;
   const draftProps = { draft, updateDraft };
@@ -65,7 +68,7 @@ export function RecordEditor({
       <StackHeader isEditor title={title} />
       {editor.isResumed && <Notice tone="warning" icon="create-outline" message={t('resumed')} />}
       <Columns
-        startRatio={1.3}
+        startRatio={isExtraWide ? 1.3 : 1}
         start={
           <>
             <SkillSelector {...draftProps} />
