@@ -9,6 +9,7 @@ import { ScrollPane } from '../components/ScrollScreen';
 import { StatusMessage } from '../components/StatusMessage';
 import { TitleHeader } from '../components/TitleHeader';
 import { ConditionRow } from '../features/condition/ConditionRow';
+import { PainBanner } from '../features/condition/PainBanner';
 import { DraftList } from '../features/editor/DraftList';
 import { LatestAdviceCard } from '../features/evaluations/LatestAdviceCard';
 import { useReceivedEvaluations } from '../features/evaluations/queries';
@@ -26,7 +27,6 @@ import { useToday } from '../lib/useToday';
 import { useOwnRecords } from '../state/records/useOwnRecords';
 import { useSkillProgress } from '../state/skills';
 
-import { PainBanner } from './PainBanner';
 import { SettingsButton } from './SettingsButton';
 
 const LATEST_RECORD_COUNT = 3;

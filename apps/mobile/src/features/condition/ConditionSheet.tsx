@@ -11,7 +11,7 @@ import { Row } from '../../components/Stack';
 import { useTodayCondition } from '../../state/conditions/useTodayCondition';
 
 import { ConditionScale } from './ConditionScale';
-import { PainWarning } from './PainWarning';
+import { isSeverePain, PainWarning } from './PainWarning';
 import {
   buildLog,
   type ConditionAnswers,
@@ -56,7 +56,7 @@ export function ConditionSheet({ ref, isOffer, onClose }: ConditionSheetProps): 
       onClose={onClose}
       footer={
         <>
-          <PainWarning pain={answers.pain.rating} />
+          {isSeverePain(answers.pain.rating) && <PainWarning />}
           {savedLog && log && log.pain < savedLog.pain && (
             <Notice
               tone="info"

@@ -5,9 +5,12 @@ import { Notice } from '../../components/Notice';
 
 const MIN_SEVERE_PAIN = 4;
 
+export function isSeverePain(pain: number | null | undefined): boolean {
+  return (pain ?? 0) >= MIN_SEVERE_PAIN;
+}
+
 /** The log may reach the instructor late or never, so the learner must report pain in person. */
-export function PainWarning({ pain }: { pain: number | null }): ReactNode {
+export function PainWarning(): ReactNode {
   const { t } = useTranslation('condition');
-  if (pain === null || pain < MIN_SEVERE_PAIN) return null;
   return <Notice tone="error" icon="hand-left" message={t('painWarning')} />;
 }
