@@ -14,6 +14,8 @@ interface Layout {
   isWideLandscape: boolean;
   /** A decorative picture would push the main controls out of view. */
   isShort: boolean;
+  /** A phone in landscape, where fixed headers and footers must leave height for the content. */
+  isShortLandscape: boolean;
   /** The system's font scale is too large for layouts with fixed shares. */
   isLargeText: boolean;
 }
@@ -26,6 +28,7 @@ export function useLayout(): Layout {
     isLandscape: width > height,
     isWideLandscape: width >= breakpoints.wide && width > height,
     isShort: height < breakpoints.tall,
+    isShortLandscape: height < breakpoints.tallLandscape && width > height,
     isLargeText: fontScale >= MIN_LARGE_FONT_SCALE,
   };
 }

@@ -13,7 +13,6 @@ import { ScrollPane } from '../components/ScrollScreen';
 import { Row, Stack } from '../components/Stack';
 import { TitleHeader } from '../components/TitleHeader';
 import { EmptyGroupMessage } from '../features/manage/groups/EmptyGroupMessage';
-import { useIsShortWindow } from '../features/progressGrid/GridLayout';
 import { GridSkeleton } from '../features/progressGrid/GridSkeleton';
 import { ProgressGrid } from '../features/progressGrid/ProgressGrid';
 import { TaskGroupPicker } from '../features/progressGrid/TaskGroupPicker';
@@ -30,8 +29,7 @@ function ProgressHeader(props: { group: GroupSummary; children: ReactNode }): Re
   const { group, children } = props;
   const { t } = useTranslation(['progressGrid', 'report']);
   const navigation = useNavigation();
-  const { isWide, isLargeText } = useLayout();
-  const isSingleRow = useIsShortWindow();
+  const { isWide, isLargeText, isShortLandscape: isSingleRow } = useLayout();
   const reportAction = {
     icon: 'share-outline',
     label: t('report:title'),
@@ -64,8 +62,7 @@ function ProgressHeader(props: { group: GroupSummary; children: ReactNode }): Re
 }
 
 function GroupProgress({ group }: { group: GroupSummary }): ReactNode {
-  const { isWide } = useLayout();
-  const isShortWindow = useIsShortWindow();
+  const { isWide, isShortLandscape } = useLayout();
   const { groups, selectGroup } = useSelectedGroup();
   const curriculum = useSkills();
   const progress = useGroupProgress(group.id);
@@ -79,7 +76,7 @@ function GroupProgress({ group }: { group: GroupSummary }): ReactNode {
   if (taskGroup !== selectedTaskGroup) setSelectedTaskGroup(taskGroup);
 
   // On a phone the grid needs the height, so the group is chosen in the sheet once there is one.
-  const isGroupPickerInSheet = taskGroup !== undefined && (!isWide || isShortWindow);
+  const isGroupPickerInSheet = taskGroup !== undefined && (!isWide || isShortLandscape);
   const groupPicker = <GroupPicker groups={groups} selectedId={group.id} onSelect={selectGroup} />;
 
   return (

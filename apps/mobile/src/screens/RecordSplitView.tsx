@@ -5,7 +5,7 @@ import { SplitScreen } from '../components/SplitScreen';
 import { RecordDetailPane, type RecordDetailParams } from './RecordDetailPane';
 
 interface RecordSplitViewProps extends Partial<RecordDetailParams> {
-  /** The list. It takes the whole width while `recordId` is undefined. */
+  /** The list. */
   children: ReactNode;
 }
 

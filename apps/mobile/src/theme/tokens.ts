@@ -62,6 +62,6 @@ export const sizes = {
   contentWidth: 1240,
 } as const;
 
-export const breakpoints = { wide: 768, extraWide: 1000, tall: 640 } as const;
+export const breakpoints = { wide: 768, extraWide: 1000, tall: 640, tallLandscape: 500 } as const;
 
 export const durationsMs = { fade: 180, countUp: 600 } as const;

@@ -1,6 +1,6 @@
 /** The column geometry that the header and the rows share. */
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import { useLayout } from '../../lib/useLayout';
@@ -12,13 +12,6 @@ const MIN_SKILL_COLUMN_WIDTH = 96;
 const MIN_SHORT_WINDOW_SKILL_COLUMN_WIDTH = 150;
 const MAX_SKILL_COLUMN_WIDTH = 240;
 
-const MAX_SHORT_WINDOW_HEIGHT = 500;
-
-/** True on a phone in landscape, where the fixed headers must leave height for the rows. */
-export function useIsShortWindow(): boolean {
-  return useWindowDimensions().height <= MAX_SHORT_WINDOW_HEIGHT;
-}
-
 export function useNameColumnWidth(): number {
   const { isWide, isLargeText } = useLayout();
   if (isWide) return 180;
@@ -26,7 +19,7 @@ export function useNameColumnWidth(): number {
 }
 
 export function useMinGridWidth(skillCount: number): number {
-  const columnWidth = useIsShortWindow()
+  const columnWidth = useLayout().isShortLandscape
     ? MIN_SHORT_WINDOW_SKILL_COLUMN_WIDTH
     : MIN_SKILL_COLUMN_WIDTH;
   return useNameColumnWidth() + skillCount * columnWidth + spacing.xl;

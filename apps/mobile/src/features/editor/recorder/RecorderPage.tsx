@@ -7,10 +7,8 @@ import { IconButton } from '../../../components/IconButton';
 import { ScrollScreen } from '../../../components/ScrollScreen';
 import { Stack } from '../../../components/Stack';
 import { TitleHeader } from '../../../components/TitleHeader';
+import { useLayout } from '../../../lib/useLayout';
 import { sizes, spacing } from '../../../theme/tokens';
-
-/** In a lower window, such as a phone in landscape, the header and footer move beside the content. */
-const MIN_SINGLE_COLUMN_HEIGHT = 480;
 
 export interface RecorderTarget {
   kind: MediaKind;
@@ -33,8 +31,8 @@ interface RecorderPageProps extends RecorderStepProps {
 export function RecorderPage(props: RecorderPageProps): ReactNode {
   const { kind, phase, onClose, children, footer, maxWidth = sizes.formWidth } = props;
   const { t } = useTranslation(['recorder', 'common']);
-  const { width, height } = useWindowDimensions();
-  const isSideBySide = width > height && height < MIN_SINGLE_COLUMN_HEIGHT;
+  const { width } = useWindowDimensions();
+  const { isShortLandscape: isSideBySide } = useLayout();
   const header = (
     <TitleHeader
       variant={isSideBySide ? 'compactTitle' : 'stackTitle'}
