@@ -3,6 +3,7 @@ import { registerRootComponent } from 'expo';
 
 import './coveredScreens.css';
 import { fakeDeviceServices } from './fakeDeviceServices';
+import { overrideFontScale } from './fontScale';
 import './multilineInputs.css';
 
 import { App } from '@kotsu/mobile/src/App';
@@ -13,6 +14,8 @@ const eventPort = searchParameters.get('eventPort');
 function buildLocalUrl(port: string): string {
   return `http://${location.hostname}:${Number(port)}`;
 }
+
+overrideFontScale(Number(localStorage.getItem('fontScale') ?? 1));
 
 registerRootComponent(() => (
   <App

@@ -1,4 +1,4 @@
-/** The worst case of 200% text: a browser has neither `fontScale` nor `maxFontSizeMultiplier`. */
+/** 200% text. A browser ignores a text's own limits, so tab labels are larger than on a phone. */
 import type { Page } from '@playwright/test';
 
 import { getButton, openSkill, openTab, signIn } from '../support/app';
@@ -9,6 +9,7 @@ import { acceptPermissionDialogs, recordClip } from '../support/recorder';
 
 /** Doubles each text's size, up to the limit that the `Text` component applies on a phone. */
 function doubleTextSizes(): void {
+  localStorage.setItem('fontScale', '2');
   const maxFontSize = 36;
   new MutationObserver(() => {
     for (const text of document.querySelectorAll<HTMLElement>('[dir=auto]:not([data-scaled])')) {
