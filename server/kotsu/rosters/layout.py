@@ -71,6 +71,19 @@ def parse_header(row: TableRow) -> Layout | None:
     )
 
 
+def is_header_note(layout: Layout, row: TableRow) -> bool:
+    """True for a row beside a merged login ID heading, unless it can replace the header."""
+    heading = layout.get_cell(layout.header, Column.LOGIN_ID)
+    repeats_heading = heading and layout.get_cell(row, Column.LOGIN_ID) == heading
+    if not repeats_heading or row.number <= layout.header.number:
+        return False
+    next_layout = parse_header(row)
+    if next_layout is None:
+        return True
+    has_fewer_columns = len(next_layout.index_by_column) < len(layout.index_by_column)
+    return has_fewer_columns and row.number == layout.header.number + 1
+
+
 def is_id_and_name(row: TableRow) -> bool:
     """True for a row such as `001, Hana`, which is neither a title nor an unknown header."""
     has_two_cells = len(row.cells) > 1 and bool(row.cells[1]) and not any(row.cells[2:])

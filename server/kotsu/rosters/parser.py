@@ -4,7 +4,13 @@ from kotsu.accounts.schemas import MAX_BATCH_SIZE
 from kotsu.errors import ApiError, ErrorCode
 from kotsu.identifiers import normalize_identifier
 from kotsu.rosters.decoding import decode_text
-from kotsu.rosters.layout import HEADERLESS_LAYOUT, Layout, find_layout, parse_header
+from kotsu.rosters.layout import (
+    HEADERLESS_LAYOUT,
+    Layout,
+    find_layout,
+    is_header_note,
+    parse_header,
+)
 from kotsu.rosters.row_parser import parse_row
 from kotsu.rosters.schemas import MAX_ROSTER_SIZE_BYTES, Roster, RosterRow, RowError
 from kotsu.rosters.tables import Table, read_text
@@ -43,14 +49,20 @@ def find_layouts(tables: list[Table]) -> list[Layout | None]:
     return header_layouts if any(header_layouts) else layouts
 
 
+def add_ignored_headings(roster: Roster, headings: list[str]) -> None:
+    roster.ignored_headings = list(dict.fromkeys([*roster.ignored_headings, *headings]))
+
+
 def append_table(roster: Roster, table: Table, first_layout: Layout) -> None:
     """Each header applies to the rows below it, so several lists can follow one another."""
     layout = first_layout
     for row in table.rows:
-        if next_layout := parse_header(row):
+        if is_header_note(layout, row):
+            notes = [cell for cell in row.cells if cell and cell not in layout.header.cells]
+            add_ignored_headings(roster, notes)
+        elif next_layout := parse_header(row):
             layout = next_layout
-            headings = [*roster.ignored_headings, *layout.list_ignored_headings()]
-            roster.ignored_headings = list(dict.fromkeys(headings))
+            add_ignored_headings(roster, layout.list_ignored_headings())
         elif row.number > first_layout.header.number:
             roster.rows.append(parse_row(table, layout, row))
 

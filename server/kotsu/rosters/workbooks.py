@@ -3,7 +3,7 @@
 import io
 from collections.abc import Iterator
 from contextlib import closing
-from xml.etree import ElementTree
+from xml.etree.ElementTree import Element, fromstring
 from zipfile import ZipFile
 
 from openpyxl.reader.excel import ExcelReader
@@ -18,35 +18,46 @@ from kotsu.rosters.tables import Table, build_table
 ZIP_SIGNATURE = b"PK\x03\x04"
 MAX_UNPACKED_SIZE_BYTES = 10_000_000
 MAX_SHEET_COUNT = 50
-# The last row of the XLSX format. Without it, openpyxl stops at the size that the file declares.
+# The last row of the XLSX format.
 MAX_SHEET_ROW_NUMBER = 1_048_576
 
 
-def iterate_raw_rows(sheet: Worksheet) -> Iterator[list[str]]:
-    cell_rows = sheet.iter_rows(max_row=MAX_SHEET_ROW_NUMBER, max_col=MAX_COLUMN_COUNT)
-    # Formatting can extend a sheet to a million blank rows, which plain values reveal much faster.
-    value_rows = sheet.iter_rows(
-        max_row=MAX_SHEET_ROW_NUMBER, max_col=MAX_COLUMN_COUNT, values_only=True
-    )
-    for cells, values in zip(cell_rows, value_rows, strict=True):
-        if values.count(None) == len(values):
-            yield []
-        else:
+def find_filled_row_numbers(sheet_element: Element) -> set[int]:
+    """Formatting can extend a sheet to a million blank rows, which are slow to iterate."""
+    row_numbers, row_number = set(), 0
+    for row in sheet_element.iterfind("{*}sheetData/{*}row"):
+        row_number = int(float(row.get("r", row_number + 1)))
+        if row.find("{*}c/{*}v") is not None or row.find("{*}c/{*}is") is not None:
+            row_numbers.add(row_number)
+    return row_numbers
+
+
+def iterate_raw_rows(sheet: Worksheet, filled_row_numbers: set[int]) -> Iterator[list[str]]:
+    last_row_number = min(max(filled_row_numbers, default=1), MAX_SHEET_ROW_NUMBER)
+    # Without `max_row`, openpyxl stops at the size that the file declares.
+    rows = sheet.iter_rows(max_row=last_row_number, max_col=MAX_COLUMN_COUNT)
+    for row_number, cells in enumerate(rows, start=1):
+        if row_number in filled_row_numbers:
             yield [
                 "" if cell.value is None else format_cell(cell.value, cell.number_format)
                 for cell in cells
             ]
+        else:
+            yield []
 
 
-def parse_merged_ranges(sheet_xml: bytes) -> list[CellRange]:
+def parse_merged_ranges(sheet_element: Element) -> list[CellRange]:
     """openpyxl's read-only mode omits them, and its other mode allocates every cell of a range."""
-    elements = ElementTree.fromstring(sheet_xml).iterfind("{*}mergeCells/{*}mergeCell")
+    elements = sheet_element.iterfind("{*}mergeCells/{*}mergeCell")
     return [CellRange(element.attrib["ref"]) for element in elements]
 
 
 def fill_merged_cells(rows: list[TableRow], merged_ranges: list[CellRange]) -> None:
     """Copy the text of each merged range down its first column."""
-    last_row_by_origin = {(area.min_row, area.min_col - 1): area.max_row for area in merged_ranges}
+    last_row_by_origin = {
+        (cell_range.min_row, cell_range.min_col - 1): cell_range.max_row
+        for cell_range in merged_ranges
+    }
     for column_index in range(MAX_COLUMN_COUNT):
         merged_text, last_row_number = "", 0
         for row in rows:
@@ -74,9 +85,10 @@ def read_sheets(data: bytes) -> list[Table]:
         paths_by_title = {sheet.name: link.target for sheet, link in reader.parser.find_sheets()}
         tables = []
         for sheet in sheets:
-            table = build_table(sheet.title, iterate_raw_rows(sheet))
-            sheet_xml = reader.archive.read(paths_by_title[sheet.title])
-            fill_merged_cells(table.rows, parse_merged_ranges(sheet_xml))
+            sheet_element = fromstring(reader.archive.read(paths_by_title[sheet.title]))
+            raw_rows = iterate_raw_rows(sheet, find_filled_row_numbers(sheet_element))
+            table = build_table(sheet.title, raw_rows)
+            fill_merged_cells(table.rows, parse_merged_ranges(sheet_element))
             tables.append(table)
         return tables
 

@@ -4,7 +4,9 @@ from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
+from kotsu.rosters import workbooks
 from kotsu.rosters.parser import parse_roster
+from kotsu.rosters.tables import Table
 from tests.support.rosters import (
     build_workbook,
     encode_workbook,
@@ -121,6 +123,53 @@ def test_header_of_two_merged_rows_is_read():
     workbook["Roster"].merge_cells("B1:C1")
 
     assert parse_ids_and_names(encode_workbook(workbook)) == [("s1", "Hana Ito")]
+
+
+def test_note_beside_a_merged_id_heading_is_not_a_learner():
+    workbook = build_workbook(Roster=[["ID", "Name"], [None, "As on the register"], ["s1", "Hana"]])
+    workbook["Roster"].merge_cells("A1:A2")
+
+    assert parse_ids_and_names(encode_workbook(workbook)) == [("s1", "Hana")]
+
+
+def test_note_beside_merged_id_and_name_headings_hides_no_column():
+    workbook = build_workbook(Roster=[HEADER, [None, None, "Optional"], ["s1", "Hana", "Oak"]])
+    workbook["Roster"].merge_cells("A1:A2")
+    workbook["Roster"].merge_cells("B1:B2")
+
+    assert parse_group_names(workbook) == ["Oak"]
+
+
+def test_unknown_second_header_row_is_reported_as_ignored():
+    workbook = build_workbook(
+        Roster=[["ID", "Name"], [None, "First", "Last"], ["s1", "Hana", "Ito"]]
+    )
+    workbook["Roster"].merge_cells("A1:A2")
+
+    assert parse_roster(encode_workbook(workbook)).ignored_headings == ["First", "Last"]
+
+
+def test_merged_title_above_the_header_is_skipped():
+    workbook = build_workbook(Roster=[["Class list"], [], HEADER, ["s1", "Hana", "Oak"]])
+    workbook["Roster"].merge_cells("A1:C2")
+
+    assert parse_ids_and_names(encode_workbook(workbook)) == [("s1", "Hana")]
+
+
+def test_formatted_rows_after_the_last_value_are_not_iterated(monkeypatch):
+    workbook = build_workbook(Roster=[HEADER, ["s1", "Hana"]])
+    workbook["Roster"]["A1048576"].number_format = "000"
+    row_counts = []
+
+    def count_rows(sheet_name, raw_rows):
+        row_counts.append(sum(1 for _ in raw_rows))
+        return Table(sheet_name, [])
+
+    monkeypatch.setattr(workbooks, "build_table", count_rows)
+
+    workbooks.read_workbook(encode_workbook(workbook))
+
+    assert row_counts == [2]
 
 
 def test_row_after_thousands_of_blank_rows_is_read():
