@@ -91,11 +91,12 @@ async def update_user(session: AsyncSession, user: User, request: UpdateUserRequ
         user.display_name = request.display_name
     if request.role is not None and request.role is not user.role:
         await change_role(session, user, request.role)
-    if request.group_ids is not None:
-        await replace_groups(session, user, request.group_ids)
     # Set before the revocation, whose flush then waits for a concurrent login to commit.
     if request.active is not None:
         user.active = request.active
+    # After every change to `user`: a record's save also locks the user before the memberships.
+    if request.group_ids is not None:
+        await replace_groups(session, user, request.group_ids)
     if request.active is False:
         await require_remaining_admin(session, user)
         await revoke_user_devices(session, user.id)
