@@ -24,6 +24,7 @@ import { FULL_WINDOW_MODAL_PROPS } from './modalProps';
 const MIN_HEIGHT_FOR_PINNED_BARS = 450;
 /** The library's drag handle with its margins. */
 const HANDLE_HEIGHT = 25;
+const UNMEASURED_SIZE = { width: 0, height: 0 };
 
 export interface BottomSheetHandle {
   open: () => void;
@@ -59,16 +60,18 @@ export function BottomSheet({
   const durationMs = useReducedMotion() ? 0 : durationsMs.fade;
 
   const [headerHeight, setHeaderHeight] = useState(0);
-  const [contentHeight, setContentHeight] = useState(0);
+  const [contentSize, setContentSize] = useState(UNMEASURED_SIZE);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = keyboardHeight === 0 ? insets.bottom : 0;
   const fittedHeight = Math.ceil(
-    HANDLE_HEIGHT + headerHeight + contentHeight + (footer ? footerHeight : 0) + bottomInset,
+    HANDLE_HEIGHT + headerHeight + contentSize.height + (footer ? footerHeight : 0) + bottomInset,
   );
 
-  /** An open sheet never shrinks with its content, which would move a search field while typing. */
-  function growToContent({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    setContentHeight((previousHeight) => Math.max(previousHeight, layout.height));
+  /** At one width an open sheet only grows. Shrinking would move a search field while typing. */
+  function handleContentLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    setContentSize((size) =>
+      size.width === layout.width && size.height >= layout.height ? size : layout,
+    );
   }
 
   // After a drag, the library calls the `onClose` of its first render.
@@ -78,7 +81,7 @@ export function BottomSheet({
   });
 
   function handleClose(): void {
-    setContentHeight(0);
+    setContentSize(UNMEASURED_SIZE);
     onCloseRef.current?.();
   }
 
@@ -138,7 +141,7 @@ export function BottomSheet({
         {!areBarsPinned && headerBar}
         <Stack
           style={[styles.content, !footer && styles.contentWithoutFooter]}
-          onLayout={growToContent}
+          onLayout={handleContentLayout}
         >
           {children}
         </Stack>
