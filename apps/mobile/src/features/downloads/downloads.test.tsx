@@ -75,6 +75,16 @@ it('keeps streaming a video whose copy is stored during playback', async () => {
   expect(videoPlayers.at(-1).source).toBe('http://localhost/content/media/mat-roll/side.mp4?v=1');
 });
 
+it('switches from the stream to the stored copy when the connection is lost', async () => {
+  await openLibrary();
+  await pressButton('Forward roll');
+  await waitFor(() => expect(listFilePaths()).toEqual([SIDE_VIDEO_PATH]));
+
+  setOnline(false);
+
+  await waitFor(() => expect(videoPlayers.at(-1).source).toContain(SIDE_VIDEO_PATH));
+});
+
 it('plays the stored copy of a video', async () => {
   await device.files.writeFile(SIDE_VIDEO_PATH, new ArrayBuffer(1));
   await openLibrary();

@@ -24,9 +24,10 @@ export function useModelVideoUri(url: string): string {
   const { modelVideos } = account.mediaFiles;
   const name = getModelVideoName(url);
   const storedUri = useStore(modelVideos, (state) => state.filesByName[name]?.uri);
-  // Switching to a copy that arrives during playback would restart the player.
+  // A change of source restarts the player, so a new copy replaces the stream only offline.
   const [source, setSource] = useState({ url, uri: storedUri ?? url });
-  if (source.url !== url) setSource({ url, uri: storedUri ?? url });
+  const shouldReplaceStream = !isOnline && storedUri !== undefined && source.uri !== storedUri;
+  if (source.url !== url || shouldReplaceStream) setSource({ url, uri: storedUri ?? url });
 
   useEffect(() => {
     // After a failure the video still streams, and the next viewing tries again.
