@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 
@@ -10,12 +9,15 @@ import type {
 } from '../api/generated/endpoints.schemas';
 import { Button } from '../components/Button';
 import { ErrorNotice } from '../components/ErrorNotice';
-import { FieldError } from '../components/FieldError';
 import { ScrollPane } from '../components/ScrollScreen';
 import { Row, Stack } from '../components/Stack';
 import { EvaluatedRecord } from '../features/evaluations/EvaluatedRecord';
 import { EvaluatedSkill } from '../features/evaluations/EvaluatedSkill';
-import { AdviceFields, RatingField } from '../features/evaluations/EvaluationFields';
+import {
+  AdviceFields,
+  RatingField,
+  ValidationMessage,
+} from '../features/evaluations/EvaluationFields';
 import { PhraseBar, PhraseList } from '../features/evaluations/PhraseList';
 import { RecordModeration } from '../features/evaluations/RecordModeration';
 import { useEvaluationEditor } from '../features/evaluations/useEvaluationEditor';
@@ -26,6 +28,8 @@ import { sizes } from '../theme/tokens';
 
 /** Below this height, divided by the font scale, the footer holds only the buttons. */
 const MIN_HEIGHT_FOR_PINNED_FIELDS = 560;
+/** Replaces that minimum while a video, a long record or an error needs the height. */
+const MIN_HEIGHT_FOR_PINNED_FIELDS_WITH_TALL_CONTENT = 700;
 /** The insets, the header, the footer and two phrases, at a font scale of 1. */
 const MIN_FREE_HEIGHT_FOR_PHRASE_LIST = 500;
 /** A record with one line of text. Applies until the record has been measured. */
@@ -44,16 +48,21 @@ interface EvaluationPaneProps extends ReviewItem {
 /** A record with the form that evaluates it. Its `key` must change with the record. */
 export function EvaluationPane(props: EvaluationPaneProps): ReactNode {
   const { record, isSkillAchieved, learner, evaluation, isSideBySide, onSaved } = props;
-  const { t } = useTranslation('evaluations');
   const skill = useSkillsById().get(record.skillId);
   const editor = useEvaluationEditor(record.id, evaluation, onSaved);
-  const { validationError } = editor;
   const playbacks = useRecordPlaybacks(record, editor.draft.moment);
   const [isHidden, setIsHidden] = useState(record.isHidden);
   const { height, fontScale } = useWindowDimensions();
   const visibleHeight = (height - useKeyboardState((state) => state.height)) / fontScale;
-  const areFieldsPinned = visibleHeight >= MIN_HEIGHT_FOR_PINNED_FIELDS;
   const [recordHeight, setRecordHeight] = useState(MIN_RECORD_HEIGHT);
+  const isRecordTall = !isSideBySide && (playbacks.size > 0 || recordHeight > height);
+  // The other validation errors ask for a phrase or a rating, so those fields stay pinned.
+  const hasError = editor.saveError !== null || editor.validationError === 'adviceTooLong';
+  const areFieldsPinned =
+    visibleHeight >=
+    (isRecordTall || hasError
+      ? MIN_HEIGHT_FOR_PINNED_FIELDS_WITH_TALL_CONTENT
+      : MIN_HEIGHT_FOR_PINNED_FIELDS);
   const isPhraseListInView =
     isSideBySide ||
     (playbacks.size === 0 && height - recordHeight >= MIN_FREE_HEIGHT_FOR_PHRASE_LIST * fontScale);
@@ -68,12 +77,17 @@ export function EvaluationPane(props: EvaluationPaneProps): ReactNode {
       </EvaluatedRecord>
     </Stack>
   );
+  const pinnableFields = (
+    <>
+      {hasPhraseBar && <PhraseBar skill={skill} editor={editor} />}
+      <RatingField editor={editor} />
+    </>
+  );
   const footer = (
     <>
-      <FieldError message={validationError && t(`validation.${validationError}`)} />
+      <ValidationMessage editor={editor} />
       <ErrorNotice error={editor.saveError} />
-      {areFieldsPinned && hasPhraseBar && <PhraseBar skill={skill} editor={editor} />}
-      {areFieldsPinned && <RatingField editor={editor} />}
+      {areFieldsPinned && pinnableFields}
       <Row gap="sm">
         {props.secondaryAction}
         <Button
@@ -101,7 +115,7 @@ export function EvaluationPane(props: EvaluationPaneProps): ReactNode {
             editor={editor}
             phrases={!hasPhraseBar && <PhraseList skill={skill} editor={editor} />}
           />
-          {!areFieldsPinned && <RatingField editor={editor} />}
+          {!areFieldsPinned && pinnableFields}
           <RecordModeration record={{ ...record, isHidden }} onChange={setIsHidden} />
         </ScrollPane>
       </Stack>

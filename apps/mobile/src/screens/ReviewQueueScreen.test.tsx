@@ -32,9 +32,18 @@ async function evaluateWithPhrase() {
   return listRequests('put', '/evaluations').at(-1);
 }
 
-/** Only the list in the scrolling content has a visible heading. */
+/** The footer is the only part of the form outside a vertical scroll view. */
 function arePhrasesPinned() {
-  return screen.queryByText('Tap to add advice', { includeHiddenElements: true }) === null;
+  let ancestor = screen.getByLabelText('Tap to add advice').parent;
+  while (ancestor && (ancestor.type !== 'RCTScrollView' || ancestor.props.horizontal))
+    ancestor = ancestor.parent;
+  return !ancestor;
+}
+
+function setRecordHeight(height) {
+  fireEvent(screen.getByRole('button', { name: /Pullover/ }), 'layout', {
+    nativeEvent: { layout: { width: 350, height } },
+  });
 }
 
 beforeEach(() => setWindowSize(390, 844));
@@ -64,10 +73,48 @@ it('lists the phrases under a short record', async () => {
 it('pins the phrases when a long record would push them off the screen', async () => {
   await openQueue();
 
-  const layout = { width: 350, height: 600 };
-  fireEvent(screen.getByRole('button', { name: /Pullover/ }), 'layout', {
-    nativeEvent: { layout },
-  });
+  setRecordHeight(600);
+
+  expect(arePhrasesPinned()).toBe(true);
+});
+
+it.each([
+  [320, 568, false],
+  [390, 844, true],
+])('under a video at %d x %d, pinned phrases is %s', async (width, height, expected) => {
+  setWindowSize(width, height);
+
+  await openQueue(buildQueuePage([buildRecord({ entries: [buildMediaEntry()] })]));
+
+  expect(arePhrasesPinned()).toBe(expected);
+});
+
+it('unpins the phrases under a record that is taller than a small phone', async () => {
+  setWindowSize(320, 568);
+  await openQueue();
+
+  setRecordHeight(600);
+
+  expect(arePhrasesPinned()).toBe(false);
+});
+
+it('unpins the phrases of a small phone after a failed save', async () => {
+  setWindowSize(320, 568);
+  mockServer.onPut().networkErrorOnce();
+  await openQueue();
+
+  await evaluateWithPhrase();
+
+  await screen.findByText(/cannot connect/);
+  expect(arePhrasesPinned()).toBe(false);
+});
+
+it('keeps the phrases of a small phone pinned while the advice is missing', async () => {
+  setWindowSize(320, 568);
+  await openQueue();
+  await pressControl('radio', '4 out of 5');
+
+  await pressButton('Save and next');
 
   expect(arePhrasesPinned()).toBe(true);
 });
@@ -116,6 +163,16 @@ it('refuses an evaluation without advice', async () => {
   await pressButton('Save and next');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Tap a phrase or write some advice.');
+});
+
+it('shows one error for advice that is too long', async () => {
+  await openQueue();
+  await pressControl('radio', '4 out of 5');
+  await fillField('Advice', 'a'.repeat(1006));
+
+  await pressButton('Save and next');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('The advice is 6 characters too long.');
 });
 
 it('marks the skill achieved in the same request', async () => {

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { MAX_ADVICE_LENGTH } from '../../api/limits';
+import { FieldError } from '../../components/FieldError';
 import { RatingScale } from '../../components/RatingScale';
 import { TextField } from '../../components/TextField';
+import { countCharacters } from '../../lib/text';
 
 import type { EvaluationEditor } from './useEvaluationEditor';
 
@@ -20,6 +22,18 @@ export function RatingField({ editor }: { editor: EvaluationEditor }): ReactNode
   );
 }
 
+/** Why the draft was not saved. For the footer, because the invalid field may be off screen. */
+export function ValidationMessage({ editor }: { editor: EvaluationEditor }): ReactNode {
+  const { t } = useTranslation('evaluations');
+  const { draft, validationError } = editor;
+  const excessCount = countCharacters(draft.advice) - MAX_ADVICE_LENGTH;
+  return (
+    <FieldError
+      message={validationError && t(`validation.${validationError}`, { count: excessCount })}
+    />
+  );
+}
+
 interface AdviceFieldsProps {
   editor: EvaluationEditor;
   phrases: ReactNode;
@@ -28,6 +42,8 @@ interface AdviceFieldsProps {
 export function AdviceFields({ editor, phrases }: AdviceFieldsProps): ReactNode {
   const { draft, updateDraft } = editor;
   const { t } = useTranslation('evaluations');
+  // The field's own length error would repeat `ValidationMessage`.
+  const maxLength = editor.validationError === 'adviceTooLong' ? undefined : MAX_ADVICE_LENGTH;
   // A correction starts from the existing text, so its field comes first.
   return (
     <>
@@ -36,7 +52,7 @@ export function AdviceFields({ editor, phrases }: AdviceFieldsProps): ReactNode 
         multiline
         label={t('advice')}
         placeholder={t('advicePlaceholder')}
-        maxLength={MAX_ADVICE_LENGTH}
+        maxLength={maxLength}
         value={draft.advice}
         onChangeText={(advice) => updateDraft({ advice })}
       />

@@ -19,7 +19,8 @@ export const evaluationsStrings = {
   validation: {
     ratingMissing: 'Choose a rating.',
     adviceMissing: 'Tap a phrase or write some advice.',
-    adviceTooLong: 'The advice is too long. Make it shorter.',
+    adviceTooLong_one: 'The advice is {{count}} character too long.',
+    adviceTooLong_other: 'The advice is {{count}} characters too long.',
   },
   save: 'Save evaluation',
   saved: 'Evaluation saved',
