@@ -108,3 +108,23 @@ it('reverts an achieved skill', async () => {
 
   expect(listRequests('delete', '/learners/user-hana/achievements/mat-roll')).toHaveLength(1);
 });
+
+it('explains an empty skills section', async () => {
+  await openOverviewSection('Skills', { progress: [], preparatoryChecks: [] });
+
+  expect(await screen.findByRole('heading', { name: 'No skills started yet' })).toBeOnTheScreen();
+});
+
+it('labels an open goal as overdue after its target date', async () => {
+  const goal = {
+    id: 'goal-1',
+    skillId: 'mat-roll',
+    text: 'Three in a row',
+    state: 'open',
+    targetDate: '2020-03-01',
+  };
+
+  await openOverviewSection('Goals', { goals: [goal] });
+
+  expect(await screen.findByText('Overdue')).toBeOnTheScreen();
+});

@@ -9,9 +9,8 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { formatShortDate } from '../../lib/dates';
 import { joinCaption } from '../../lib/text';
 import { useToday } from '../../lib/useToday';
+import { isOverdue } from '../../state/goals';
 import { useSkillsById } from '../../state/skills';
-
-import { isOverdue } from './goalRules';
 
 interface GoalRowProps {
   goal: GoalResponse;

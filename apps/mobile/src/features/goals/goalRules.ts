@@ -2,10 +2,6 @@ import type { GoalResponse, GoalState } from '../../api/generated/endpoints.sche
 
 const NO_TARGET_DATE = '9999-12-31';
 
-export function isOverdue({ state, targetDate }: GoalResponse, today: string): boolean {
-  return state === 'open' && targetDate !== null && targetDate < today;
-}
-
 /** Open goals are ordered by target date, earliest first. Other states keep their order. */
 export function selectGoals(goals: GoalResponse[], state: GoalState): GoalResponse[] {
   const selectedGoals = goals.filter((goal) => goal.state === state);

@@ -5,7 +5,7 @@ import { StatusMessage } from '../../components/StatusMessage';
 
 import type { OverviewSection } from './SectionTabs';
 
-export function EmptySection(props: { section: Exclude<OverviewSection, 'skills'> }): ReactNode {
+export function EmptySection(props: { section: OverviewSection }): ReactNode {
   const { t } = useTranslation('learnerOverview');
   return (
     <StatusMessage

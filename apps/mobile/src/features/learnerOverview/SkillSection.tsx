@@ -19,6 +19,7 @@ import { useCreateAchievements } from '../../state/instructor/achievements';
 import { useSkills } from '../../state/skills';
 
 import { AchievementRow } from './AchievementRow';
+import { EmptySection } from './EmptySection';
 import { getSkillState } from './skillState';
 
 /** The achieved count, then each skill that the learner has started or checked. */
@@ -79,10 +80,12 @@ export function SkillSection({ overview }: { overview: LearnerOverview }): React
   return (
     <Stack gap="xl">
       <Stack gap="sm">
-        {hasRows && (
+        {hasRows ? (
           <Text variant="label" tone="secondary">
             {t('skillsHint')}
           </Text>
+        ) : (
+          <EmptySection section="skills" />
         )}
         <Button
           isCompact
@@ -94,9 +97,10 @@ export function SkillSection({ overview }: { overview: LearnerOverview }): React
         />
         <ErrorNotice error={creation.error} />
       </Stack>
-      {Object.values(Apparatus).map((apparatus) => (
-        <ApparatusProgress key={apparatus} overview={overview} apparatus={apparatus} />
-      ))}
+      {hasRows &&
+        Object.values(Apparatus).map((apparatus) => (
+          <ApparatusProgress key={apparatus} overview={overview} apparatus={apparatus} />
+        ))}
       <SkillPickerSheet
         ref={sheetRef}
         skills={skills.filter(({ id }) => getSkillState(overview, id) !== 'achieved')}

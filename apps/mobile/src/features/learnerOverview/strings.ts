@@ -9,12 +9,14 @@ export const learnerOverviewStrings = {
   emptyTitle: {
     records: 'No records yet',
     condition: 'No condition checks yet',
+    skills: 'No skills started yet',
     goals: 'No goals yet',
     quizzes: 'No quizzes yet',
   },
   emptyMessage: {
     records: 'This learner’s records will appear here, private ones too.',
     condition: 'Learners are asked how they feel before their first record of the day.',
+    skills: 'A skill appears here once this learner records it or you mark it achieved.',
     goals: 'Learners can set a goal from any skill.',
     quizzes: 'Every skill has a quiz on its key points.',
   },
