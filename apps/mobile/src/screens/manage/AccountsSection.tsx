@@ -20,10 +20,18 @@ export function AccountsSection({ tabs }: { tabs: ReactNode }): ReactNode {
   const navigation = useNavigation();
   const [search, setSearch] = useState('');
   const [filters, setFilters] = useState(NO_ACCOUNT_FILTERS);
+  // A new key empties the search field, which holds its own text.
+  const [filterBarKey, setFilterBarKey] = useState(0);
   const users = useUsers({ search, ...buildListParams(filters) });
   const { detailId, openItem } = useDetailSelection(users.data, (userId) =>
     navigation.navigate('ManageAccount', { userId }),
   );
+
+  function clearFilters(): void {
+    setSearch('');
+    setFilters(NO_ACCOUNT_FILTERS);
+    setFilterBarKey(filterBarKey + 1);
+  }
 
   return (
     <SplitScreen detail={detailId && <AccountPane key={detailId} isEmbedded userId={detailId} />}>
@@ -31,14 +39,20 @@ export function AccountsSection({ tabs }: { tabs: ReactNode }): ReactNode {
         users={users}
         selectedId={detailId}
         onOpenAccount={openItem}
+        onClearFilters={clearFilters}
         header={
           <>
             <ManageHeader
+              tabs={tabs}
               createLabel={t('newTitle')}
               onCreate={() => navigation.navigate('NewAccount')}
             />
-            {tabs}
-            <AccountFilterBar filters={filters} onChangeFilters={setFilters} onSearch={setSearch} />
+            <AccountFilterBar
+              key={filterBarKey}
+              filters={filters}
+              onChangeFilters={setFilters}
+              onSearch={setSearch}
+            />
           </>
         }
       />

@@ -30,10 +30,7 @@ export function GroupsSection({ tabs }: { tabs: ReactNode }): ReactNode {
         onOpenGroup={openItem}
         onCreateGroup={openNewGroupSheet}
         header={
-          <>
-            <ManageHeader createLabel={t('newTitle')} onCreate={openNewGroupSheet} />
-            {tabs}
-          </>
+          <ManageHeader tabs={tabs} createLabel={t('newTitle')} onCreate={openNewGroupSheet} />
         }
       />
       <NewGroupSheet ref={sheetRef} onCreated={openItem} />

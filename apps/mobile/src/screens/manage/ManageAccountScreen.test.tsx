@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { buildPage } from '../../testing/builders';
 import {
   buildErrorReply,
   createDeferred,
@@ -35,6 +36,19 @@ it('sends the search and the filters to the server', async () => {
       hasGroup: false,
     }),
   );
+});
+
+it('clears a search that matches nobody', async () => {
+  mockServer
+    .onGet('/admin/users', { params: expect.objectContaining({ search: 'nobody' }) })
+    .reply(200, buildPage([]));
+  await openAccounts();
+  await fillField('Search by name or ID', 'nobody');
+
+  await pressButton('Clear filters');
+
+  expect(await screen.findByRole('button', { name: /Hana/ })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Search by name or ID')).toHaveDisplayValue('');
 });
 
 it('shows the generated password of a new account', async () => {

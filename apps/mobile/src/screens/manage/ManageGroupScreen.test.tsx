@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildProfile } from '../../testing/builders';
+import { buildPage, buildProfile } from '../../testing/builders';
 import { buildErrorReply, listRequests, mockServer } from '../../testing/mockServer';
 import { buildCardBatch, buildUser, GROUP, openManageTab } from '../../testing/openManage';
 import { fillField, pressButton, pressControl, renderApp } from '../../testing/renderApp';
@@ -33,6 +33,17 @@ it('starts a rename from the current name', async () => {
   await pressButton('Rename group');
 
   expect(await screen.findByLabelText('Group name')).toHaveDisplayValue('Class C');
+});
+
+it('offers a new account when there is nobody to add', async () => {
+  mockServer.onGet('/admin/users').reply(200, buildPage([]));
+  await openManageTab();
+  await pressButton('Class A');
+  await pressButton('Add learners');
+
+  await pressButton('New account');
+
+  expect(await screen.findByRole('button', { name: 'Create account' })).toBeOnTheScreen();
 });
 
 it('preselects the admin as the instructor of a new group', async () => {

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Columns } from '../../components/Columns';
-import { PaneHeader } from '../../components/PaneHeader';
+import { CompactHeader } from '../../components/CompactHeader';
 import { QueryFallback } from '../../components/QueryBoundary';
 import { ScreenFrame } from '../../components/ScreenFrame';
 import { ScrollPane } from '../../components/ScrollScreen';
@@ -26,28 +26,30 @@ export function GroupPane({ groupId, isEmbedded }: GroupPaneProps): ReactNode {
   const showCards: ShowCards = (batch) => navigation.navigate('SignInCards', { batch });
 
   return (
-    <ScrollPane refetch={query.refetch}>
-      <PaneHeader
+    <>
+      <CompactHeader
         isEmbedded={isEmbedded}
         title={group?.name ?? t('group')}
         overline={group && t(group.isArchived ? 'archivedGroup' : 'group')}
         actions={group && <RenameGroupButton group={group} />}
       />
-      {group ? (
-        <Columns
-          isSideBySide={isEmbedded ? false : undefined}
-          start={
-            <>
-              <GroupActions group={group} onShowCards={showCards} />
-              <GroupInstructors group={group} onShowCards={showCards} />
-            </>
-          }
-          end={<GroupLearners group={group} onShowCards={showCards} />}
-        />
-      ) : (
-        <QueryFallback query={query} skeleton={['row', 'row', 'heading', 'row', 'row']} />
-      )}
-    </ScrollPane>
+      <ScrollPane refetch={query.refetch}>
+        {group ? (
+          <Columns
+            isSideBySide={isEmbedded ? false : undefined}
+            start={
+              <>
+                <GroupActions group={group} onShowCards={showCards} />
+                <GroupInstructors group={group} onShowCards={showCards} />
+              </>
+            }
+            end={<GroupLearners group={group} onShowCards={showCards} />}
+          />
+        ) : (
+          <QueryFallback query={query} skeleton={['row', 'row', 'heading', 'row', 'row']} />
+        )}
+      </ScrollPane>
+    </>
   );
 }
 

@@ -32,11 +32,12 @@ function ImportCard(): ReactNode {
 }
 
 interface ManageHeaderProps {
+  tabs: ReactNode;
   createLabel: string;
   onCreate: () => void;
 }
 
-export function ManageHeader({ createLabel, onCreate }: ManageHeaderProps): ReactNode {
+export function ManageHeader({ tabs, createLabel, onCreate }: ManageHeaderProps): ReactNode {
   const { t } = useTranslation();
   const { organisationName } = useProfile();
   // Without the card, the account search and its results fit above the keyboard.
@@ -54,6 +55,7 @@ export function ManageHeader({ createLabel, onCreate }: ManageHeaderProps): Reac
           </>
         }
       />
+      {tabs}
       {!isKeyboardVisible && <ImportCard />}
     </>
   );

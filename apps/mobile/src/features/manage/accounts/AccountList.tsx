@@ -19,10 +19,11 @@ interface AccountListProps {
   header: ReactNode;
   selectedId?: string;
   onOpenAccount: (userId: string) => void;
+  onClearFilters: () => void;
 }
 
 export function AccountList(props: AccountListProps): ReactNode {
-  const { users, header, selectedId, onOpenAccount } = props;
+  const { users, header, selectedId, onOpenAccount, onClearFilters } = props;
   const { t } = useTranslation(['accounts', 'settings']);
 
   function renderRow(user: UserResponse): ReactNode {
@@ -60,6 +61,7 @@ export function AccountList(props: AccountListProps): ReactNode {
           illustration="roll"
           title={t('noMatchTitle')}
           message={t('noMatchMessage')}
+          action={{ label: t('clearFilters'), onPress: onClearFilters }}
         />
       }
     />

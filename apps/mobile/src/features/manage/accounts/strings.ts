@@ -7,6 +7,7 @@ export const accountsStrings = {
   all: 'All',
   noMatchTitle: 'Nobody matches',
   noMatchMessage: 'Check the spelling, or remove a filter.',
+  clearFilters: 'Clear filters',
   name: 'Name',
   loginId: 'Login ID',
   role: 'Role',

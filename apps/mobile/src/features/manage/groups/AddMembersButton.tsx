@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -17,7 +18,9 @@ interface AddMembersButtonProps {
 
 export function AddMembersButton({ group, isStaff }: AddMembersButtonProps): ReactNode {
   const { t } = useTranslation('groups');
+  const navigation = useNavigation();
   const sheetRef = useRef<BottomSheetHandle>(null);
+  const shouldOpenEditorRef = useRef(false);
   const [userIds, setUserIds] = useState<string[]>([]);
   const addMembers = useManageMutation(
     (api) => addGroupMembers(group.id, { userIds }, api),
@@ -27,6 +30,16 @@ export function AddMembersButton({ group, isStaff }: AddMembersButtonProps): Rea
     },
   );
   const title = t(isStaff ? 'addInstructors' : 'addLearners');
+
+  function openAccountEditor(): void {
+    shouldOpenEditorRef.current = true;
+    sheetRef.current?.close();
+  }
+
+  function handleClose(): void {
+    if (shouldOpenEditorRef.current) navigation.navigate('NewAccount');
+    shouldOpenEditorRef.current = false;
+  }
 
   const footer = (
     <>
@@ -50,12 +63,19 @@ export function AddMembersButton({ group, isStaff }: AddMembersButtonProps): Rea
         accessibilityLabel={title}
         onPress={() => sheetRef.current?.open()}
       />
-      <BottomSheet ref={sheetRef} title={title} overline={group.name} footer={footer}>
+      <BottomSheet
+        ref={sheetRef}
+        title={title}
+        overline={group.name}
+        footer={footer}
+        onClose={handleClose}
+      >
         <MemberCandidates
           groupId={group.id}
           isStaff={isStaff}
           selectedIds={userIds}
           onChange={setUserIds}
+          onCreateAccount={openAccountEditor}
         />
       </BottomSheet>
     </>

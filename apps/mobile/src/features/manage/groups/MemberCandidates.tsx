@@ -22,11 +22,12 @@ interface MemberCandidatesProps {
   isStaff: boolean;
   selectedIds: string[];
   onChange: (selectedIds: string[]) => void;
+  onCreateAccount: () => void;
 }
 
 /** A searchable selection of the learners or staff who are not in `groupId`. */
 export function MemberCandidates(props: MemberCandidatesProps): ReactNode {
-  const { groupId, isStaff, selectedIds, onChange } = props;
+  const { groupId, isStaff, selectedIds, onChange, onCreateAccount } = props;
   const { t } = useTranslation(['groups', 'accounts', 'manage']);
   const [search, setSearch] = useState('');
   const users = useUsers({ search, isStaff, status: 'active' });
@@ -70,6 +71,7 @@ export function MemberCandidates(props: MemberCandidatesProps): ReactNode {
           illustration="roll"
           title={t('noCandidatesTitle')}
           message={t('noCandidatesMessage')}
+          action={{ label: t('accounts:newTitle'), onPress: onCreateAccount }}
         />
       )}
       <ErrorNotice error={users.nextPageError} />
