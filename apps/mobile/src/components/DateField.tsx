@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { type DatePickerProps, useDevice } from '../device/DeviceServices';
-import { formatLongDate } from '../lib/dates';
+import { formatShortDate } from '../lib/dates';
 import { colors, radii, sizes, spacing } from '../theme/tokens';
 
 import { Icon } from './Icon';
@@ -22,7 +22,7 @@ export function DateField({ onChange, ...pickerProps }: DateFieldProps): ReactNo
   const { t } = useTranslation();
   const { DatePicker } = useDevice();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const valueText = value ? formatLongDate(value) : t('chooseDate');
+  const valueText = value ? formatShortDate(value) : t('chooseDate');
 
   function togglePicker(): void {
     // The keyboard would cover the inline calendar of iOS.
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     minHeight: sizes.control,
     paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
   },
 });
