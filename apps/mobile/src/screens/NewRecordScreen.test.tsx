@@ -71,6 +71,16 @@ it('refuses a record without an entry', async () => {
   expect(screen.getByRole('alert')).toHaveTextContent('Add something to Before, Attempt or After.');
 });
 
+it('names the phase of a text that is too long', async () => {
+  await openEditor();
+  await fillField('Before text', 'Kick high.');
+  await fillField('After text', 'a'.repeat(2001));
+
+  await pressButton('Save record');
+
+  expect(screen.getByText('Your note in After is too long. Make it shorter.')).toBeOnTheScreen();
+});
+
 it('counts an emoji as one character', async () => {
   await openEditor();
 

@@ -16,7 +16,7 @@ import type { RecordContent } from '../../state/records/localRecord';
 const PHASES_WITH_TEXT_FIELD: Phase[] = ['before', 'after'];
 
 export type DraftValidationError =
-  'skillMissing' | 'entryMissing' | 'tooManyEntries' | 'textTooLong';
+  'skillMissing' | 'entryMissing' | 'tooManyEntries' | `textTooLong.${Phase}`;
 
 function createTextEntry(phase: Phase, text = ''): LocalEntry {
   return { id: randomUUID(), phase, kind: 'text', text };
@@ -127,7 +127,8 @@ export function validateDraft(draft: RecordDraft): DraftValidationError | undefi
   if (draft.skillId === null) return 'skillMissing';
   if (entries.length === 0) return 'entryMissing';
   if (entries.length > MAX_ENTRY_COUNT) return 'tooManyEntries';
-  const texts = entries.filter((entry) => entry.kind === 'text').map((entry) => entry.text);
-  if (texts.some((text) => countCharacters(text) > MAX_ENTRY_TEXT_LENGTH)) return 'textTooLong';
-  return undefined;
+  const overlongEntry = entries.find(
+    (entry) => entry.kind === 'text' && countCharacters(entry.text) > MAX_ENTRY_TEXT_LENGTH,
+  );
+  return overlongEntry && `textTooLong.${overlongEntry.phase}`;
 }

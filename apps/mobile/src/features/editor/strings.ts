@@ -38,7 +38,11 @@ export const editorStrings = {
     skillMissing: 'Choose a skill first.',
     entryMissing: 'Add something to Before, Attempt or After.',
     tooManyEntries: 'That is too many notes and clips. Remove one.',
-    textTooLong: 'One of your notes is too long. Make it shorter.',
+    textTooLong: {
+      before: 'Your note in Before is too long. Make it shorter.',
+      attempt: 'Your note in Attempt is too long. Make it shorter.',
+      after: 'Your note in After is too long. Make it shorter.',
+    },
   },
   drafts: 'Not finished yet',
   draft: 'Draft',
