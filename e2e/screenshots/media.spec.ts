@@ -75,7 +75,7 @@ test('sync states', async ({ page, club }) => {
   await getButton(page, /^Pullover/).click();
   await captureScreen(page, 'record-detail-sending');
   releaseRefusal();
-  await expect(getButton(page, 'Retry')).toBeVisible();
+  await expect(getButton(page, 'Fix it')).toBeVisible();
   await captureScreen(page, 'record-detail-failed');
   await getButton(page, 'Edit record').click();
   await getButton(page, 'Remove audio').scrollIntoViewIfNeeded();

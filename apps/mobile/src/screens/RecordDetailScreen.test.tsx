@@ -111,3 +111,10 @@ it('shows the key points beside a hidden record on a tablet', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Key points' })).toBeOnTheScreen();
 });
+
+it('does not label a hidden record "My group"', async () => {
+  await openRecord([], { ...sharedRecord, isHidden: true });
+
+  expect(await screen.findByText(/Your coach hid this/)).toBeOnTheScreen();
+  expect(screen.queryByText('My group')).toBeNull();
+});

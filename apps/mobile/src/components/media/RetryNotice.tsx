@@ -7,7 +7,8 @@ import { Row } from '../Stack';
 
 interface RetryNoticeProps {
   message: string;
-  onRetry: () => void;
+  /** Undefined hides Retry. */
+  onRetry: (() => void) | undefined;
   /** Further buttons, before Retry. */
   children?: ReactNode;
 }
@@ -18,7 +19,9 @@ export function RetryNotice({ message, onRetry, children }: RetryNoticeProps): R
     <Notice tone="error" icon="alert-circle" message={message}>
       <Row wrap gap="sm" justify="flex-end">
         {children}
-        <Button isCompact variant="dark" icon="refresh" label={t('retry')} onPress={onRetry} />
+        {onRetry && (
+          <Button isCompact variant="dark" icon="refresh" label={t('retry')} onPress={onRetry} />
+        )}
       </Row>
     </Notice>
   );

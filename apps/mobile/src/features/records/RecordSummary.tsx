@@ -10,14 +10,18 @@ import { SyncNotice } from './SyncNotice';
 /** The task type, visibility and sync state of a record. */
 export function RecordSummary({ record }: { record: LocalRecord }): ReactNode {
   const { t } = useTranslation();
+  // `RecordModeration` states who can see a hidden record.
+  const isHiddenFromGroup = record.visibility === 'group' && record.serverCopy?.isHidden;
   return (
     <>
       <Row wrap gap="sm">
         <InfoChip label={t(`taskType.${record.taskType}`)} />
-        <InfoChip
-          icon={record.visibility === 'group' ? 'people-outline' : 'lock-closed-outline'}
-          label={t(`visibility.${record.visibility}`)}
-        />
+        {!isHiddenFromGroup && (
+          <InfoChip
+            icon={record.visibility === 'group' ? 'people-outline' : 'lock-closed-outline'}
+            label={t(`visibility.${record.visibility}`)}
+          />
+        )}
       </Row>
       <SyncNotice record={record} />
     </>

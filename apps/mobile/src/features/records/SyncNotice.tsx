@@ -12,11 +12,11 @@ import type { LocalRecord } from '../../state/records/localRecord';
 
 import { useUploadPercentage } from './useUploadPercentage';
 
-const CLIP_FAILURE_CODES: FailureCode[] = [
+/** The server refuses the same file on every attempt, so a retry cannot succeed. */
+const INVALID_CLIP_CODES: FailureCode[] = [
   'media_too_long',
   'media_too_large',
   'unsupported_media',
-  'media_not_uploaded',
 ];
 
 export function SyncNotice({ record }: { record: LocalRecord }): ReactNode {
@@ -26,14 +26,19 @@ export function SyncNotice({ record }: { record: LocalRecord }): ReactNode {
   const percentage = useUploadPercentage(record);
   const { syncState, failureCode = 'unexpected_error' } = record;
 
+  function retrySync(): void {
+    void syncQueue.getState().retryItem(record.id).then(resumeSync);
+  }
+
   if (syncState === 'synced') return null;
   if (syncState === 'failed') {
-    const isClipRefused = CLIP_FAILURE_CODES.includes(failureCode);
+    const isClipInvalid = INVALID_CLIP_CODES.includes(failureCode);
+    const isClipRefused = isClipInvalid || failureCode === 'media_not_uploaded';
     const messageKey = isClipRefused ? 'clipFailedMessage' : 'failedMessage';
     return (
       <RetryNotice
         message={t(messageKey, { reason: t(`errors:${failureCode}`) })}
-        onRetry={() => void syncQueue.getState().retryItem(record.id).then(resumeSync)}
+        onRetry={isClipInvalid ? undefined : retrySync}
       >
         {isClipRefused && (
           <Button

@@ -7,6 +7,7 @@ import { Row } from '../../../components/Stack';
 import { Text } from '../../../components/Text';
 import { useDevice } from '../../../device/DeviceServices';
 import { formatDuration } from '../../../lib/mediaFormat';
+import { useLayout } from '../../../lib/useLayout';
 import { colors, radii } from '../../../theme/tokens';
 import { PhasePrompt } from '../PhasePrompt';
 
@@ -29,11 +30,23 @@ export function AudioCapture({
 }: AudioCaptureProps): ReactNode {
   const { t } = useTranslation('recorder');
   const { Microphone } = useDevice();
+  const { isLargeText } = useLayout();
   const { isRecording, remainingSec, startRecording, stopRecording } = recording;
   const [levels, setLevels] = useState(SILENT_LEVELS);
   const appendLevel = useCallback(
     (level: number) => setLevels((previousLevels) => [...previousLevels.slice(1), level]),
     [],
+  );
+
+  const timer = (
+    <Text role="timer" variant="largeNumber" align="center">
+      {t('timeLeft', { time: formatDuration(remainingSec) })}
+    </Text>
+  );
+  const hint = !recording.error && (
+    <Text variant="label" tone="secondary" align="center">
+      {t(isRecording ? 'audioRecordingHint' : 'audioIdleHint')}
+    </Text>
   );
 
   return (
@@ -42,9 +55,8 @@ export function AudioCapture({
       footer={
         <>
           <RecordingError error={recording.error} />
-          <Text variant="label" tone="secondary" align="center">
-            {t(isRecording ? 'audioRecordingHint' : 'audioIdleHint')}
-          </Text>
+          {/* A large hint in the footer would push the timer out of view. */}
+          {isLargeText ? timer : hint}
           <RecordButton
             label={t(isRecording ? 'stop' : 'start')}
             isActive={isRecording}
@@ -58,9 +70,7 @@ export function AudioCapture({
         <PhasePrompt phase={step.phase} skillId={skillId} />
       </Card>
       <Card gap="sm">
-        <Text role="timer" variant="largeNumber" align="center">
-          {t('timeLeft', { time: formatDuration(remainingSec) })}
-        </Text>
+        {!isLargeText && timer}
         <Row accessible role="img" aria-label={t('level')} gap="xs" style={styles.meter}>
           {(isRecording ? levels : SILENT_LEVELS).map((level, index) => (
             <View
@@ -69,6 +79,7 @@ export function AudioCapture({
             />
           ))}
         </Row>
+        {isLargeText && hint}
       </Card>
     </RecorderPage>
   );

@@ -135,6 +135,28 @@ it('refuses to record on a full device and keeps the text', async () => {
   expect(screen.getByLabelText('Before text')).toHaveDisplayValue('Kick high.');
 });
 
+it('replaces the audio hint with the error on a full device', async () => {
+  const device = createFakeDevice();
+  await openEditor({ device });
+  device.files.freeBytes = 1_000_000;
+  await pressButton('Add audio to Attempt');
+  await screen.findByText('Tap the red button, then speak.');
+
+  await pressButton('Start recording');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/This device is full/);
+  expect(screen.queryByText('Tap the red button, then speak.')).toBeNull();
+});
+
+it('offers Retry for a clip that the server has not received', async () => {
+  mockUploads().replyToChunk = () => buildErrorReply(422, 'media_not_uploaded');
+  await saveVideoRecord();
+
+  await pressButton('Failed');
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
 it('shows the progress of the upload in My records', async () => {
   stallAfterFirstChunk(mockUploads());
 
@@ -152,6 +174,12 @@ describe('a record with a refused clip', () => {
 
   it('names the reason', async () => {
     expect(await screen.findByRole('alert')).toHaveTextContent(/A clip is too long/);
+  });
+
+  it('offers no Retry for a clip over the limit', async () => {
+    await screen.findByRole('button', { name: 'Fix it' });
+
+    expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
   });
 
   it('sends its text once the clip is removed', async () => {
