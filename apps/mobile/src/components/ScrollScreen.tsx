@@ -3,11 +3,14 @@ import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 
 import type { AnchoredScrollProps } from '../lib/useScrollAnchor';
-import { colors, sizes, spacing } from '../theme/tokens';
+import { colors, spacing } from '../theme/tokens';
 
 import { PullToRefresh } from './PullToRefresh';
 import { ScreenFrame, useBottomPadding } from './ScreenFrame';
 import { Stack } from './Stack';
+
+/** A narrower pane has a full-width footer, because half of it is too narrow for three buttons. */
+const MIN_WIDTH_FOR_HALF_FOOTER = 900;
 
 interface ScrollPaneProps {
   children: ReactNode;
@@ -46,7 +49,7 @@ export function ScrollPane(props: ScrollPaneProps): ReactNode {
           offset={{ opened: bottomPadding - spacing.md }}
           style={[styles.footer, { paddingBottom: bottomPadding }]}
           onLayout={({ nativeEvent }) =>
-            setIsFooterWide(Math.floor(nativeEvent.layout.width) > sizes.readingWidth)
+            setIsFooterWide(nativeEvent.layout.width >= MIN_WIDTH_FOR_HALF_FOOTER)
           }
         >
           <Stack
@@ -80,9 +83,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xl,
     backgroundColor: colors.background,
   },
-  wideFooterContent: {
-    width: '100%',
-    maxWidth: sizes.formWidth - 2 * spacing.xl,
-    alignSelf: 'flex-end',
-  },
+  // Aligns with the end column of `Columns`.
+  wideFooterContent: { width: '50%', paddingLeft: spacing.xxl / 2, alignSelf: 'flex-end' },
 });

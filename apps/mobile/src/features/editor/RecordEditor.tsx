@@ -12,7 +12,6 @@ import { ScrollScreen } from '../../components/ScrollScreen';
 import { StackHeader } from '../../components/StackHeader';
 import { useToast } from '../../components/ToastProvider';
 import { useIsOnline } from '../../lib/useIsOnline';
-import { useLayout } from '../../lib/useLayout';
 import type { RecordDraft } from '../../state/drafts';
 
 import { DiscardDraftButton } from './DiscardDraftButton';
@@ -40,7 +39,6 @@ export function RecordEditor({
   const { t } = useTranslation('editor');
   const showToast = useToast();
   const isOnline = useIsOnline();
-  const { isExtraWide } = useLayout();
   const editor = useDraftEditor(createInitialDraft, () => {
     showToast(t(isOnline ? 'saved' : 'savedOffline'));
     // The confirmation does not wait for the next screen to render.
@@ -68,7 +66,6 @@ export function RecordEditor({
       <StackHeader isEditor title={title} />
       {editor.isResumed && <Notice tone="warning" icon="create-outline" message={t('resumed')} />}
       <Columns
-        startRatio={isExtraWide ? 1.3 : 1}
         start={
           <>
             <SkillSelector {...draftProps} />
