@@ -22,7 +22,7 @@ export function OfflineBanner(): ReactNode {
 
 const styles = StyleSheet.create({
   banner: {
-    marginTop: spacing.sm,
+    marginVertical: spacing.sm,
     marginHorizontal: spacing.xl,
     padding: spacing.sm,
     borderRadius: radii.row,

@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
     backgroundColor: colors.containerHighest,
   },
-  wideButton: { flexGrow: 1, flexBasis: 92 },
+  wideButton: { flex: 1 },
   checkedIndicator: {
     position: 'absolute',
     bottom: 5,

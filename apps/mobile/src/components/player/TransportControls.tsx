@@ -17,9 +17,15 @@ interface TransportControlsProps {
   transport: StoreApi<TransportState>;
   /** Further buttons. */
   children?: ReactNode;
+  /** Wide buttons, which wrap onto a second row together. */
+  extraControls?: ReactNode;
 }
 
-export function TransportControls({ transport, children }: TransportControlsProps): ReactNode {
+export function TransportControls({
+  transport,
+  children,
+  extraControls,
+}: TransportControlsProps): ReactNode {
   const { t } = useTranslation('player');
   const { isWide } = useLayout();
   const isPlaying = useStore(transport, (state) => state.isPlaying);
@@ -27,7 +33,7 @@ export function TransportControls({ transport, children }: TransportControlsProp
   const rate = useStore(transport, (state) => state.rate);
   const { play, pause, stepFrames, setRate, setLooping } = transport.getState();
   return (
-    <Row wrap gap={isWide ? 'sm' : 'xs'} justify="space-between" style={styles.row}>
+    <View style={[styles.row, { columnGap: isWide ? spacing.sm : spacing.xs }]}>
       <IconButton
         variant="inverse"
         icon={isPlaying ? 'pause' : 'play'}
@@ -60,12 +66,23 @@ export function TransportControls({ transport, children }: TransportControlsProp
         onPress={() => setLooping(!isLooping)}
       />
       {children}
-    </Row>
+      {extraControls && (
+        <Row gap="sm" style={styles.extraControls}>
+          {extraControls}
+        </Row>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { rowGap: spacing.sm },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    rowGap: spacing.sm,
+  },
+  extraControls: { flexGrow: 1, flexBasis: 192 },
   // Spare width separates the playback buttons from the settings.
   groupEnd: { marginRight: 'auto' },
 });

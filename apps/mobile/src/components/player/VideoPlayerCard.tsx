@@ -99,9 +99,8 @@ export function VideoPlayerCard(props: VideoPlayerCardProps): ReactNode {
         </Stack>
         {isNarrow && fullScreenButton}
       </Row>
-      <TransportControls transport={playback}>
+      <TransportControls transport={playback} extraControls={extraControls}>
         {!isNarrow && fullScreenButton}
-        {extraControls}
       </TransportControls>
     </>
   );

@@ -96,9 +96,10 @@ export function Comparison({ skill, mediaId }: ComparisonProps): ReactNode {
         />
       </Stack>
       <Stack gap="sm" style={styles.controls}>
-        <TransportControls transport={linkedPlayback}>
-          {reference.mediaId === undefined && modelView.controls}
-        </TransportControls>
+        <TransportControls
+          transport={linkedPlayback}
+          extraControls={reference.mediaId === undefined && modelView.controls}
+        />
         <Text variant="label" tone="secondary" align="center">
           {t('hint')}
         </Text>
