@@ -1,4 +1,4 @@
-/** 200% text. A browser ignores a text's own limits, so tab labels are larger than on a phone. */
+/** 200% text. A browser ignores `adjustsFontSizeToFit`, so it truncates long tab labels. */
 import type { Page } from '@playwright/test';
 
 import { getButton, openSkill, openTab, signIn } from '../support/app';
@@ -7,15 +7,28 @@ import { skipConditionChecks } from '../support/editor';
 import { test } from '../support/fixtures';
 import { acceptPermissionDialogs, recordClip } from '../support/recorder';
 
-/** Doubles each text's size, up to the limit that the `Text` component applies on a phone. */
+interface ReactFiber {
+  memoizedProps: { maxFontSizeMultiplier?: number } | null;
+  return: ReactFiber | null;
+}
+
+/** Doubles each text's size, up to its `maxFontSizeMultiplier`, as a phone does. */
 function doubleTextSizes(): void {
+  /** react-native-web does not pass the prop to the DOM, so it is read from React's tree. */
+  function getMaxMultiplier(text: HTMLElement): number {
+    let fiber: ReactFiber | null = Object.entries(text).find(([key]) =>
+      key.startsWith('__reactFiber'),
+    )?.[1];
+    while (fiber && !fiber.memoizedProps?.maxFontSizeMultiplier) fiber = fiber.return;
+    return fiber?.memoizedProps?.maxFontSizeMultiplier ?? Infinity;
+  }
+
   localStorage.setItem('fontScale', '2');
-  const maxFontSize = 36;
   new MutationObserver(() => {
     for (const text of document.querySelectorAll<HTMLElement>('[dir=auto]:not([data-scaled])')) {
       const { fontSize, lineHeight } = text.style;
       if (!lineHeight) continue;
-      const scale = Math.min(2, Math.max(1, maxFontSize / parseFloat(fontSize)));
+      const scale = Math.min(2, getMaxMultiplier(text));
       text.dataset.scaled = 'true';
       text.style.fontSize = `${scale * parseFloat(fontSize)}px`;
       text.style.lineHeight = `${scale * parseFloat(lineHeight)}px`;
