@@ -11,14 +11,12 @@ import { StorageSection } from '../features/downloads/StorageSection';
 import { NotificationSettings } from '../features/notifications/NotificationSettings';
 import { ProfileCard } from '../features/settings/ProfileCard';
 import { SignOutButton } from '../features/settings/SignOutButton';
-import { useLayout } from '../lib/useLayout';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation(['settings', 'common', 'auth', 'terms', 'about']);
   const navigation = useNavigation();
-  const { isWide } = useLayout();
   return (
-    <ScrollScreen footer={!isWide && <SignOutButton />}>
+    <ScrollScreen footer={<SignOutButton />}>
       <StackHeader title={t('common:settings')} />
       <Columns
         start={
@@ -51,7 +49,6 @@ export function SettingsScreen(): ReactNode {
               title={t('about:title')}
               onPress={() => navigation.navigate('About')}
             />
-            {isWide && <SignOutButton />}
           </>
         }
       />
