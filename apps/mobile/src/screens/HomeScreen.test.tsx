@@ -3,7 +3,8 @@ import { AppState } from 'react-native';
 
 import { getToday } from '../lib/dates';
 import { buildPage } from '../testing/builders';
-import { renderApp } from '../testing/renderApp';
+import { buildErrorReply, mockServer } from '../testing/mockServer';
+import { pressButton, renderApp } from '../testing/renderApp';
 
 afterEach(() => jest.useRealTimers());
 
@@ -15,6 +16,16 @@ it('shows the pain warning before all other content', async () => {
   const [firstText] = screen.getAllByText(/[a-z]/);
 
   expect(firstText).toHaveTextContent(/Stop practising/);
+});
+
+it('opens a new record when the summary request fails', async () => {
+  mockServer.onGet('/home').reply(() => buildErrorReply(500, 'internal_error'));
+  await renderApp();
+  await screen.findByRole('button', { name: 'Retry' });
+
+  await pressButton('New record');
+
+  expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
 });
 
 it('updates the greeting when the app resumes later in the day', async () => {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../components/Button';
 import { Columns } from '../components/Columns';
 import { QueryBoundary } from '../components/QueryBoundary';
 import { ScreenFrame } from '../components/ScreenFrame';
@@ -32,7 +33,7 @@ import { SettingsButton } from './SettingsButton';
 const LATEST_RECORD_COUNT = 3;
 
 export function HomeScreen(): ReactNode {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'common']);
   const navigation = useNavigation();
   const today = useToday();
   const { isWide } = useLayout();
@@ -48,6 +49,7 @@ export function HomeScreen(): ReactNode {
   // In one column, the prompt to choose a skill would otherwise start below the visible area.
   const isPromptFirst = isNewLearner && !isWide;
   const openSkills = (): void => navigation.navigate('Tabs', { screen: 'Skills' });
+  const createRecord = (): void => navigation.navigate('NewRecord', {});
 
   const goalSection = (
     <QueryBoundary query={goals} skeleton={['heading', 'row']}>
@@ -102,11 +104,14 @@ export function HomeScreen(): ReactNode {
         <Columns
           start={
             <>
+              {isUnavailable(summary) && (
+                <Button icon="add" label={t('common:newRecord')} onPress={createRecord} />
+              )}
               <QueryBoundary query={summary} skeleton={['largeCard']}>
                 {(data) => (
                   <PointsCard
                     summary={data}
-                    onCreateRecord={() => navigation.navigate('NewRecord', {})}
+                    onCreateRecord={createRecord}
                     onOpenSkills={openSkills}
                     onOpenHistory={() => navigation.navigate('Points')}
                   />

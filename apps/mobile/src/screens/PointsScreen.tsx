@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -20,7 +21,8 @@ const SECTIONS = ['history', 'rules'] as const;
 
 /** The history and the rules: side by side on a tablet, and two tabs on a phone. */
 export function PointsScreen(): ReactNode {
-  const { t } = useTranslation(['points', 'home']);
+  const { t } = useTranslation(['points', 'home', 'common']);
+  const navigation = useNavigation();
   const { isWide } = useLayout();
   const [section, setSection] = useState<(typeof SECTIONS)[number]>('history');
   const points = useHomeSummary().data?.points;
@@ -58,7 +60,12 @@ export function PointsScreen(): ReactNode {
           title={t('emptyTitle')}
           message={t('emptyMessage')}
           action={
-            isWide ? undefined : { label: t('showRules'), onPress: () => setSection('rules') }
+            isWide
+              ? {
+                  label: t('common:newRecord'),
+                  onPress: () => navigation.navigate('NewRecord', {}),
+                }
+              : { label: t('showRules'), onPress: () => setSection('rules') }
           }
         />
       }
