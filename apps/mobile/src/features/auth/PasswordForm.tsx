@@ -5,6 +5,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { type FailureCode, getFailureCode } from '../../api/errors';
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from '../../api/limits';
 import { Button } from '../../components/Button';
 import { ErrorNotice } from '../../components/ErrorNotice';
@@ -18,6 +19,11 @@ interface PasswordFormValues {
   newPassword: string;
   confirmation: string;
 }
+
+const FIELD_BY_FAILURE_CODE: Partial<Record<FailureCode, keyof PasswordFormValues>> = {
+  wrong_current_password: 'currentPassword',
+  password_unchanged: 'newPassword',
+};
 
 function buildSchema(
   t: TFunction<'auth'>,
@@ -53,16 +59,25 @@ interface PasswordFormProps {
 
 export function PasswordForm({ requiresCurrentPassword, onSaved }: PasswordFormProps): ReactNode {
   const { t } = useTranslation('auth');
+  const { t: translateError } = useTranslation('errors');
   const changePassword = useChangePassword();
-  const { control, handleSubmit, setFocus } = useForm<PasswordFormValues>({
+  const { control, handleSubmit, setError, setFocus } = useForm<PasswordFormValues>({
     defaultValues: { currentPassword: '', newPassword: '', confirmation: '' },
     resolver: zodResolver(buildSchema(t, requiresCurrentPassword)),
   });
 
+  const hasFieldError = getFailureCode(changePassword.error) in FIELD_BY_FAILURE_CODE;
+
+  function showFieldError(error: Error): void {
+    const code = getFailureCode(error);
+    const fieldName = FIELD_BY_FAILURE_CODE[code];
+    if (fieldName) setError(fieldName, { message: translateError(code) }, { shouldFocus: true });
+  }
+
   const submitForm = handleSubmit(({ currentPassword, newPassword }) =>
     changePassword.mutate(
       { currentPassword: currentPassword || null, newPassword },
-      { onSuccess: onSaved },
+      { onSuccess: onSaved, onError: showFieldError },
     ),
   );
 
@@ -97,7 +112,7 @@ export function PasswordForm({ requiresCurrentPassword, onSaved }: PasswordFormP
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
       />
-      <ErrorNotice error={changePassword.error} />
+      {!hasFieldError && <ErrorNotice error={changePassword.error} />}
       <Button label={t('savePassword')} isLoading={changePassword.isPending} onPress={submitForm} />
     </Stack>
   );
