@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 
 import { buildPage, buildProfile, buildRecord } from '../testing/builders';
 import { videoPlayers } from '../testing/mockExpoVideo';
@@ -153,6 +153,15 @@ it('saves the check of a preparatory movement', async () => {
 
   expect(await screen.findByRole('checkbox', { checked: true })).toBeOnTheScreen();
   expect(listRequests('put', '/preparatory-checks/bar-hang')).toHaveLength(1);
+});
+
+it('omits the "Not started" badge from a preparatory movement', async () => {
+  await openSkillDetail();
+  await screen.findAllByText('Not started');
+
+  const checklistItem = within(screen.getByLabelText('Chin hang'));
+
+  expect(checklistItem.queryByText('Not started')).toBeNull();
 });
 
 it('reverts a check that could not be saved', async () => {

@@ -6,8 +6,9 @@ import type { SkillResponse } from '../../api/generated/endpoints.schemas';
 import { Checkbox } from '../../components/Checkbox';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { SectionHeading } from '../../components/SectionHeading';
+import { SkillRow } from '../../components/SkillRow';
 import { useProfile } from '../../state/profile';
-import { useSkillsById } from '../../state/skills';
+import { useSkillProgress, useSkillsById } from '../../state/skills';
 import { colors, radii, spacing } from '../../theme/tokens';
 
 import { SkillList } from './SkillList';
@@ -21,9 +22,16 @@ interface LinkedSkillsProps {
 function ChecklistItem({ skill, onOpenSkill }: LinkedSkillsProps): ReactNode {
   const { t } = useTranslation('skills');
   const { isChecked, error, setChecked } = usePreparatoryCheck(skill.id);
+  const getProgressState = useSkillProgress();
+  const progressState = getProgressState(skill.id);
   return (
     <View role="group" aria-label={skill.name} style={styles.checklistItem}>
-      <SkillList skills={[skill]} onOpenSkill={onOpenSkill} />
+      <SkillRow
+        skill={skill}
+        // `notStarted` ignores the checkbox, so its badge could contradict it.
+        progressState={progressState === 'notStarted' ? undefined : progressState}
+        onPress={() => onOpenSkill(skill.id)}
+      />
       <View style={styles.checkbox}>
         <Checkbox label={t('preparatoryCheck')} isChecked={isChecked} onChange={setChecked} />
       </View>
