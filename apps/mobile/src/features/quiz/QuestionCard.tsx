@@ -54,9 +54,13 @@ export function QuestionCard(props: QuestionCardProps): ReactNode {
                   <Icon
                     size={26}
                     name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-                    color={isSelected ? colors.textPrimary : colors.textSecondary}
+                    color={isSelected ? colors.background : colors.textSecondary}
                   />
-                  <Text grow variant={isSelected ? 'bodyStrong' : 'body'}>
+                  <Text
+                    grow
+                    variant={isSelected ? 'bodyStrong' : 'body'}
+                    color={isSelected ? colors.background : colors.textPrimary}
+                  >
                     {text}
                   </Text>
                 </Touchable>
@@ -82,10 +86,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
     borderRadius: radii.input,
-    borderWidth: 2,
-    borderColor: colors.container,
     backgroundColor: colors.container,
   },
-  // Not red, which would read as a wrong answer.
-  selectedOption: { borderColor: colors.textPrimary, backgroundColor: colors.containerHighest },
+  selectedOption: { backgroundColor: colors.primary },
 });
