@@ -3,31 +3,46 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Card } from '../components/Card';
+import { Columns } from '../components/Columns';
 import { Illustration } from '../components/Illustration';
 import { ScrollScreen } from '../components/ScrollScreen';
 import { StackHeader } from '../components/StackHeader';
 import { Text } from '../components/Text';
 import { sizes } from '../theme/tokens';
 
-const SECTIONS = ['review', 'curriculum', 'name'] as const;
+function SectionCard({ section }: { section: 'review' | 'curriculum' | 'name' }): ReactNode {
+  const { t } = useTranslation('about');
+  return (
+    <Card
+      gap="sm"
+      variant={section === 'review' ? 'inverse' : 'container'}
+      overline={t(`${section}.heading`)}
+    >
+      <Text>{t(`${section}.body`)}</Text>
+    </Card>
+  );
+}
 
 export function AboutScreen(): ReactNode {
   const { t } = useTranslation('about');
   const version = Constants.expoConfig?.version;
   return (
-    <ScrollScreen maxWidth={sizes.readingWidth}>
+    <ScrollScreen>
       <StackHeader overline={version && t('version', { version })} title={t('title')} />
-      <Illustration name="cartwheel" maxWidth={sizes.formWidth} />
-      {SECTIONS.map((section) => (
-        <Card
-          key={section}
-          gap="sm"
-          variant={section === 'review' ? 'inverse' : 'container'}
-          overline={t(`${section}.heading`)}
-        >
-          <Text>{t(`${section}.body`)}</Text>
-        </Card>
-      ))}
+      <Columns
+        start={
+          <Card>
+            <Illustration name="cartwheel" maxWidth={sizes.formWidth} />
+          </Card>
+        }
+        end={
+          <>
+            <SectionCard section="review" />
+            <SectionCard section="curriculum" />
+            <SectionCard section="name" />
+          </>
+        }
+      />
     </ScrollScreen>
   );
 }

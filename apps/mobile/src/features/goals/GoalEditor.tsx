@@ -10,10 +10,12 @@ import type { GoalResponse, SkillResponse } from '../../api/generated/endpoints.
 import { MAX_GOAL_TEXT_LENGTH } from '../../api/limits';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { Columns } from '../../components/Columns';
 import { DateField } from '../../components/DateField';
 import { ErrorNotice } from '../../components/ErrorNotice';
 import { FieldError } from '../../components/FieldError';
 import { FormTextField } from '../../components/FormTextField';
+import { Illustration } from '../../components/Illustration';
 import { LeaveConfirmation } from '../../components/LeaveConfirmation';
 import { ScrollScreen } from '../../components/ScrollScreen';
 import { SequencePicture } from '../../components/SequencePicture';
@@ -21,6 +23,7 @@ import { SkillField } from '../../components/SkillField';
 import { Row } from '../../components/Stack';
 import { StackHeader } from '../../components/StackHeader';
 import { countCharacters } from '../../lib/text';
+import { useLayout } from '../../lib/useLayout';
 import { useToday } from '../../lib/useToday';
 import { useSkillProgress } from '../../state/skills';
 import { sizes } from '../../theme/tokens';
@@ -58,6 +61,7 @@ interface GoalEditorProps {
 
 export function GoalEditor({ goal, skills, onSaved }: GoalEditorProps): ReactNode {
   const { t } = useTranslation('goals');
+  const { isWide } = useLayout();
   const today = useToday();
   const getProgressState = useSkillProgress();
   const [goalId] = useState(() => goal.id ?? randomUUID());
@@ -82,7 +86,6 @@ export function GoalEditor({ goal, skills, onSaved }: GoalEditorProps): ReactNod
 
   return (
     <ScrollScreen
-      maxWidth={sizes.readingWidth}
       footer={
         <>
           <ErrorNotice error={save.error} />
@@ -95,54 +98,69 @@ export function GoalEditor({ goal, skills, onSaved }: GoalEditorProps): ReactNod
       }
     >
       <StackHeader isEditor title={t(goal.id ? 'editTitle' : 'newTitle')} />
-      <SkillField
-        value={skill}
-        skills={skills}
-        getProgressState={getProgressState}
-        onSelect={({ id }) => skillField.onChange(id)}
-      />
-      <FieldError message={formState.errors.skillId?.message} />
-      <FormTextField
-        multiline
-        control={control}
-        name="text"
-        label={t('textLabel')}
-        placeholder={t('textPlaceholder')}
-        maxLength={MAX_GOAL_TEXT_LENGTH}
-      />
-      {text === '' && (
-        <Row wrap gap="sm">
-          {IDEAS.map((idea) => (
-            <Button
-              key={idea}
-              isCompact
-              variant="container"
-              icon="add"
-              label={t(`ideas.${idea}`)}
-              onPress={() =>
-                setValue('text', t(`ideas.${idea}`), { shouldDirty: true, shouldValidate: true })
-              }
+      <Columns
+        start={
+          <>
+            <SkillField
+              value={skill}
+              skills={skills}
+              getProgressState={getProgressState}
+              onSelect={({ id }) => skillField.onChange(id)}
             />
-          ))}
-        </Row>
-      )}
-      <Controller
-        control={control}
-        name="targetDate"
-        render={({ field }) => (
-          <DateField
-            label={t('targetDateLabel')}
-            value={field.value ?? undefined}
-            minDate={today}
-            onChange={(date) => field.onChange(date ?? null)}
-          />
-        )}
+            <FieldError message={formState.errors.skillId?.message} />
+            <FormTextField
+              multiline
+              control={control}
+              name="text"
+              label={t('textLabel')}
+              placeholder={t('textPlaceholder')}
+              maxLength={MAX_GOAL_TEXT_LENGTH}
+            />
+            {text === '' && (
+              <Row wrap gap="sm">
+                {IDEAS.map((idea) => (
+                  <Button
+                    key={idea}
+                    isCompact
+                    variant="container"
+                    icon="add"
+                    label={t(`ideas.${idea}`)}
+                    onPress={() =>
+                      setValue('text', t(`ideas.${idea}`), {
+                        shouldDirty: true,
+                        shouldValidate: true,
+                      })
+                    }
+                  />
+                ))}
+              </Row>
+            )}
+            <Controller
+              control={control}
+              name="targetDate"
+              render={({ field }) => (
+                <DateField
+                  label={t('targetDateLabel')}
+                  value={field.value ?? undefined}
+                  minDate={today}
+                  onChange={(date) => field.onChange(date ?? null)}
+                />
+              )}
+            />
+          </>
+        }
+        end={
+          (skill || isWide) && (
+            <Card>
+              {skill ? (
+                <SequencePicture skill={skill} maxWidth={sizes.formWidth} />
+              ) : (
+                <Illustration name="vault" maxWidth={sizes.formWidth} />
+              )}
+            </Card>
+          )
+        }
       />
-      {skill && (
-        <Card>
-          <SequencePicture skill={skill} maxWidth={sizes.formWidth} />
-        </Card>
-      )}
       <LeaveConfirmation
         hasUnsavedInput={formState.isDirty && !save.isSuccess}
         title={t('discardTitle')}

@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { GradedQuestion, QuizResult } from '../../api/generated/endpoints.schemas';
 import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
-import { Columns } from '../../components/Columns';
+import { GridRow } from '../../components/GridRow';
 import { IconText } from '../../components/IconText';
 import { SectionHeading } from '../../components/SectionHeading';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
+import { splitIntoChunks } from '../../lib/collections';
 import { useLayout } from '../../lib/useLayout';
 import { useProfile } from '../../state/profile';
 
@@ -39,7 +41,7 @@ function AnswerCard({ question, number }: { question: GradedQuestion; number: nu
   const { t } = useTranslation('quiz');
   const isCorrect = answerIndex === correctIndex;
   return (
-    <Card gap="sm">
+    <Card gap="sm" style={styles.answerCard}>
       <Row wrap justify="space-between">
         <Text variant="overline" tone="secondary">
           {t('questionNumber', { number })}
@@ -69,20 +71,23 @@ function AnswerCard({ question, number }: { question: GradedQuestion; number: nu
 
 export function QuizReview({ result }: { result: QuizResult }): ReactNode {
   const { t } = useTranslation('quiz');
-  const { isWideLandscape } = useLayout();
+  const columnCount = useLayout().isWideLandscape ? 2 : 1;
+  const answerCards = result.questions.map((question, index) => (
+    <AnswerCard key={index} question={question} number={index + 1} />
+  ));
   return (
-    <Columns
-      isSideBySide={isWideLandscape}
-      startRatio={0.6}
-      start={<ScoreCard result={result} />}
-      end={
-        <>
-          <SectionHeading title={t('review')} />
-          {result.questions.map((question, index) => (
-            <AnswerCard key={index} question={question} number={index + 1} />
-          ))}
-        </>
-      }
-    />
+    <>
+      <ScoreCard result={result} />
+      <SectionHeading title={t('review')} />
+      {splitIntoChunks(answerCards, columnCount).map((rowCards, rowIndex) => (
+        <GridRow key={rowIndex} columnCount={columnCount}>
+          {rowCards}
+        </GridRow>
+      ))}
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  answerCard: { flexGrow: 1 },
+});
