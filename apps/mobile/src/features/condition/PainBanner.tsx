@@ -18,5 +18,5 @@ export function PainBanner(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  frame: { paddingTop: spacing.sm, paddingHorizontal: spacing.xl },
+  frame: { paddingVertical: spacing.sm, paddingHorizontal: spacing.xl },
 });
