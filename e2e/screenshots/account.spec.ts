@@ -62,10 +62,16 @@ test('settings', async ({ page, demoClub }) => {
 });
 
 test('settings states', ({ page, demoClub }) =>
-  captureQueryStates(page, 'settings', '/notifications/preferences', async () => {
-    await signIn(page, demoClub, 'learner');
-    await getButton(page, 'Settings').click();
-  }));
+  captureQueryStates(
+    page,
+    'settings',
+    '/notifications/preferences',
+    async () => {
+      await signIn(page, demoClub, 'learner');
+      await getButton(page, 'Settings').click();
+    },
+    getHeading(page, 'Notifications'),
+  ));
 
 test('terms document states', ({ page, demoClub }) =>
   captureQueryStates(page, 'terms-document', '/terms', async () => {

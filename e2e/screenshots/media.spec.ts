@@ -1,5 +1,13 @@
-import { disconnectFromApi, getButton, getField, getText, openTab, signIn } from '../support/app';
-import { captureScreen } from '../support/capture';
+import {
+  disconnectFromApi,
+  getButton,
+  getField,
+  getHeading,
+  getText,
+  openTab,
+  signIn,
+} from '../support/app';
+import { ALL_VIEWPORTS, captureScreen } from '../support/capture';
 import { openNewRecord } from '../support/editor';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -111,6 +119,5 @@ test('model video downloads', async ({ page, club }) => {
   await captureScreen(page, 'download-done');
   await openTab(page, 'Home');
   await getButton(page, 'Settings').click();
-  await getButton(page, 'Clear model videos').scrollIntoViewIfNeeded();
-  await captureScreen(page, 'settings-storage');
+  await captureScreen(page, 'settings-storage', ALL_VIEWPORTS, getHeading(page, 'On this device'));
 });

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import type { Page } from '@playwright/test';
 
-import { getButton, signIn } from '../support/app';
-import { captureQueryStates, captureScreen } from '../support/capture';
+import { getButton, getHeading, signIn } from '../support/app';
+import { ALL_VIEWPORTS, captureQueryStates, captureScreen } from '../support/capture';
 import { type Club, createApiClient } from '../support/club';
 import { shareRecord } from '../support/feed';
 import { expect, test } from '../support/fixtures';
@@ -19,7 +19,12 @@ test('notifications and their settings', async ({ page, demoClub }) => {
   await getButton(page, 'Back').click();
   await getButton(page, 'Settings').click();
   await page.getByRole('switch', { name: 'Cheers' }).click();
-  await captureScreen(page, 'notification-settings');
+  await captureScreen(
+    page,
+    'notification-settings',
+    ALL_VIEWPORTS,
+    getHeading(page, 'Notifications'),
+  );
 });
 
 test('no notifications', async ({ page, demoClub }) => {

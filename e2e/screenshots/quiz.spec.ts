@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { getButton, getHeading, openSkill, signIn } from '../support/app';
-import { captureQueryStates, captureScreen } from '../support/capture';
+import { ALL_VIEWPORTS, captureQueryStates, captureScreen } from '../support/capture';
 import type { Club } from '../support/club';
 import { API_URL } from '../support/environment';
 import { expect, test } from '../support/fixtures';
@@ -27,8 +27,7 @@ test('quiz', async ({ page, club }) => {
   await getButton(page, 'See my score').click();
   await expect(getHeading(page, '8 out of 10')).toBeVisible();
   await captureScreen(page, 'quiz-result');
-  await page.getByText('You chose').last().scrollIntoViewIfNeeded();
-  await captureScreen(page, 'quiz-review');
+  await captureScreen(page, 'quiz-review', ALL_VIEWPORTS, page.getByText('Question 9'));
 });
 
 test('quiz states', ({ page, club }) =>

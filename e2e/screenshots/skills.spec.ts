@@ -1,5 +1,5 @@
-import { getButton, getText, openSkill, openTab, signIn } from '../support/app';
-import { captureQueryStates, captureScreen } from '../support/capture';
+import { getButton, getHeading, getText, openSkill, openTab, signIn } from '../support/app';
+import { ALL_VIEWPORTS, captureQueryStates, captureScreen } from '../support/capture';
 import { expect, test } from '../support/fixtures';
 
 test('skill library and search', async ({ page, demoClub }) => {
@@ -33,8 +33,7 @@ test('skill detail', async ({ page, demoClub }) => {
   await captureScreen(page, 'player-full-screen');
   await getButton(page, 'Leave full screen').click();
 
-  await page.getByRole('checkbox', { name: 'I can do this' }).last().scrollIntoViewIfNeeded();
-  await captureScreen(page, 'skill-detail-guide');
+  await captureScreen(page, 'skill-detail-guide', ALL_VIEWPORTS, getHeading(page, 'Prepare with'));
 });
 
 test('model video error', async ({ page, demoClub }) => {

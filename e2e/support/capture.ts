@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import axe from 'axe-core';
 
 import { disconnectFromApi, getButton, getText } from './app';
@@ -13,7 +13,7 @@ export const TABLET_VIEWPORTS = [
   { width: 820, height: 1180 },
   { width: 1180, height: 820 },
 ];
-const ALL_VIEWPORTS = [SMALL_VIEWPORT, ...TABLET_VIEWPORTS, DEFAULT_VIEWPORT];
+export const ALL_VIEWPORTS = [SMALL_VIEWPORT, ...TABLET_VIEWPORTS, DEFAULT_VIEWPORT];
 const QUIET_PERIOD_MS = 250;
 const SETTLE_TIMEOUT_MS = 2000;
 
@@ -43,15 +43,20 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}`));
 }
 
-/** Saves screenshots/<name>/<size>.png for each viewport, and checks the screen with axe-core. */
+/**
+ * Saves screenshots/<name>/<size>.png for each viewport, and checks the screen with axe-core.
+ * `scrollTarget` is scrolled to the top of its scroll view after each resize.
+ */
 export async function captureScreen(
   page: Page,
   name: string,
   viewports = ALL_VIEWPORTS,
+  scrollTarget?: Locator,
 ): Promise<void> {
   for (const viewport of viewports) {
     await page.setViewportSize(viewport);
     await waitUntilSettled(page);
+    await scrollTarget?.evaluate((element) => element.scrollIntoView());
     const fileName = `${viewport.width}x${viewport.height}.png`;
     await page.screenshot({ path: path.join(ROOT_DIRECTORY, 'screenshots', name, fileName) });
   }
@@ -67,6 +72,7 @@ export async function captureQueryStates(
   name: string,
   apiPathGlob: string,
   openScreen: () => Promise<void>,
+  scrollTarget?: Locator,
 ): Promise<void> {
   let releaseResponses = (): void => undefined;
   const release = new Promise<void>((resolve) => (releaseResponses = resolve));
@@ -75,14 +81,14 @@ export async function captureQueryStates(
     await route.fulfill({ status: 500, json: { code: 'internal_error', detail: 'Injected' } });
   });
   await openScreen();
-  await captureScreen(page, `${name}-loading`);
+  await captureScreen(page, `${name}-loading`, ALL_VIEWPORTS, scrollTarget);
 
   releaseResponses();
   await expect(getButton(page, 'Retry').first()).toBeVisible();
-  await captureScreen(page, `${name}-error`);
+  await captureScreen(page, `${name}-error`, ALL_VIEWPORTS, scrollTarget);
 
   await disconnectFromApi(page);
   await getButton(page, 'Retry').first().click();
   await expect(getText(page, 'You are offline').first()).toBeVisible();
-  await captureScreen(page, `${name}-offline`);
+  await captureScreen(page, `${name}-offline`, ALL_VIEWPORTS, scrollTarget);
 }
