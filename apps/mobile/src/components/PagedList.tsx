@@ -19,7 +19,7 @@ interface PagedListProps<Row> extends Pick<FlashListProps<Row>, 'keyExtractor' |
   renderRow: (row: Row) => ReactNode;
   header: ReactNode;
   emptyState: ReactElement;
-  skeleton: SkeletonShape[];
+  skeleton: SkeletonShape[] | ReactElement;
   ref?: Ref<FlashListRef<Row>>;
 }
 

@@ -6,6 +6,7 @@ import { QueryBoundary } from '../components/QueryBoundary';
 import { ScrollPane } from '../components/ScrollScreen';
 import { ApparatusDownload } from '../features/downloads/ApparatusDownload';
 import { ApparatusSkills } from '../features/skills/ApparatusSkills';
+import { ApparatusSkillsSkeleton } from '../features/skills/SkillSkeletons';
 import { useSkills } from '../state/skills';
 
 export function ApparatusScreen({ route }: { route: { name: Apparatus } }): ReactNode {
@@ -13,7 +14,7 @@ export function ApparatusScreen({ route }: { route: { name: Apparatus } }): Reac
   const curriculum = useSkills();
   return (
     <ScrollPane refetch={curriculum.refetch}>
-      <QueryBoundary query={curriculum} skeleton={['largeCard', 'heading', 'row', 'row']}>
+      <QueryBoundary query={curriculum} skeleton={<ApparatusSkillsSkeleton />}>
         {(skills) => (
           <ApparatusSkills
             apparatus={route.name}

@@ -2,6 +2,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { ScreenFrame } from '../components/ScreenFrame';
 import { ConsentForm } from '../features/terms/ConsentForm';
+import { ConsentSkeleton } from '../features/terms/ConsentSkeleton';
 import { useTermsDocuments } from '../features/terms/queries';
 import { useAccount } from '../state/account';
 import { reloadProfile, useProfileQuery } from '../state/profile';
@@ -22,6 +23,7 @@ export function ConsentScreen(): ReactNode {
     if (isComplete) void reloadProfile(account);
   }, [isComplete, account]);
 
+  if (documents.isLoading) return <ConsentSkeleton onSignOut={() => void signOut()} />;
   if (!pendingDocument) return <AccountLoadingScreen query={isComplete ? profile : documents} />;
   return (
     <ScreenFrame maxWidth={sizes.readingWidth}>

@@ -20,7 +20,8 @@ export function GoalsScreen(): ReactNode {
   const { t } = useTranslation('goals');
   const navigation = useNavigation();
   const goals = useGoals();
-  const columnCount = useLayout().isWide ? 2 : 1;
+  const { isWide, isShort } = useLayout();
+  const columnCount = isWide ? 2 : 1;
   const [state, setState] = useState<GoalState>('open');
   // Home and the editor both lead to an open goal.
   useFocusEffect(useCallback(() => setState('open'), []));
@@ -67,7 +68,7 @@ export function GoalsScreen(): ReactNode {
             action={state === 'open' ? { ...createAction, label: t('setFirstGoal') } : undefined}
           />
         }
-        skeleton={['card', 'card', 'card']}
+        skeleton={isWide && !isShort ? ['pictureCard', 'pictureCard'] : ['card', 'card', 'card']}
       />
     </ScreenFrame>
   );

@@ -7,6 +7,7 @@ import { ScreenFrame } from '../components/ScreenFrame';
 import { ScrollPane } from '../components/ScrollScreen';
 import { SequencePicture } from '../components/SequencePicture';
 import { StackHeader } from '../components/StackHeader';
+import { QuestionSkeleton } from '../features/quiz/QuestionSkeleton';
 import { QuizAttempt } from '../features/quiz/QuizAttempt';
 import { useQuiz } from '../features/quiz/queries';
 import { useLayout } from '../lib/useLayout';
@@ -37,7 +38,7 @@ export function QuizScreen({ route }: StaticScreenProps<{ skillId: string }>): R
       ) : (
         <ScrollPane>
           {header}
-          <QueryFallback query={quiz} skeleton={['card', 'row', 'row', 'row']} />
+          <QueryFallback query={quiz} skeleton={<QuestionSkeleton />} />
         </ScrollPane>
       )}
     </ScreenFrame>

@@ -8,6 +8,7 @@ import { SearchField } from '../components/SearchField';
 import { StackHeader } from '../components/StackHeader';
 import { StatusMessage } from '../components/StatusMessage';
 import { SkillGrid, useSkillColumnCount } from '../features/skills/SkillGrid';
+import { SkillGridSkeleton } from '../features/skills/SkillSkeletons';
 import { splitIntoChunks } from '../lib/collections';
 import { replaceQueryData } from '../lib/queryState';
 import { searchSkills } from '../lib/skillSearch';
@@ -58,7 +59,7 @@ export function SkillSearchScreen(): ReactNode {
             message={t('skills:noResultMessage')}
           />
         }
-        skeleton={['row', 'row', 'row']}
+        skeleton={<SkillGridSkeleton />}
       />
     </ScreenFrame>
   );
