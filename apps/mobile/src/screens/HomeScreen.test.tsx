@@ -28,6 +28,7 @@ it('opens a new record when the summary request fails', async () => {
   expect(await screen.findByRole('button', { name: 'Continue' })).toBeOnTheScreen();
 });
 
+// Must stay last: a test that calls `renderApp` after these fake timers does not terminate.
 it('updates the greeting when the app resumes later in the day', async () => {
   jest.useFakeTimers({ now: new Date(2027, 0, 11, 9), advanceTimers: true });
   await renderApp();
