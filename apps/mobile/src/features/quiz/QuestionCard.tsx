@@ -54,13 +54,9 @@ export function QuestionCard(props: QuestionCardProps): ReactNode {
                   <Icon
                     size={26}
                     name={isSelected ? 'radio-button-on' : 'radio-button-off'}
-                    color={isSelected ? colors.background : colors.textSecondary}
+                    color={isSelected ? colors.primary : colors.textSecondary}
                   />
-                  <Text
-                    grow
-                    variant={isSelected ? 'bodyStrong' : 'body'}
-                    color={isSelected ? colors.background : colors.textPrimary}
-                  >
+                  <Text grow variant={isSelected ? 'bodyStrong' : 'body'}>
                     {text}
                   </Text>
                 </Touchable>
@@ -88,5 +84,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     backgroundColor: colors.container,
   },
-  selectedOption: { backgroundColor: colors.primary },
+  // Not a red fill, which would read as a wrong answer.
+  selectedOption: { backgroundColor: colors.containerHighest },
 });
