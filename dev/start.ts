@@ -8,6 +8,7 @@ import { networkInterfaces } from 'node:os';
 import path from 'node:path';
 
 import concurrently from 'concurrently';
+import killProcessTree from 'tree-kill';
 
 const ROOT_DIRECTORY = path.resolve(__dirname, '..');
 const PYTHON_PATH = 'server/.venv/bin/python';
@@ -66,7 +67,12 @@ async function main(): Promise<void> {
         command: `expo start dev/preview --port ${PREVIEW_PORT}`,
       },
     ],
-    { killOthersOn: ['success', 'failure'], prefixColors: 'auto' },
+    {
+      killOthersOn: ['success', 'failure'],
+      prefixColors: 'auto',
+      // Ctrl-C already sends SIGINT to every process. A second one aborts uvicorn's shutdown.
+      kill: (pid) => killProcessTree(pid, 'SIGTERM'),
+    },
   );
 
   // Metro shows its QR code only when it owns the terminal, so it runs outside concurrently.
@@ -74,7 +80,7 @@ async function main(): Promise<void> {
     stdio: 'inherit',
     env: { EXPO_PUBLIC_API_URL: lanApiUrl, ...process.env },
   });
-  metro.on('exit', () => services.commands.forEach((command) => command.kill('SIGINT')));
+  metro.on('exit', () => services.commands.forEach((command) => command.kill()));
 
   try {
     await services.result;
