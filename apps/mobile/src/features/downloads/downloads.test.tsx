@@ -1,15 +1,14 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { Dimensions } from 'react-native';
 
 import { createFakeDevice } from '../../testing/fakeDevice';
 import { videoPlayers } from '../../testing/mockExpoVideo';
 import { mockServer } from '../../testing/mockServer';
 import { pressButton, pressControl, renderApp, setOnline } from '../../testing/renderApp';
+import { setWindowSize } from '../../testing/windowSize';
 
 const SIDE_VIDEO_PATH = 'model-videos/mat-roll-side-mp4-v-1.mp4';
 const HANG_THUMBNAIL_URL = 'http://localhost/content/media/bar-hang/thumbnail.webp?v=1';
-const PORTRAIT = Dimensions.get('window');
 let device;
 
 const listFilePaths = () => [...device.files.contentsByPath.keys()].sort();
@@ -24,7 +23,7 @@ async function openLibrary(contentType = 'video/mp4') {
 
 beforeEach(() => {
   device = createFakeDevice();
-  Dimensions.set({ window: PORTRAIT });
+  setWindowSize(750, 1334);
 });
 
 it("downloads an apparatus's videos and deletes replaced ones", async () => {
@@ -51,9 +50,7 @@ it('keeps a download error after a rotation', async () => {
   await pressButton('Download Mat videos');
   await screen.findByRole('alert');
 
-  act(() =>
-    Dimensions.set({ window: { ...PORTRAIT, width: PORTRAIT.height, height: PORTRAIT.width } }),
-  );
+  setWindowSize(1334, 750);
 
   expect(screen.getByRole('alert')).toBeOnTheScreen();
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Row, Stack } from '../../components/Stack';
+import { SkeletonFrame } from '../../components/SkeletonBlocks';
+import { Row } from '../../components/Stack';
 import { useLayout } from '../../lib/useLayout';
 import { colors, radii, sizes, spacing } from '../../theme/tokens';
 
@@ -11,21 +11,20 @@ import { useNameColumnWidth } from './GridLayout';
 const ROW_COUNT = 8;
 
 export function GridSkeleton(): ReactNode {
-  const { t } = useTranslation();
   const nameWidth = useNameColumnWidth() - spacing.xl - spacing.xs;
   const columnCount = useLayout().isWide ? 5 : 2;
   const cells = Array.from({ length: columnCount }, (_, index) => (
     <View key={index} style={styles.cell} />
   ));
   return (
-    <Stack accessible role="progressbar" aria-label={t('loading')} gap="xs">
+    <SkeletonFrame gap="xs">
       {Array.from({ length: ROW_COUNT }, (_, index) => (
         <Row key={index} gap="xs">
           <View style={{ width: nameWidth }}>{index > 0 && <View style={styles.name} />}</View>
           {cells}
         </Row>
       ))}
-    </Stack>
+    </SkeletonFrame>
   );
 }
 
